@@ -1,0 +1,71 @@
+package main
+
+import (
+	"errors"
+
+	"github.com/spf13/cobra"
+
+	"leadline/server/internal/app"
+	"leadline/server/internal/clock"
+	"leadline/server/internal/config"
+	"leadline/server/internal/database"
+)
+
+var errDatabaseURLMissing = errors.New("DATABASE_URL is not set")
+
+func newServeCommand() *cobra.Command {
+	return &cobra.Command{
+		Use:   "serve",
+		Short: "Apply pending migrations and serve the API",
+		Args:  cobra.NoArgs,
+		RunE: func(command *cobra.Command, _ []string) error {
+			configuration, err := loadConfig()
+			if err != nil {
+				return err
+			}
+			if configuration.DatabaseURL == "" {
+				return errDatabaseURLMissing
+			}
+			dependencies, err := newDependencies(configuration)
+			if err != nil {
+				return err
+			}
+			application, err := app.New(command.Context(), configuration, dependencies)
+			if err != nil {
+				return err
+			}
+			return errors.Join(application.Serve(command.Context()), application.Close())
+		},
+	}
+}
+
+func newDependencies(configuration config.Config) (app.Dependencies, error) {
+	accounts, accountsErr := app.NewAccountDependencies(configuration)
+	billing, billingErr := app.NewBillingDependencies(configuration)
+	traffic, trafficErr := app.NewTrafficDependencies(configuration)
+	weather, weatherErr := app.NewWeatherDependencies(configuration)
+	dependencies := app.Dependencies{Clock: clock.System{}, Accounts: accounts, Billing: billing, Traffic: traffic, Weather: weather}
+	return dependencies, errors.Join(accountsErr, billingErr, trafficErr, weatherErr)
+}
+
+func newMigrateCommand() *cobra.Command {
+	return &cobra.Command{
+		Use:   "migrate",
+		Short: "Apply pending migrations",
+		Args:  cobra.NoArgs,
+		RunE: func(command *cobra.Command, _ []string) error {
+			configuration, err := loadConfig()
+			if err != nil {
+				return err
+			}
+			if configuration.DatabaseURL == "" {
+				return errDatabaseURLMissing
+			}
+			db, err := database.Open(configuration.DatabaseURL, configuration.DatabaseMaxConnections)
+			if err != nil {
+				return err
+			}
+			return errors.Join(database.Migrate(command.Context(), db), database.Close(db))
+		},
+	}
+}

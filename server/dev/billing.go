@@ -1,0 +1,5 @@
+package main
+
+import "leadline/server/internal/app"
+
+func (d *devServer) newBillingStandIns() (app.BillingDependencies, error) { return app.BillingDependencies{}, nil }

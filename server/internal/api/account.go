@@ -1,0 +1,4 @@
+package api
+
+// AccountHandlers serves the account operations.
+type AccountHandlers struct{}

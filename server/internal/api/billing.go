@@ -1,0 +1,4 @@
+package api
+
+// BillingHandlers serves the billing operations.
+type BillingHandlers struct{}

@@ -1,0 +1,4 @@
+package api
+
+// ChartHandlers serves the chart operations.
+type ChartHandlers struct{}

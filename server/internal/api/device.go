@@ -1,0 +1,4 @@
+package api
+
+// DeviceHandlers serves the device operations.
+type DeviceHandlers struct{}

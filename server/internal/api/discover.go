@@ -1,0 +1,4 @@
+package api
+
+// DiscoverHandlers serves the discover operations.
+type DiscoverHandlers struct{}

@@ -1,0 +1,4 @@
+package api
+
+// EntitlementHandlers serves the entitlement operations.
+type EntitlementHandlers struct{}

@@ -1,0 +1,4 @@
+package api
+
+// PlaceHandlers serves the place operations.
+type PlaceHandlers struct{}

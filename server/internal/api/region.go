@@ -1,0 +1,4 @@
+package api
+
+// RegionHandlers serves the region operations.
+type RegionHandlers struct{}

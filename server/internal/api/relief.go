@@ -1,0 +1,4 @@
+package api
+
+// ReliefHandlers serves the relief operations.
+type ReliefHandlers struct{}

@@ -1,0 +1,4 @@
+package api
+
+// RouteHandlers serves the route operations.
+type RouteHandlers struct{}

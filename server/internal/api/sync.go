@@ -1,0 +1,4 @@
+package api
+
+// SyncHandlers serves the sync operations.
+type SyncHandlers struct{}

@@ -1,0 +1,4 @@
+package api
+
+// TrafficHandlers serves the traffic operations.
+type TrafficHandlers struct{}

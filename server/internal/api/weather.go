@@ -1,0 +1,4 @@
+package api
+
+// WeatherHandlers serves the weather operations.
+type WeatherHandlers struct{}

@@ -1,0 +1,4 @@
+package apitest
+
+// configureAccounts sets the test defaults of this feature.
+func configureAccounts(*Options) {}

@@ -1,0 +1,4 @@
+package apitest
+
+// configureWeather sets the test defaults of this feature.
+func configureWeather(*Options) {}

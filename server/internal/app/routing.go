@@ -1,0 +1,3 @@
+package app
+
+func (a *App) setUpRouting() error { return nil }

@@ -1,0 +1,5 @@
+// Package pack stores compiled chart data.
+package pack
+
+// Builder collects the output of one import.
+type Builder struct{}

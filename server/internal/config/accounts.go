@@ -1,0 +1,4 @@
+package config
+
+// Accounts holds the accounts settings.
+type Accounts struct{}

@@ -1,0 +1,4 @@
+package config
+
+// Billing holds the billing settings.
+type Billing struct{}

@@ -1,0 +1,4 @@
+package config
+
+// Charts holds the charts settings.
+type Charts struct{}

@@ -1,0 +1,4 @@
+package config
+
+// Devices holds the devices settings.
+type Devices struct{}

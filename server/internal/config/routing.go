@@ -1,0 +1,4 @@
+package config
+
+// Routing holds the routing settings.
+type Routing struct{}

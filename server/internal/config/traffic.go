@@ -1,0 +1,4 @@
+package config
+
+// Traffic holds the traffic settings.
+type Traffic struct{}

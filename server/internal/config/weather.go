@@ -1,0 +1,4 @@
+package config
+
+// Weather holds the weather settings.
+type Weather struct{}
