@@ -8,6 +8,101 @@ components:
             $ref: '#/components/schemas/Error'
       description: The request failed.
   schemas:
+    Autoroute:
+      properties:
+        coarseChartLengthM:
+          description: Length that is charted only at a scale smaller than 1:150,000,
+            which omits small hazards.
+          format: double
+          type: number
+        depthProfile:
+          $ref: '#/components/schemas/DepthProfile'
+        durationS:
+          format: double
+          type: number
+        lengthM:
+          description: Length of `points`, without the unchecked stretches.
+          format: double
+          type: number
+        points:
+          description: 2 to 500 points. Every leg is in safe water, so an end that
+            was moved appears at its new position.
+          items:
+            $ref: '#/components/schemas/Position'
+          type: array
+        shallowestM:
+          format: double
+          type: number
+        spans:
+          items:
+            $ref: '#/components/schemas/OverheadSpan'
+          type: array
+        uncheckedStretches:
+          items:
+            $ref: '#/components/schemas/UncheckedStretch'
+          type: array
+      required:
+      - points
+      - lengthM
+      - durationS
+      - depthProfile
+      - shallowestM
+      - spans
+      - uncheckedStretches
+      - coarseChartLengthM
+      type: object
+    AutorouteRequest:
+      properties:
+        airDraftM:
+          description: Absent or 0 means no height limit.
+          format: double
+          maximum: 200
+          minimum: 0
+          type: number
+        destination:
+          $ref: '#/components/schemas/Position'
+        safetyM:
+          format: double
+          maximum: 1000
+          minimum: 0
+          type: number
+        speedKn:
+          format: double
+          maximum: 200
+          minimum: 0.1
+          type: number
+        start:
+          $ref: '#/components/schemas/Position'
+        via:
+          items:
+            $ref: '#/components/schemas/Position'
+          maxItems: 20
+          type: array
+      required:
+      - start
+      - destination
+      - safetyM
+      - speedKn
+      type: object
+    DepthProfile:
+      description: A step function of at most 500 samples. Each holds until the next;
+        the last is at the route's end.
+      items:
+        $ref: '#/components/schemas/DepthSample'
+      type: array
+    DepthSample:
+      properties:
+        depthM:
+          description: Least charted depth, negative where it dries. Absent on land
+            and where the depth is unknown.
+          format: double
+          type: number
+        distanceM:
+          format: double
+          type: number
+      required:
+      - distanceM
+      type: object
     Error:
       properties:
         code:
@@ -22,6 +117,38 @@ components:
       required:
       - code
       - message
+      type: object
+    OverheadSpan:
+      properties:
+        clearanceM:
+          description: Vertical clearance, when closed for an opening bridge. Absent
+            when not charted.
+          format: double
+          type: number
+        distanceM:
+          format: double
+          type: number
+        isOpening:
+          type: boolean
+        kind:
+          description: An overhead pipeline or conveyor counts as a bridge.
+          enum:
+          - bridge
+          - cable
+          type: string
+        name:
+          type: string
+        openClearanceM:
+          description: Vertical clearance of an opening bridge when open, if limited.
+          format: double
+          type: number
+        position:
+          $ref: '#/components/schemas/Position'
+      required:
+      - kind
+      - position
+      - distanceM
+      - isOpening
       type: object
     Position:
       properties:
@@ -38,6 +165,145 @@ components:
       required:
       - lat
       - lon
+      type: object
+    RouteCheck:
+      properties:
+        coarseChartLengthM:
+          format: double
+          type: number
+        depthProfile:
+          $ref: '#/components/schemas/DepthProfile'
+        lengthM:
+          format: double
+          type: number
+        shallowestM:
+          description: Absent when no part of the route has a charted depth.
+          format: double
+          type: number
+        spans:
+          items:
+            $ref: '#/components/schemas/OverheadSpan'
+          type: array
+        unsafeStretches:
+          items:
+            $ref: '#/components/schemas/UnsafeStretch'
+          type: array
+      required:
+      - lengthM
+      - depthProfile
+      - spans
+      - unsafeStretches
+      - coarseChartLengthM
+      type: object
+    RouteCheckRequest:
+      properties:
+        airDraftM:
+          description: Absent or 0 means no height limit.
+          format: double
+          maximum: 200
+          minimum: 0
+          type: number
+        points:
+          items:
+            $ref: '#/components/schemas/Position'
+          maxItems: 500
+          minItems: 2
+          type: array
+        safetyM:
+          format: double
+          maximum: 1000
+          minimum: 0
+          type: number
+      required:
+      - points
+      - safetyM
+      type: object
+    RouteRefusal:
+      properties:
+        code:
+          description: |
+            `outside_coverage`: a point has no safe water within 250 m and no detailed chart.
+            `start_unsafe`, `destination_unsafe`, `via_unsafe`: that point has no safe water within 250 m.
+            `disconnected`: no safe water joins the points.
+            `air_draft`: a route exists, but only under a span that is too low or of unknown clearance.
+            `too_long`: the route exceeds the limit on distance, points or search effort.
+          enum:
+          - outside_coverage
+          - start_unsafe
+          - destination_unsafe
+          - via_unsafe
+          - disconnected
+          - air_draft
+          - too_long
+          type: string
+        field:
+          description: 'The point at fault: `start`, `destination` or `via.N`.'
+          type: string
+        message:
+          description: Always `no safe route`.
+          type: string
+      required:
+      - code
+      - message
+      type: object
+    UncheckedStretch:
+      description: The line from a requested point outside safe water to the point
+        of the route that replaces it.
+      properties:
+        distanceM:
+          format: double
+          type: number
+        from:
+          $ref: '#/components/schemas/Position'
+        stop:
+          enum:
+          - start
+          - via
+          - destination
+          type: string
+        to:
+          $ref: '#/components/schemas/Position'
+        viaIndex:
+          type: integer
+      required:
+      - stop
+      - from
+      - to
+      - distanceM
+      type: object
+    UnsafeStretch:
+      description: A straight part of one leg.
+      properties:
+        endDistanceM:
+          format: double
+          type: number
+        from:
+          $ref: '#/components/schemas/Position'
+        leastDepthM:
+          format: double
+          type: number
+        legIndex:
+          type: integer
+        reason:
+          enum:
+          - land
+          - shallow
+          - hazard
+          - uncharted
+          - low_span
+          type: string
+        startDistanceM:
+          format: double
+          type: number
+        to:
+          $ref: '#/components/schemas/Position'
+      required:
+      - legIndex
+      - from
+      - to
+      - startDistanceM
+      - endDistanceM
+      - reason
       type: object
   securitySchemes:
     deviceToken:
@@ -80,3 +346,48 @@ paths:
         default:
           $ref: '#/components/responses/Error'
       summary: Reports whether this replica can reach its database.
+  /route:
+    post:
+      operationId: findRoute
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AutorouteRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Autoroute'
+          description: The route.
+        '422':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RouteRefusal'
+          description: There is no safe route.
+        default:
+          $ref: '#/components/responses/Error'
+      summary: Finds a short route that stays in water of at least the safety depth.
+  /route/check:
+    post:
+      operationId: checkRoute
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RouteCheckRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RouteCheck'
+          description: What the route crosses. It is safe when `unsafeStretches` is
+            empty.
+        default:
+          $ref: '#/components/responses/Error'
+      summary: Checks a drawn or imported route against the chart.
