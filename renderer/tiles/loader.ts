@@ -1,0 +1,45 @@
+import type { ChartSource } from "@/chart/messages";
+
+export type TileAddress = { z: number; x: number; y: number };
+
+const FREE_TILE_SET = "base";
+const REQUEST_TIMEOUT_MS = 10_000;
+
+/** Reads the tiles of any tile set. Every set but `base` needs Premium. */
+export class TileLoader {
+  private source: ChartSource | null = null;
+  private readonly listeners = new Set<() => void>();
+
+  setSource(source: ChartSource): void {
+    this.source = source;
+    for (const listener of this.listeners) listener();
+  }
+
+  /** Calls `listener` whenever a tile that failed may have become available. */
+  subscribe(listener: () => void): void {
+    this.listeners.add(listener);
+  }
+
+  /** Returns the decompressed tile, or null if the chart has none there. Rejects if that cannot be determined. */
+  async loadTile(tileSet: string, { z, x, y }: TileAddress, signal?: AbortSignal): Promise<ArrayBuffer | null> {
+    const path = `/tiles/${tileSet}/${z}/${x}/${y}`;
+    if (!this.source?.isOnline) throw new Error(`Cannot fetch ${path} while offline`);
+    const { apiUrl, premiumToken } = this.source;
+    const needsToken = tileSet !== FREE_TILE_SET;
+    if (needsToken && premiumToken === null) throw new Error(`Cannot fetch ${path} without premiumToken`);
+
+    // AbortSignal.any needs iOS 17.4.
+    const controller = new AbortController();
+    signal?.addEventListener("abort", () => controller.abort());
+    const timer = setTimeout(() => controller.abort(new Error(`GET ${path} timed out`)), REQUEST_TIMEOUT_MS);
+    try {
+      const headers = needsToken ? { Authorization: `Bearer ${premiumToken}` } : undefined;
+      const response = await fetch(apiUrl + path, { headers, signal: controller.signal });
+      if (response.status === 204 || response.status === 404) return null;
+      if (!response.ok) throw new Error(`GET ${path} returned status ${response.status}`);
+      return await response.arrayBuffer();
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+}
