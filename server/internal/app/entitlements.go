@@ -1,3 +1,21 @@
 package app
 
-func (a *App) setUpEntitlements() error { return nil }
+import (
+	"leadline/server/internal/api"
+	"leadline/server/internal/entitlement"
+)
+
+// GetEntitlements returns the entitlement service.
+func (a *App) GetEntitlements() *entitlement.Service {
+	return a.handlers.EntitlementHandlers.Entitlements
+}
+
+func (a *App) setUpEntitlements() error {
+	entitlements, err := entitlement.NewService(a.DB, a.dependencies.Clock)
+	if err != nil {
+		return err
+	}
+	a.handlers.EntitlementHandlers = api.EntitlementHandlers{Entitlements: entitlements}
+	a.options.PremiumGate = entitlements
+	return nil
+}
