@@ -7,7 +7,36 @@ components:
           schema:
             $ref: '#/components/schemas/Error'
       description: The request failed.
+    SignedIn:
+      content:
+        application/json:
+          schema:
+            $ref: '#/components/schemas/Session'
+      description: A new session.
   schemas:
+    Account:
+      properties:
+        createdAt:
+          format: date-time
+          type: string
+        email:
+          type: string
+        hasPassword:
+          type: boolean
+        id:
+          format: uuid
+          type: string
+        needsCurrentPassword:
+          description: False without a password, and for an hour after a sign-in by
+            e-mail.
+          type: boolean
+      required:
+      - id
+      - email
+      - createdAt
+      - hasPassword
+      - needsCurrentPassword
+      type: object
     Autoroute:
       properties:
         coarseChartLengthM:
@@ -102,6 +131,42 @@ components:
           type: number
       required:
       - distanceM
+      type: object
+    Entitlement:
+      properties:
+        periodEndsAt:
+          format: date-time
+          type: string
+        status:
+          description: '`cancelled` follows a refund. Turning renewal off leaves it
+            `active` until `periodEndsAt`.'
+          enum:
+          - active
+          - expired
+          - cancelled
+          type: string
+        tier:
+          enum:
+          - free
+          - trial
+          - premium
+          type: string
+        trialEndsAt:
+          format: date-time
+          type: string
+        trialStartedAt:
+          format: date-time
+          type: string
+        userId:
+          format: uuid
+          type: string
+        willRenew:
+          type: boolean
+      required:
+      - userId
+      - tier
+      - status
+      - willRenew
       type: object
     Error:
       properties:
@@ -246,6 +311,24 @@ components:
       - code
       - message
       type: object
+    Session:
+      properties:
+        account:
+          $ref: '#/components/schemas/Account'
+        isNewAccount:
+          type: boolean
+        token:
+          type: string
+        wasPasswordRevoked:
+          description: This was the first proof of the address, and it removed a password
+            set before.
+          type: boolean
+      required:
+      - token
+      - account
+      - isNewAccount
+      - wasPasswordRevoked
+      type: object
     UncheckedStretch:
       description: The line from a requested point outside safe water to the point
         of the route that replaces it.
@@ -328,6 +411,204 @@ info:
   version: 1.0.0
 openapi: 3.0.3
 paths:
+  /account:
+    delete:
+      operationId: deleteAccount
+      responses:
+        '204':
+          description: The account is gone.
+        default:
+          $ref: '#/components/responses/Error'
+      security:
+      - sessionToken: []
+      summary: Deletes the caller's account and every row that belongs to it.
+    get:
+      operationId: getAccount
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: The account.
+        default:
+          $ref: '#/components/responses/Error'
+      security:
+      - sessionToken: []
+      summary: Returns the caller's account.
+  /account/password:
+    put:
+      description: Fails with 403 `wrong_password`.
+      operationId: changePassword
+      requestBody:
+        content:
+          application/json:
+            schema:
+              properties:
+                currentPassword:
+                  description: Required while `needsCurrentPassword` is true.
+                  type: string
+                newPassword:
+                  type: string
+              required:
+              - newPassword
+              type: object
+        required: true
+      responses:
+        '204':
+          description: The password is set.
+        default:
+          $ref: '#/components/responses/Error'
+      security:
+      - sessionToken: []
+      summary: Sets the password and revokes the account's other sessions.
+  /auth/link:
+    post:
+      description: Fails with 429 `rate_limited` or 503 `mail_unavailable`.
+      operationId: sendSignInLink
+      requestBody:
+        content:
+          application/json:
+            schema:
+              properties:
+                email:
+                  type: string
+              required:
+              - email
+              type: object
+        required: true
+      responses:
+        '204':
+          description: The mail server accepted the message.
+        default:
+          $ref: '#/components/responses/Error'
+      summary: E-mails a sign-in link and a six-digit code, which replace any earlier
+        ones.
+  /auth/login:
+    post:
+      description: Fails with 401 `wrong_password` or 429 `rate_limited`.
+      operationId: logIn
+      requestBody:
+        content:
+          application/json:
+            schema:
+              properties:
+                email:
+                  type: string
+                password:
+                  description: 8 characters to 72 bytes.
+                  type: string
+              required:
+              - email
+              - password
+              type: object
+        required: true
+      responses:
+        '200':
+          $ref: '#/components/responses/SignedIn'
+        default:
+          $ref: '#/components/responses/Error'
+      summary: Signs in with a password, and creates the account when the address
+        is new.
+  /auth/logout:
+    post:
+      operationId: logOut
+      responses:
+        '204':
+          description: The token no longer works.
+        default:
+          $ref: '#/components/responses/Error'
+      security:
+      - sessionToken: []
+      summary: Revokes the caller's session.
+  /auth/open:
+    get:
+      operationId: openSignInLink
+      parameters:
+      - in: query
+        name: email
+        required: true
+        schema:
+          maxLength: 254
+          type: string
+      - in: query
+        name: token
+        required: true
+        schema:
+          maxLength: 64
+          type: string
+      responses:
+        '200':
+          content:
+            text/html:
+              schema:
+                type: string
+          description: A page with a link to the app.
+        default:
+          $ref: '#/components/responses/Error'
+      summary: The page behind an e-mailed link. It opens the app and does not consume
+        the token.
+  /auth/verify:
+    post:
+      description: Fails with 401 `wrong_code`, 401 `code_expired` (also used or out
+        of attempts) or 429 `rate_limited`.
+      operationId: verifySignIn
+      requestBody:
+        content:
+          application/json:
+            schema:
+              properties:
+                code:
+                  description: The six digits, or the link's `token`.
+                  maxLength: 64
+                  type: string
+                email:
+                  type: string
+              required:
+              - email
+              - code
+              type: object
+        required: true
+      responses:
+        '200':
+          $ref: '#/components/responses/SignedIn'
+        default:
+          $ref: '#/components/responses/Error'
+      summary: Signs in with an e-mailed code or link token, and creates the account
+        when the address is new.
+  /entitlement:
+    get:
+      operationId: getEntitlement
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entitlement'
+          description: The entitlement.
+        default:
+          $ref: '#/components/responses/Error'
+      security:
+      - sessionToken: []
+      summary: Returns the caller's tier.
+  /entitlement/trial:
+    post:
+      description: Fails with 409 `trial_used` after the trial, or 409 `already_premium`
+        during a paid period.
+      operationId: startTrial
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entitlement'
+          description: The entitlement.
+        default:
+          $ref: '#/components/responses/Error'
+      security:
+      - sessionToken: []
+      summary: Starts the account's only 14-day trial. Repeating the call during the
+        trial changes nothing.
   /healthz:
     get:
       operationId: getHealth
