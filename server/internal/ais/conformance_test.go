@@ -23,12 +23,16 @@ import (
 type oracleMessage struct {
 	Type, MMSI, Speed, Course, Heading, ShipType int
 	Lat, Lon                                     *int
-	ShipName, CallSign, Destination              string
+	Part, ShipName, CallSign, Destination        string
 	ToBow                                        int `json:"to_bow"`
 	ToStern                                      int `json:"to_stern"`
 }
 
 func (m oracleMessage) convertToReport(t *testing.T) ais.Report {
+	// gpsdecode repeats the name of a type 24 part A in its part B.
+	if m.Part == "B" {
+		m.ShipName = ""
+	}
 	report := ais.Report{MMSI: m.MMSI, Identity: ais.Identity{
 		Name:        strings.TrimSpace(m.ShipName),
 		CallSign:    strings.TrimSpace(m.CallSign),
