@@ -329,6 +329,94 @@ components:
       - isNewAccount
       - wasPasswordRevoked
       type: object
+    TrafficUpdate:
+      properties:
+        feed:
+          description: '`none`: no feed is configured. `down`: it is unreachable or
+            silent.'
+          enum:
+          - live
+          - down
+          - none
+          type: string
+        isComplete:
+          description: '`vessels` replaces all earlier ones; otherwise it holds changes.'
+          type: boolean
+        isOverLimit:
+          description: The view holds more than 5,000 vessels, and none is sent.
+          type: boolean
+        isSample:
+          description: The vessels come from a development stand-in.
+          type: boolean
+        sentAtMs:
+          description: Server time in Unix milliseconds.
+          format: int64
+          type: integer
+        vessels:
+          items:
+            $ref: '#/components/schemas/TrafficVessel'
+          type: array
+      required:
+      - feed
+      - isSample
+      - isComplete
+      - isOverLimit
+      - sentAtMs
+      - vessels
+      type: object
+    TrafficVessel:
+      properties:
+        callSign:
+          type: string
+        courseDeg:
+          format: double
+          type: number
+        destination:
+          type: string
+        headingDeg:
+          type: integer
+        lat:
+          format: double
+          type: number
+        lengthM:
+          type: integer
+        lon:
+          format: double
+          type: number
+        mmsi:
+          type: integer
+        name:
+          type: string
+        reportedAtMs:
+          description: Server time at which the position arrived.
+          format: int64
+          type: integer
+        shipType:
+          description: ITU-R M.1371 type of ship and cargo.
+          type: integer
+        speedKn:
+          format: double
+          type: number
+      required:
+      - mmsi
+      - lat
+      - lon
+      - reportedAtMs
+      type: object
+    TrafficView:
+      properties:
+        bounds:
+          description: West, south, east, north. West exceeds east across longitude
+            180.
+          items:
+            format: double
+            type: number
+          maxItems: 4
+          minItems: 4
+          type: array
+      required:
+      - bounds
+      type: object
     UncheckedStretch:
       description: The line from a requested point outside safe water to the point
         of the route that replaces it.
@@ -672,3 +760,20 @@ paths:
         default:
           $ref: '#/components/responses/Error'
       summary: Checks a drawn or imported route against the chart.
+  /traffic:
+    get:
+      description: |
+        The client sends a `TrafficView` after connecting and whenever its view changes.
+        The server sends `TrafficUpdate` messages, at least one every 15 seconds once it has a view.
+        It closes with 1008 on an invalid message, 4401 when the session ends and 4402 when Premium ends.
+      operationId: streamTraffic
+      responses:
+        '101':
+          description: The connection is now a WebSocket.
+        default:
+          $ref: '#/components/responses/Error'
+      security:
+      - sessionToken: []
+      summary: Pushes the vessels in view over a WebSocket.
+      x-premium: true
+      x-streaming: true
