@@ -30,7 +30,7 @@ type oracleMessage struct {
 
 func (m oracleMessage) convertToReport(t *testing.T) ais.Report {
 	// gpsdecode repeats the name of a type 24 part A in its part B.
-	if m.Part == "B" {
+	if m.Type == 24 && m.Part != "A" {
 		m.ShipName = ""
 	}
 	report := ais.Report{MMSI: m.MMSI, Identity: ais.Identity{
