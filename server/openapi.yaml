@@ -183,6 +183,81 @@ components:
       - code
       - message
       type: object
+    ForecastFrame:
+      description: |
+        Nodes run row by row from the north-west corner to the south-east corner.
+        `values` is in knots, metres or millimetres an hour. Only the wind layer has `directionsDeg`.
+      properties:
+        directionsDeg:
+          $ref: '#/components/schemas/ForecastValues'
+        time:
+          format: date-time
+          type: string
+        values:
+          $ref: '#/components/schemas/ForecastValues'
+      required:
+      - time
+      - values
+      type: object
+    ForecastOrigin:
+      properties:
+        isOutdated:
+          description: The run is more than 18 hours old.
+          type: boolean
+        isSample:
+          description: The values are invented by the development server.
+          type: boolean
+        modelRunAt:
+          description: Reference time of the oldest model run in use.
+          format: date-time
+          type: string
+      required:
+      - modelRunAt
+      - isOutdated
+      - isSample
+      type: object
+    ForecastSeries:
+      description: Each array holds one value an hour from `startTime`.
+      properties:
+        gustKn:
+          $ref: '#/components/schemas/ForecastValues'
+        waveM:
+          $ref: '#/components/schemas/ForecastValues'
+        waveSourceDistanceM:
+          format: double
+          nullable: true
+          type: number
+        windDirDeg:
+          $ref: '#/components/schemas/ForecastValues'
+        windKn:
+          $ref: '#/components/schemas/ForecastValues'
+      required:
+      - windKn
+      - gustKn
+      - windDirDeg
+      - waveM
+      - waveSourceDistanceM
+      type: object
+    ForecastValues:
+      description: Null is an unknown value.
+      items:
+        format: double
+        nullable: true
+        type: number
+      type: array
+    GridForecast:
+      properties:
+        frames:
+          description: Times without any value are left out.
+          items:
+            $ref: '#/components/schemas/ForecastFrame'
+          type: array
+        origin:
+          $ref: '#/components/schemas/ForecastOrigin'
+      required:
+      - origin
+      - frames
+      type: object
     OverheadSpan:
       properties:
         clearanceM:
@@ -214,6 +289,25 @@ components:
       - position
       - distanceM
       - isOpening
+      type: object
+    PointForecast:
+      properties:
+        origin:
+          $ref: '#/components/schemas/ForecastOrigin'
+        points:
+          items:
+            $ref: '#/components/schemas/WeatherPoint'
+          type: array
+        waveSourceDistanceM:
+          description: Set when an inshore position takes its waves from the nearest
+            sea node, at most 40 km away.
+          format: double
+          nullable: true
+          type: number
+      required:
+      - origin
+      - waveSourceDistanceM
+      - points
       type: object
     Position:
       properties:
@@ -282,6 +376,23 @@ components:
       required:
       - points
       - safetyM
+      type: object
+    RouteForecast:
+      properties:
+        origin:
+          $ref: '#/components/schemas/ForecastOrigin'
+        series:
+          description: One for each requested position.
+          items:
+            $ref: '#/components/schemas/ForecastSeries'
+          type: array
+        startTime:
+          format: date-time
+          type: string
+      required:
+      - origin
+      - startTime
+      - series
       type: object
     RouteRefusal:
       properties:
@@ -475,6 +586,75 @@ components:
       - startDistanceM
       - endDistanceM
       - reason
+      type: object
+    WeatherLayer:
+      enum:
+      - wind
+      - waves
+      - rain
+      type: string
+    WeatherPoint:
+      properties:
+        fetchedAt:
+          description: The time of the reply, or `modelRunAt` when the run is outdated,
+            so that it never looks fresh.
+          format: date-time
+          type: string
+        gustKn:
+          format: double
+          nullable: true
+          type: number
+        lat:
+          format: double
+          type: number
+        lon:
+          format: double
+          type: number
+        precipitationMm:
+          description: Amount in one hour.
+          format: double
+          nullable: true
+          type: number
+        pressureHpa:
+          format: double
+          nullable: true
+          type: number
+        tempC:
+          format: double
+          nullable: true
+          type: number
+        time:
+          format: date-time
+          type: string
+        waveM:
+          description: Significant wave height.
+          format: double
+          nullable: true
+          type: number
+        wavePeriodS:
+          format: double
+          nullable: true
+          type: number
+        windDirDeg:
+          description: True direction from which the wind blows.
+          format: double
+          type: number
+        windKn:
+          format: double
+          type: number
+      required:
+      - lat
+      - lon
+      - time
+      - windKn
+      - gustKn
+      - windDirDeg
+      - waveM
+      - wavePeriodS
+      - tempC
+      - pressureHpa
+      - precipitationMm
+      - fetchedAt
       type: object
   securitySchemes:
     deviceToken:
@@ -777,3 +957,133 @@ paths:
       summary: Pushes the vessels in view over a WebSocket.
       x-premium: true
       x-streaming: true
+  /weather:
+    get:
+      description: Hours that the stored run does not reach are left out. With none
+        left, the reply is 404 `no_forecast`.
+      operationId: getWeather
+      parameters:
+      - in: query
+        name: lat
+        required: true
+        schema:
+          format: double
+          maximum: 90
+          minimum: -90
+          type: number
+      - in: query
+        name: lon
+        required: true
+        schema:
+          format: double
+          maximum: 180
+          minimum: -180
+          type: number
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PointForecast'
+          description: The forecast.
+        default:
+          $ref: '#/components/responses/Error'
+      summary: Returns the hourly forecast at a position, from the current hour for
+        five days.
+  /weather/grid:
+    get:
+      description: |
+        The box crosses longitude 180 when `west` is not less than `east`.
+        With no value at any node, the reply is 404 `no_forecast`.
+      operationId: getWeatherGrid
+      parameters:
+      - in: query
+        name: layer
+        required: true
+        schema:
+          $ref: '#/components/schemas/WeatherLayer'
+      - in: query
+        name: west
+        required: true
+        schema:
+          format: double
+          maximum: 180
+          minimum: -180
+          type: number
+      - in: query
+        name: south
+        required: true
+        schema:
+          format: double
+          maximum: 90
+          minimum: -90
+          type: number
+      - in: query
+        name: east
+        required: true
+        schema:
+          format: double
+          maximum: 180
+          minimum: -180
+          type: number
+      - in: query
+        name: north
+        required: true
+        schema:
+          format: double
+          maximum: 90
+          minimum: -90
+          type: number
+      - in: query
+        name: columnCount
+        required: true
+        schema:
+          maximum: 32
+          minimum: 2
+          type: integer
+      - in: query
+        name: rowCount
+        required: true
+        schema:
+          maximum: 32
+          minimum: 2
+          type: integer
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GridForecast'
+          description: The forecast.
+        default:
+          $ref: '#/components/responses/Error'
+      summary: Returns one quantity on a grid, every three hours for five days.
+  /weather/route:
+    post:
+      description: With no wind at any position, the reply is 404 `no_forecast`.
+      operationId: getRouteWeather
+      requestBody:
+        content:
+          application/json:
+            schema:
+              properties:
+                positions:
+                  items:
+                    $ref: '#/components/schemas/Position'
+                  maxItems: 200
+                  minItems: 1
+                  type: array
+              required:
+              - positions
+              type: object
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RouteForecast'
+          description: The forecast.
+        default:
+          $ref: '#/components/responses/Error'
+      summary: Returns five days of hourly wind and waves at each sample of a route.
