@@ -1,0 +1,7 @@
+import type { RegionFiles } from "@/platform/regionFiles";
+
+import type { StandInContext } from "./context";
+
+export function createRegionFilesStandIn(_context: StandInContext): RegionFiles {
+  return {};
+}

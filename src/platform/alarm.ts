@@ -1,0 +1,5 @@
+export type Alarm = object;
+
+export function createNativeAlarm(): Alarm {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type Billing = object;
+
+export function createNativeBilling(): Billing {
+  return {};
+}

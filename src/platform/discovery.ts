@@ -1,0 +1,5 @@
+export type Discovery = object;
+
+export function createNativeDiscovery(): Discovery {
+  return {};
+}

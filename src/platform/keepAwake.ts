@@ -1,0 +1,5 @@
+export type KeepAwake = object;
+
+export function createNativeKeepAwake(): KeepAwake {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type LocationService = object;
+
+export function createNativeLocation(): LocationService {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type RegionFiles = object;
+
+export function createNativeRegionFiles(): RegionFiles {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type SecureStore = object;
+
+export function createNativeSecureStore(): SecureStore {
+  return {};
+}
