@@ -113,6 +113,52 @@ components:
       - safetyM
       - speedKn
       type: object
+    ChartSummary:
+      properties:
+        attribution:
+          type: string
+        detailedBounds:
+          description: West, south, east, north of each cell of scale 1:150,000 or
+            larger.
+          items:
+            items:
+              format: double
+              type: number
+            maxItems: 4
+            minItems: 4
+            type: array
+          type: array
+        initialView:
+          description: A view of the most detailed chart.
+          properties:
+            center:
+              $ref: '#/components/schemas/Position'
+            zoom:
+              format: double
+              type: number
+          required:
+          - center
+          - zoom
+          type: object
+        isSample:
+          description: The chart is generated sample data.
+          type: boolean
+        maxZoom:
+          type: integer
+        minZoom:
+          type: integer
+        packId:
+          description: Changes with the content. Empty before the first import.
+          type: string
+      required:
+      - packId
+      - isSample
+      - attribution
+      - minZoom
+      - maxZoom
+      - detailedBounds
+      - initialView
+      type: object
     DepthProfile:
       description: A step function of at most 500 samples. Each holds until the next;
         the last is at the route's end.
@@ -289,6 +335,69 @@ components:
       - position
       - distanceM
       - isOpening
+      type: object
+    Place:
+      properties:
+        hours:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        id:
+          type: string
+        info:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        kind:
+          description: A POI category (`ramp` to `other`) or the kind of a place name
+            (`water` to `port`).
+          enum:
+          - ramp
+          - fuel
+          - marina
+          - harbour
+          - beach
+          - shop
+          - other
+          - water
+          - island
+          - land
+          - town
+          - port
+          type: string
+          x-go-type: string
+        lat:
+          format: double
+          type: number
+        lon:
+          format: double
+          type: number
+        name:
+          type: string
+        phone:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        website:
+          description: An http or https URL.
+          type: string
+          x-go-type-skip-optional-pointer: true
+      required:
+      - id
+      - kind
+      - name
+      - lat
+      - lon
+      type: object
+    PlaceList:
+      properties:
+        isTruncated:
+          description: More than `limit` places match.
+          type: boolean
+        places:
+          items:
+            $ref: '#/components/schemas/Place'
+          type: array
+      required:
+      - places
+      - isTruncated
       type: object
     PointForecast:
       properties:
@@ -844,6 +953,19 @@ paths:
           $ref: '#/components/responses/Error'
       summary: Signs in with an e-mailed code or link token, and creates the account
         when the address is new.
+  /charts:
+    get:
+      operationId: getCharts
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChartSummary'
+          description: The current pack.
+        default:
+          $ref: '#/components/responses/Error'
+      summary: Describes the current chart pack.
   /entitlement:
     get:
       operationId: getEntitlement
@@ -895,6 +1017,65 @@ paths:
         default:
           $ref: '#/components/responses/Error'
       summary: Reports whether this replica can reach its database.
+  /places:
+    get:
+      operationId: findPlaces
+      parameters:
+      - description: Words of a name, or a category such as "ramp". Case and accents
+          are ignored.
+        in: query
+        name: q
+        schema:
+          maxLength: 200
+          type: string
+      - description: With `lon`, the position whose nearer places rank higher. Defaults
+          to the centre of `bbox`.
+        in: query
+        name: lat
+        schema:
+          format: double
+          maximum: 90
+          minimum: -90
+          type: number
+      - in: query
+        name: lon
+        schema:
+          format: double
+          maximum: 180
+          minimum: -180
+          type: number
+      - description: West, south, east, north. West is greater than east for a box
+          across longitude 180.
+        explode: false
+        in: query
+        name: bbox
+        schema:
+          items:
+            format: double
+            maximum: 180
+            minimum: -180
+            type: number
+          maxItems: 4
+          minItems: 4
+          type: array
+      - description: Defaults to 20 with `q`, otherwise to 5000.
+        in: query
+        name: limit
+        schema:
+          maximum: 5000
+          minimum: 1
+          type: integer
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlaceList'
+          description: The places, best first.
+        default:
+          $ref: '#/components/responses/Error'
+      summary: Finds POIs and place names by text, by area, or both. One of `q` and
+        `bbox` is required.
   /route:
     post:
       operationId: findRoute
@@ -940,6 +1121,50 @@ paths:
         default:
           $ref: '#/components/responses/Error'
       summary: Checks a drawn or imported route against the chart.
+  /tiles/base/{z}/{x}/{y}:
+    get:
+      operationId: getBaseTile
+      parameters:
+      - in: path
+        name: z
+        required: true
+        schema:
+          maximum: 14
+          minimum: 0
+          type: integer
+      - in: path
+        name: x
+        required: true
+        schema:
+          minimum: 0
+          type: integer
+      - in: path
+        name: 'y'
+        required: true
+        schema:
+          minimum: 0
+          type: integer
+      - description: The `packId` of `GET /charts`. While it is current, the reply
+          is immutable.
+        in: query
+        name: pack
+        schema:
+          type: string
+      responses:
+        '200':
+          content:
+            application/vnd.mapbox-vector-tile:
+              schema:
+                format: binary
+                type: string
+          description: 'A Mapbox Vector Tile with `Content-Encoding: gzip`.'
+        '304':
+          description: The tile matches `If-None-Match`.
+        default:
+          $ref: '#/components/responses/Error'
+      summary: Returns one base chart tile. docs/chart-format.md lists its layers.
+      x-handler-validates: true
+      x-streaming: true
   /traffic:
     get:
       description: |
