@@ -549,6 +549,84 @@ components:
       - isNewAccount
       - wasPasswordRevoked
       type: object
+    Structure:
+      description: Depths are in metres below chart datum; a negative depth dries.
+      properties:
+        bottom:
+          description: '`rock`, `gravel`, `sand`, `mud`, `coral` or `shell`.'
+          type: string
+        depthM:
+          description: The top of a rise, wreck or drop-off, or the bottom of a hole.
+            Absent when it is not charted.
+          format: double
+          type: number
+        id:
+          type: string
+        isInterpolated:
+          description: Whether `depthM` is interpolated instead of sounded.
+          type: boolean
+        kind:
+          $ref: '#/components/schemas/StructureKind'
+        lat:
+          format: double
+          type: number
+        leastDepthM:
+          description: The least depth that the chart allows within 50 m. Absent beside
+            a hazard of unknown depth.
+          format: double
+          type: number
+        lon:
+          format: double
+          type: number
+        name:
+          description: The charted name.
+          type: string
+        nearName:
+          description: The nearest charted name for structure that has none.
+          type: string
+        score:
+          description: Higher ranks first.
+          format: double
+          type: number
+        surroundingDepthM:
+          description: The typical depth around it, or the foot of a drop-off. Always
+            interpolated.
+          format: double
+          type: number
+        widthM:
+          description: The horizontal extent of a drop-off's slope.
+          format: double
+          type: number
+      required:
+      - id
+      - kind
+      - lat
+      - lon
+      - surroundingDepthM
+      - isInterpolated
+      - score
+      type: object
+      x-go-type: structure.Structure
+      x-go-type-import:
+        path: leadline/server/internal/structure
+    StructureKind:
+      enum:
+      - ledge
+      - shoal
+      - hump
+      - hole
+      - dropOff
+      - wreck
+      - reef
+      type: string
+      x-enum-varnames:
+      - StructureKindLedge
+      - StructureKindShoal
+      - StructureKindHump
+      - StructureKindHole
+      - StructureKindDropOff
+      - StructureKindWreck
+      - StructureKindReef
     TrafficUpdate:
       properties:
         feed:
@@ -695,6 +773,61 @@ components:
       - startDistanceM
       - endDistanceM
       - reason
+      type: object
+    Water:
+      properties:
+        bbox:
+          items:
+            format: double
+            type: number
+          maxItems: 4
+          minItems: 4
+          type: array
+        lat:
+          format: double
+          type: number
+        lon:
+          format: double
+          type: number
+        name:
+          type: string
+        ramps:
+          items:
+            $ref: '#/components/schemas/WaterRamp'
+          type: array
+        structureCount:
+          type: integer
+        structures:
+          description: The best five.
+          items:
+            $ref: '#/components/schemas/Structure'
+          type: array
+      required:
+      - name
+      - lat
+      - lon
+      - bbox
+      - ramps
+      - structureCount
+      - structures
+      type: object
+    WaterRamp:
+      properties:
+        id:
+          type: string
+        lat:
+          format: double
+          type: number
+        lon:
+          format: double
+          type: number
+        name:
+          type: string
+      required:
+      - id
+      - name
+      - lat
+      - lon
       type: object
     WeatherLayer:
       enum:
@@ -1121,6 +1254,79 @@ paths:
         default:
           $ref: '#/components/responses/Error'
       summary: Checks a drawn or imported route against the chart.
+  /structures:
+    get:
+      operationId: listStructures
+      parameters:
+      - description: West, south, east, north in degrees. West exceeds east when the
+          box crosses longitude 180.
+        explode: false
+        in: query
+        name: bbox
+        required: true
+        schema:
+          items:
+            format: double
+            maximum: 180
+            minimum: -180
+            type: number
+          maxItems: 4
+          minItems: 4
+          type: array
+      - explode: false
+        in: query
+        name: kinds
+        schema:
+          items:
+            $ref: '#/components/schemas/StructureKind'
+          maxItems: 7
+          type: array
+      - description: With `maxDepthM`, keeps structure whose range from `depthM` to
+          `surroundingDepthM` overlaps this one.
+        in: query
+        name: minDepthM
+        schema:
+          format: double
+          type: number
+      - in: query
+        name: maxDepthM
+        schema:
+          format: double
+          type: number
+      - in: query
+        name: limit
+        schema:
+          default: 50
+          maximum: 10000
+          minimum: 1
+          type: integer
+      - description: To read a whole box, raise it by `limit` until it reaches `totalCount`.
+        in: query
+        name: offset
+        schema:
+          default: 0
+          minimum: 0
+          type: integer
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                properties:
+                  structures:
+                    items:
+                      $ref: '#/components/schemas/Structure'
+                    type: array
+                  totalCount:
+                    type: integer
+                required:
+                - structures
+                - totalCount
+                type: object
+          description: One page of matches.
+        default:
+          $ref: '#/components/responses/Error'
+      summary: Lists the fishing structure in a box, best first.
   /tiles/base/{z}/{x}/{y}:
     get:
       operationId: getBaseTile
@@ -1165,6 +1371,49 @@ paths:
       summary: Returns one base chart tile. docs/chart-format.md lists its layers.
       x-handler-validates: true
       x-streaming: true
+  /tiles/depth/{z}/{x}/{y}:
+    get:
+      operationId: getDepthTile
+      parameters:
+      - in: path
+        name: z
+        required: true
+        schema:
+          maximum: 22
+          minimum: 0
+          type: integer
+      - in: path
+        name: x
+        required: true
+        schema:
+          maximum: 4194303
+          minimum: 0
+          type: integer
+      - in: path
+        name: 'y'
+        required: true
+        schema:
+          maximum: 4194303
+          minimum: 0
+          type: integer
+      responses:
+        '200':
+          content:
+            application/octet-stream:
+              schema:
+                format: binary
+                type: string
+          description: The tile.
+        '204':
+          description: The tile adds no detail to its nearest ancestor, which the
+            client enlarges instead.
+        default:
+          $ref: '#/components/responses/Error'
+      security:
+      - sessionToken: []
+      summary: Returns one tile of the interpolated depth surface. docs/layers.md
+        describes the format.
+      x-premium: true
   /traffic:
     get:
       description: |
@@ -1182,6 +1431,51 @@ paths:
       summary: Pushes the vessels in view over a WebSocket.
       x-premium: true
       x-streaming: true
+  /waters:
+    get:
+      operationId: listWaters
+      parameters:
+      - in: query
+        name: lat
+        required: true
+        schema:
+          format: double
+          maximum: 90
+          minimum: -90
+          type: number
+      - in: query
+        name: lon
+        required: true
+        schema:
+          format: double
+          maximum: 180
+          minimum: -180
+          type: number
+      - in: query
+        name: limit
+        schema:
+          default: 40
+          maximum: 100
+          minimum: 1
+          type: integer
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                properties:
+                  waters:
+                    items:
+                      $ref: '#/components/schemas/Water'
+                    type: array
+                required:
+                - waters
+                type: object
+          description: The nearest waters.
+        default:
+          $ref: '#/components/responses/Error'
+      summary: Lists the named bays and harbours that have detailed charts, nearest
+        to a position first.
   /weather:
     get:
       description: Hours that the stored run does not reach are left out. With none
