@@ -32,5 +32,5 @@ func (h ReliefHandlers) GetDepthTile(ctx context.Context, request GetDepthTileRe
 	if content == nil {
 		return GetDepthTile204Response{}, nil
 	}
-	return GetDepthTile200ApplicationoctetStreamResponse{Body: bytes.NewReader(content), ContentLength: int64(len(content))}, nil
+	return GetDepthTile200ApplicationOctetStreamResponse{Body: bytes.NewReader(content), ContentLength: int64(len(content))}, nil
 }

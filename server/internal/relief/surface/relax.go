@@ -31,7 +31,7 @@ func (g *Grid) applySamples() {
 		pixel := &g.Pixels[index]
 		isFixed := true
 		switch {
-		case pixel.maxZoom < zoom:
+		case pixel.maxZoom < zoom && pixel.Cover != Uncharted:
 			// The inherited depth stays, so that it matches an adjacent tile that the client enlarges.
 		case pixel.sampleWeight > 0:
 			pixel.DepthM = clamp(pixel.DepthM+pixel.residualSumM/pixel.sampleWeight, pixel.minM, pixel.maxM)
