@@ -53,9 +53,6 @@ type Field struct {
 type packing struct {
 	template  uint16
 	precision uint8
-	// constant is the value of every node when isConstant is set. Such a field has no data section to unpack.
-	constant   float32
-	isConstant bool
 }
 
 // Surface types of WMO table 4.5.

@@ -23,7 +23,11 @@ var ErrNotGRIB = errors.New("file does not start with \"GRIB\"")
 // ScanFields lists the fields of file without reading their values. It omits fields
 // that are not on a regular latitude and longitude grid, or are neither instantaneous nor an average.
 func ScanFields(file io.ReaderAt, size int64) ([]Field, error) {
-	if prefix, err := readSpan(file, Span{Length: int64(len(magic))}); errors.Is(err, io.ErrUnexpectedEOF) || (err == nil && string(prefix) != magic) {
+	prefix, err := readSpan(file, Span{Length: min(size, int64(len(magic)))})
+	if err != nil {
+		return nil, err
+	}
+	if string(prefix) != magic {
 		return nil, ErrNotGRIB
 	}
 	var fields []Field

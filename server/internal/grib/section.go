@@ -14,7 +14,6 @@ const (
 	productInstantaneous = 0
 	productOverInterval  = 8
 	processAverage       = 0
-	packingSimple        = 0
 	packingIEEE          = 4
 	bitmapFollows        = 0
 	bitmapAbsent         = 255
@@ -148,12 +147,8 @@ func (p *sectionParser) parseProduct(s *section) (isSupported bool) {
 
 func parsePacking(s *section) packing {
 	parsed := packing{template: s.getUint16(10)}
-	switch parsed.template {
-	case packingIEEE:
+	if parsed.template == packingIEEE {
 		parsed.precision = s.getUint8(12)
-	case packingSimple:
-		parsed.isConstant = s.getUint8(20) == 0
-		parsed.constant = math.Float32frombits(s.getUint32(12))
 	}
 	return parsed
 }

@@ -36,7 +36,7 @@ func UnpackFile(ctx context.Context, inputPath, outputPath string) error {
 
 // ReadValues returns one value for each node of a field in a file written by UnpackFile. A masked node is NaN.
 func ReadValues(file io.ReaderAt, field Field) ([]float32, error) {
-	if !field.packing.isConstant && (field.packing.template != packingIEEE || field.packing.precision != precision32Bits) {
+	if field.packing.template != packingIEEE || field.packing.precision != precision32Bits {
 		return nil, fmt.Errorf("packing is 5.%d with precision %d, expected 5.4 with 32 bits", field.packing.template, field.packing.precision)
 	}
 	nodeCount := field.Grid.NodeCount()
@@ -56,8 +56,6 @@ func ReadValues(file io.ReaderAt, field Field) ([]float32, error) {
 		switch {
 		case len(bitmap) > 0 && bitmap[index/8]&(0x80>>(index%8)) == 0:
 			values[index] = float32(math.NaN())
-		case field.packing.isConstant:
-			values[index] = field.packing.constant
 		case len(data) < bytesPerValue:
 			return nil, fmt.Errorf("data section ends at node %d of %d", index, nodeCount)
 		default:
