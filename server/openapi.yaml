@@ -627,6 +627,121 @@ components:
       - StructureKindDropOff
       - StructureKindWreck
       - StructureKindReef
+    SyncItem:
+      properties:
+        content:
+          additionalProperties: true
+          description: The item's fields, absent when `deleted`. docs/sync.md lists
+            them. Unknown fields are kept.
+          type: object
+        deleted:
+          type: boolean
+        id:
+          description: A UUID, or `settings` for the one settings document.
+          type: string
+        isConflictCopy:
+          type: boolean
+        kind:
+          enum:
+          - waypoint
+          - route
+          - track
+          - settings
+          type: string
+        revision:
+          description: In a push, the revision that the change is based on; 0 for
+            a new item.
+          format: int64
+          type: integer
+        updatedAt:
+          format: date-time
+          type: string
+      required:
+      - kind
+      - id
+      - revision
+      - updatedAt
+      type: object
+    SyncNotice:
+      properties:
+        cursor:
+          description: The newest cursor, when known. A client that has it need not
+            pull.
+          type: string
+      type: object
+    SyncPage:
+      properties:
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+        items:
+          items:
+            $ref: '#/components/schemas/SyncItem'
+          type: array
+      required:
+      - items
+      - cursor
+      - hasMore
+      type: object
+    SyncPush:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/SyncItem'
+          maxItems: 2000
+          type: array
+        retryId:
+          description: |
+            A random id that a client keeps until its pushes are acknowledged. A later edit that arrives with
+            the same id follows the client's own earlier one, so a lost reply causes no conflict copy.
+          format: uuid
+          type: string
+        since:
+          description: The client's pull cursor, which the reply may advance.
+          type: string
+      required:
+      - items
+      type: object
+      x-go-type: record.Push
+      x-go-type-import:
+        path: leadline/server/internal/record
+    SyncPushReply:
+      properties:
+        cursor:
+          description: Present when the pushed items are the only changes after `since`.
+          type: string
+        results:
+          items:
+            $ref: '#/components/schemas/SyncResult'
+          type: array
+      required:
+      - results
+      type: object
+    SyncResult:
+      properties:
+        conflictCopyId:
+          description: The id under which the losing side of a conflict was kept.
+          type: string
+        current:
+          $ref: '#/components/schemas/SyncItem'
+        error:
+          $ref: '#/components/schemas/Error'
+        revision:
+          format: int64
+          type: integer
+        status:
+          description: |
+            `accepted`: the server holds this content at `revision`. `superseded`: it holds `current` instead.
+            `rejected`: nothing changed, for the reason in `error`.
+          enum:
+          - accepted
+          - superseded
+          - rejected
+          type: string
+      required:
+      - status
+      type: object
     TrafficUpdate:
       properties:
         feed:
@@ -1327,6 +1442,72 @@ paths:
         default:
           $ref: '#/components/responses/Error'
       summary: Lists the fishing structure in a box, best first.
+  /sync:
+    get:
+      description: Fails with 409 `cursor_ahead` when the database was restored to
+        a state before the cursor.
+      operationId: pullChanges
+      parameters:
+      - allowEmptyValue: true
+        description: The `cursor` of an earlier reply. Empty or absent for the first
+          pull.
+        in: query
+        name: since
+        schema:
+          type: string
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncPage'
+          description: At most 2,000 items, and about 1 MB unless one item is larger.
+        default:
+          $ref: '#/components/responses/Error'
+      security:
+      - sessionToken: []
+      - deviceToken: []
+      summary: Returns one page of the caller's items that changed after a cursor,
+        oldest change first.
+    post:
+      operationId: pushChanges
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncPush'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncPushReply'
+          description: One result per item, in order.
+        default:
+          $ref: '#/components/responses/Error'
+      security:
+      - sessionToken: []
+      - deviceToken: []
+      summary: Stores changed items. Repeating a push changes nothing, and an invalid
+        item fails alone.
+      x-handler-validates: true
+      x-max-body-bytes: 33554432
+      x-streaming: true
+  /sync/live:
+    get:
+      operationId: watchChanges
+      responses:
+        '101':
+          description: The connection is a WebSocket.
+        default:
+          $ref: '#/components/responses/Error'
+      security:
+      - sessionToken: []
+      - deviceToken: []
+      summary: A WebSocket that sends a `SyncNotice` on connection and whenever the
+        caller's items change.
+      x-streaming: true
   /tiles/base/{z}/{x}/{y}:
     get:
       operationId: getBaseTile
