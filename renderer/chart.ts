@@ -8,13 +8,15 @@ import { createChartLayers } from "./style/chartLayers";
 import { updateLayers } from "./style/updateLayers";
 import { BASE_SOURCE, BASE_SOURCE_ID, monitorBaseTiles, registerBaseProtocol } from "./tiles/baseSource";
 import { TileLoader } from "./tiles/loader";
+import { RegionReader } from "./tiles/regionReader";
 
 type MessageHandler = (message: AppMessage) => void;
 
 /** Adds the chart to `map`, whose empty style has loaded. */
 function createChart(map: MapLibreMap, source: ChartSource, appearance: ChartAppearance): MessageHandler {
   const camera = new CameraController(map);
-  const loader = new TileLoader();
+  const regions = new RegionReader();
+  const loader = new TileLoader(regions);
   loader.setSource(source);
   registerBaseProtocol(loader);
   map.addSource(BASE_SOURCE_ID, BASE_SOURCE);
@@ -49,6 +51,12 @@ function createChart(map: MapLibreMap, source: ChartSource, appearance: ChartApp
         return overlays.patchOverlay(message.overlayId, message.options, message.upserts, message.removedIds);
       case "removeOverlay":
         return overlays.removeOverlay(message.overlayId);
+      case "setRegions":
+        // Tiles that were read from a region must leave the screen with it.
+        if (regions.setRegions(message.regions).hasLostBlocks) map.refreshTiles(BASE_SOURCE_ID);
+        return loader.notifyListeners();
+      case "blockRead":
+        return regions.resolveRead(message.requestId, message.base64);
     }
   };
 }

@@ -1,12 +1,28 @@
 import type { ChartAppearance } from "@/chart/messages";
-import { PALETTES } from "@/ui/palette";
 import type { LayerSpecification } from "maplibre-gl";
 import { ANCHORS, createAnchorLayer } from "./anchors";
+import { createLandLayers, createOverviewLayers, createWaterLayers } from "./areaLayers";
+import {
+  createAnnotationLayers,
+  createMarkLayers,
+  createNameLayers,
+  createPoiLayers,
+  createSoundingLayers,
+} from "./symbolLayers";
 
-export function createChartLayers({ theme }: ChartAppearance): LayerSpecification[] {
+/** Returns the chart's layers from bottom to top. Every appearance gives the same ids in the same order. */
+export function createChartLayers(appearance: ChartAppearance): LayerSpecification[] {
   return [
-    { id: "background", type: "background", paint: { "background-color": PALETTES[theme].waterDeepest } },
-    { id: "land", type: "fill", source: "base", "source-layer": "land", paint: { "fill-color": PALETTES[theme].land } },
-    ...Object.values(ANCHORS).map(createAnchorLayer),
+    ...createOverviewLayers(appearance),
+    ...createWaterLayers(appearance),
+    ...createLandLayers(appearance),
+    createAnchorLayer(ANCHORS.rasters),
+    createAnchorLayer(ANCHORS.waterLabels),
+    ...createSoundingLayers(appearance),
+    ...createNameLayers(appearance),
+    ...createAnnotationLayers(appearance),
+    ...createPoiLayers(appearance),
+    createAnchorLayer(ANCHORS.overlayLabels),
+    ...createMarkLayers(appearance),
   ];
 }

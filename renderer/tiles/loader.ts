@@ -1,17 +1,24 @@
 import type { ChartSource } from "@/chart/messages";
+import type { RegionReader } from "./regionReader";
 
 export type TileAddress = { z: number; x: number; y: number };
 
 const FREE_TILE_SET = "base";
 const REQUEST_TIMEOUT_MS = 10_000;
 
-/** Reads the tiles of any tile set. Every set but `base` needs Premium. */
+/** Reads the tiles of any tile set from regions or from the server. Every set but `base` needs Premium. */
 export class TileLoader {
   private source: ChartSource | null = null;
   private readonly listeners = new Set<() => void>();
 
+  constructor(private readonly regions: RegionReader) {}
+
   setSource(source: ChartSource): void {
     this.source = source;
+    this.notifyListeners();
+  }
+
+  notifyListeners(): void {
     for (const listener of this.listeners) listener();
   }
 
@@ -21,7 +28,24 @@ export class TileLoader {
   }
 
   /** Returns the decompressed tile, or null if the chart has none there. Rejects if that cannot be determined. */
-  async loadTile(tileSet: string, { z, x, y }: TileAddress, signal?: AbortSignal): Promise<ArrayBuffer | null> {
+  async loadTile(tileSet: string, tile: TileAddress, signal?: AbortSignal): Promise<ArrayBuffer | null> {
+    // Regions come first: on a weak signal, a request takes its whole timeout to fail.
+    const stored = await this.regions.readTile(tileSet, tile);
+    if (stored instanceof ArrayBuffer) return stored;
+    try {
+      return await this.fetchTile(tileSet, tile, signal);
+    } catch (error) {
+      if (stored === "absent" && !signal?.aborted) return null;
+      throw error;
+    }
+  }
+
+  private async fetchTile(
+    tileSet: string,
+    { z, x, y }: TileAddress,
+    signal?: AbortSignal,
+  ): Promise<ArrayBuffer | null> {
+    signal?.throwIfAborted();
     const path = `/tiles/${tileSet}/${z}/${x}/${y}`;
     if (!this.source?.isOnline) throw new Error(`Cannot fetch ${path} while offline`);
     const { apiUrl, premiumToken } = this.source;

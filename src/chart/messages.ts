@@ -79,6 +79,12 @@ export type ChartInspection = {
   interpolatedDepthM: number | null;
 };
 
+/** A PMTiles archive of the tile `z/x/y` of `tileSet` and its descendants down to `maxZoom`. */
+export type TileBlock = { tileSet: string; z: number; x: number; y: number; maxZoom: number; sha256: string };
+
+/** A downloaded region: every block that the chart has within `bounds`. */
+export type StoredRegion = { bounds: Bounds; blocks: readonly TileBlock[] };
+
 export type AppMessage =
   | { type: "setSource"; source: ChartSource }
   | { type: "setAppearance"; appearance: ChartAppearance }
@@ -98,7 +104,11 @@ export type AppMessage =
       upserts: readonly OverlayShape[];
       removedIds: readonly string[];
     }
-  | { type: "removeOverlay"; overlayId: string };
+  | { type: "removeOverlay"; overlayId: string }
+  /** The regions that the user may use now. Where two hold the same tile, the later one wins. */
+  | { type: "setRegions"; regions: readonly StoredRegion[] }
+  /** The reply to `readBlock`. `base64` is null if the block cannot be read. */
+  | { type: "blockRead"; requestId: number; base64: string | null };
 
 export type RendererMessage =
   /** The page has loaded, or reloaded, and holds no state. */
@@ -109,6 +119,8 @@ export type RendererMessage =
   /** Sent when it changes. `missing` means that a tile in view could be neither fetched nor read from a region. */
   | { type: "tileStatusChanged"; status: "loading" | "complete" | "missing" }
   | { type: "tap"; shape: ShapeReference | null; inspection: ChartInspection }
+  /** Asks for a byte range of a stored block. The range may extend past the block's end. */
+  | { type: "readBlock"; requestId: number; sha256: string; offset: number; length: number }
   | { type: "longPress"; inspection: ChartInspection }
   /** The renderer moves the dragged shape itself. `move` is sent at most 20 times a second. */
   | { type: "drag"; shape: ShapeReference; position: Position; phase: "move" | "end" };
