@@ -14,8 +14,9 @@ const (
 	// A hump or hole must differ from its surroundings by minReliefM and by minReliefFraction of their depth.
 	minReliefM        = 1.8
 	minReliefFraction = 0.15
-	// minClosureM is the change of depth that a hump or hole must show in every direction.
-	minClosureM = 0.6
+	// In every direction, the depth must change by minClosureM and by minClosureFraction of the relief.
+	minClosureM        = 0.9
+	minClosureFraction = 0.25
 
 	minDropM        = 3
 	minDropFraction = 0.3
@@ -46,8 +47,12 @@ func (f *finder) detectExtremum(x, y float64, kind Kind) {
 	}
 	changesM := f.measureChangesM(x, y, depthM, direction)
 	reliefM := getMedian(changesM)
+	if kind == Hole {
+		// Most rays from a hole end on a shore or a shoal; its rim is where they rise least.
+		reliefM = slices.Sorted(slices.Values(changesM))[rayCount/4]
+	}
 	surroundingDepthM := depthM + direction*reliefM
-	if depthM <= 0 || surroundingDepthM <= 0 || slices.Min(changesM) < minClosureM ||
+	if depthM <= 0 || surroundingDepthM <= 0 || slices.Min(changesM) < max(minClosureM, minClosureFraction*reliefM) ||
 		reliefM < max(minReliefM, minReliefFraction*surroundingDepthM) {
 		return
 	}

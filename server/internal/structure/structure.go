@@ -53,7 +53,7 @@ func (s Structure) getDepthRangeM() (minM, maxM float64) {
 	return min(*s.DepthM, s.SurroundingDepthM), max(*s.DepthM, s.SurroundingDepthM)
 }
 
-var kindWeights = map[Kind]float64{Ledge: 1.2, Shoal: 1.1, Hump: 1, Hole: 0.9, DropOff: 0.7, Wreck: 1, Reef: 1.6}
+var kindWeights = map[Kind]float64{Ledge: 1.2, Shoal: 1.1, Hump: 1, Hole: 0.9, DropOff: 0.7, Wreck: 1.5, Reef: 2}
 
 // computeScore favours a large change of depth, a charted name and a rocky bottom, and demotes what dries.
 func computeScore(s Structure) float64 {
@@ -74,6 +74,10 @@ func computeScore(s Structure) float64 {
 	}
 	if s.Bottom == "rock" || s.Bottom == "coral" {
 		score *= 1.1
+	}
+	if s.DepthM == nil {
+		// A wreck of unknown depth is seldom well located.
+		score *= 0.85
 	}
 	if minM <= 0 {
 		score *= 0.6

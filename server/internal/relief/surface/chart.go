@@ -1,7 +1,6 @@
 package surface
 
 import (
-	"cmp"
 	"math"
 	"slices"
 
@@ -124,8 +123,9 @@ func (g *Grid) addSample(x, y float64, depthM, weight float32, owner uint16) *Pi
 
 // fillPolygon calls visit for each pixel whose centre is inside polygon, by the even-odd rule.
 func (g *Grid) fillPolygon(polygon orb.Polygon, visit func(*Pixel)) {
-	type crossing struct{ row, column int }
-	var crossings []crossing
+	// A crossing is row * rowStride + column, where column may equal GridSize.
+	const rowStride = GridSize + 1
+	var crossings []int
 	toPixelIndex := func(coordinate float64) int { return int(math.Ceil(min(max(coordinate-0.5, 0), GridSize))) }
 	bound := getWorldBound(g.Tile)
 	north, south := bound.Min[1], bound.Max[1]
@@ -142,15 +142,15 @@ func (g *Grid) fillPolygon(polygon orb.Polygon, visit func(*Pixel)) {
 			endX, endY := g.ToGrid(end)
 			for row, endRow := toPixelIndex(startY), toPixelIndex(endY); row < endRow; row++ {
 				x := startX + (endX-startX)*(float64(row)+0.5-startY)/(endY-startY)
-				crossings = append(crossings, crossing{row, toPixelIndex(x)})
+				crossings = append(crossings, row*rowStride+toPixelIndex(x))
 			}
 		}
 	}
-	slices.SortFunc(crossings, func(a, b crossing) int { return cmp.Or(a.row-b.row, a.column-b.column) })
+	slices.Sort(crossings)
 	for index := 1; index < len(crossings); index += 2 {
-		start, end := crossings[index-1], crossings[index]
-		for column := start.column; column < end.column; column++ {
-			visit(&g.Pixels[start.row*GridSize+column])
+		row := crossings[index] / rowStride
+		for pixelIndex := crossings[index-1] - row; pixelIndex < crossings[index]-row; pixelIndex++ {
+			visit(&g.Pixels[pixelIndex])
 		}
 	}
 }

@@ -4,11 +4,13 @@ const (
 	// tension blends minimum curvature (0), which is smooth but overshoots, with a membrane (1), which has cusps.
 	tension = 0.1
 	// sweepCount is the number of relaxation passes at each zoom.
-	sweepCount = 24
+	sweepCount = 20
 	// overRelaxation speeds up convergence; it must be below 2.
 	overRelaxation = 1.5
 	// colorCount is the number of pixel classes such that no two pixels of one class share a stencil.
 	colorCount = 5
+	// maxExtrapolationZoom is the last zoom at which uncharted pixels are relaxed. Later zooms change little there.
+	maxExtrapolationZoom = 11
 )
 
 // inheritDepths sets every depth from parent by quadratic B-spline subdivision.
@@ -31,7 +33,9 @@ func (g *Grid) applySamples() {
 		pixel := &g.Pixels[index]
 		isFixed := true
 		switch {
-		case pixel.maxZoom < zoom && pixel.Cover != Uncharted:
+		case pixel.Cover == Uncharted:
+			isFixed = zoom > maxExtrapolationZoom
+		case pixel.maxZoom < zoom:
 			// The inherited depth stays, so that it matches an adjacent tile that the client enlarges.
 		case pixel.sampleWeight > 0:
 			pixel.DepthM = clamp(pixel.DepthM+pixel.residualSumM/pixel.sampleWeight, pixel.minM, pixel.maxM)
