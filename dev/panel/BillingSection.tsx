@@ -1,0 +1,5 @@
+import type { StandIns } from "@dev/standIns";
+
+export function BillingSection(_props: { standIns: StandIns }) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { StandIns } from "@dev/standIns";
+
+export function PlotterSection(_props: { standIns: StandIns }) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { Screen } from "@/ui/Screen";
+
+export function AccountScreen() {
+  return <Screen title="Account">{null}</Screen>;
+}

@@ -1,0 +1,4 @@
+/** Null while signed out. */
+export function useSessionToken(): string | null {
+  return null;
+}

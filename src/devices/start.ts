@@ -1,0 +1,2 @@
+/** Restores the devices and their pairings. */
+export async function startDevices(): Promise<void> {}

@@ -1,0 +1,5 @@
+import { Sheet } from "@/ui/Sheet";
+
+export function DiscoverSheet() {
+  return <Sheet title="Discover" />;
+}

@@ -1,0 +1,2 @@
+/** Recovers from an interrupted import. */
+export async function startGpx(): Promise<void> {}

@@ -1,0 +1,5 @@
+import { Sheet } from "@/ui/Sheet";
+
+export function LayersSheet() {
+  return <Sheet title="Layers" />;
+}

@@ -1,0 +1,4 @@
+/** The FloatingButton under the zoom control. */
+export function PositionButton() {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** A FloatingCard at the top of the chart. */
+export function SpeedCard() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { Screen } from "@/ui/Screen";
+
+export function OfflineRegionsScreen() {
+  return <Screen title="Offline">{null}</Screen>;
+}

@@ -1,0 +1,2 @@
+/** Starts listening to the store. */
+export async function startBilling(): Promise<void> {}

@@ -1,0 +1,4 @@
+/** Draws the active route. */
+export function ActiveRouteLayer() {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** Card. */
+export function NavigationCard() {
+  return null;
+}

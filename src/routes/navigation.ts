@@ -1,0 +1,2 @@
+/** Restores the active route. */
+export async function loadNavigation(): Promise<void> {}

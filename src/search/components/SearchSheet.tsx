@@ -1,0 +1,5 @@
+import { Sheet } from "@/ui/Sheet";
+
+export function SearchSheet() {
+  return <Sheet title="Search" />;
+}

@@ -1,0 +1,2 @@
+/** Starts cloud sync. It must not wait for the network. */
+export async function startSync(): Promise<void> {}

@@ -1,0 +1,4 @@
+/** Draws vessels. What it renders appears below the cards at the top of the chart. */
+export function TrafficLayer() {
+  return null;
+}

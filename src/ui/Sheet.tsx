@@ -1,0 +1,147 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useFocusEffect } from "expo-router";
+import X from "lucide-react-native/icons/x";
+import { type ReactNode, useCallback, useEffect, useState } from "react";
+import { BackHandler, type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { IconButton } from "@/ui/IconButton";
+import { closeSheet, IsInsideSheetContext, sheetState } from "@/ui/sheets";
+import { Text } from "@/ui/Text";
+import { GUTTER, RADIUS, useTheme } from "@/ui/theme";
+
+const SIDE_PANEL_WIDTH = 390;
+const MIN_SIDE_PANEL_WINDOW_WIDTH = 560;
+const HANDLE_HEIGHT = 14;
+/** The share of the window that a sheet takes at first; the user can drag a longer one higher. */
+const HEIGHT_SHARES = { half: 0.52, tall: 0.78, full: 1 };
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  /** The height at first, at most. `full` is fixed, whatever the content. */
+  size?: keyof typeof HEIGHT_SHARES;
+  /** Replaces closeSheet for the close button and Android's Back, and turns swipe-to-close off. */
+  onClose?(): void;
+  headerAction?: ReactNode;
+  /** Stays visible above the scrolling content. */
+  header?: ReactNode;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
+  children?: ReactNode;
+};
+
+function useLayoutHeight(): [number, (event: LayoutChangeEvent) => void] {
+  const [height, setHeight] = useState(0);
+  // A sheet under another screen can report a height of zero.
+  return [height, ({ nativeEvent: { layout } }) => setHeight((previous) => Math.ceil(layout.height) || previous)];
+}
+
+/** A sheet above the chart that fits its content; a side panel in a wide window. Children are stacked with a gap. */
+export function Sheet({ title, subtitle, size = "tall", onClose, headerAction, header, footer, children }: Props) {
+  const { colors } = useTheme();
+  const windowSize = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const [headerHeight, measureHeader] = useLayoutHeight();
+  const [contentHeight, measureContent] = useLayoutHeight();
+  const [footerHeight, measureFooter] = useLayoutHeight();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const close = onClose ?? closeSheet;
+
+  const isSidePanel = windowSize.width >= MIN_SIDE_PANEL_WINDOW_WIDTH;
+  const topInset = insets.top + 8;
+  const maxHeight = windowSize.height - topInset;
+  const fixedHeight = HANDLE_HEIGHT + headerHeight + footerHeight;
+  const fullHeight = size === "full" ? maxHeight : Math.min(maxHeight, fixedHeight + contentHeight);
+  const preferredHeight = Math.round(Math.max(windowSize.height * HEIGHT_SHARES[size], fixedHeight + 140));
+  const hasTwoStops = !isSidePanel && fullHeight > preferredHeight + 48;
+  const restingHeight = hasTwoStops ? preferredHeight : fullHeight;
+  const panelWidth = Math.min(SIDE_PANEL_WIDTH, windowSize.width * 0.55);
+  const panelLeft = insets.left + GUTTER.small;
+  const isMeasured = headerHeight > 0 && footerHeight > 0;
+
+  useEffect(() => {
+    if (!isMeasured) return;
+    sheetState.coveredPt = isSidePanel ? { bottom: 0, left: panelLeft + panelWidth } : { bottom: restingHeight, left: 0 };
+  }, [isMeasured, isSidePanel, panelLeft, panelWidth, restingHeight]);
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        close();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [close]),
+  );
+
+  return (
+    <BottomSheet
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      snapPoints={hasTwoStops ? [restingHeight, fullHeight] : [restingHeight]}
+      enableDynamicSizing={false}
+      enablePanDownToClose={!onClose}
+      onClose={close}
+      onChange={(index) => setIsExpanded(index === 1)}
+      topInset={topInset}
+      keyboardBlurBehavior="restore"
+      handleComponent={SheetHandle}
+      backgroundComponent={null}
+      style={[styles.sheet, { backgroundColor: colors.background, boxShadow: `0 -2px 16px ${colors.shadow}` }]}
+      containerStyle={isSidePanel && { left: panelLeft, width: panelWidth }}
+    >
+      <IsInsideSheetContext value>
+        {/* At the lower stop the box is shortened, so that the footer stays on screen. */}
+        <View role="dialog" aria-label={title} style={[styles.fill, hasTwoStops && !isExpanded && { maxHeight: restingHeight - HANDLE_HEIGHT }]}>
+          <View onLayout={measureHeader} style={styles.header}>
+            <View style={styles.titleRow}>
+              <View style={styles.titles}>
+                <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+                  {title}
+                </Text>
+                {!!subtitle && (
+                  <Text variant="secondary" maxFontSizeMultiplier={1.3}>
+                    {subtitle}
+                  </Text>
+                )}
+              </View>
+              {headerAction}
+              <IconButton icon={X} label="Close" color="text" background="separator" onPress={close} />
+            </View>
+            {header}
+          </View>
+          <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+            <View onLayout={measureContent} style={styles.content}>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+          <View onLayout={measureFooter} style={[styles.footer, { paddingTop: footer ? GUTTER.small : 0, paddingBottom: Math.max(insets.bottom, GUTTER.large) }]}>
+            {footer}
+          </View>
+        </View>
+      </IsInsideSheetContext>
+    </BottomSheet>
+  );
+}
+
+function SheetHandle() {
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.grip, { backgroundColor: useTheme().colors.secondaryText }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sheet: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  handle: { height: HANDLE_HEIGHT, alignItems: "center", justifyContent: "flex-end" },
+  grip: { width: 36, height: 5, borderRadius: 3, opacity: 0.4 },
+  header: { paddingHorizontal: GUTTER.large, paddingBottom: GUTTER.small, gap: 8 },
+  titleRow: { flexDirection: "row", alignItems: "flex-start", marginRight: -5 },
+  titles: { flex: 1, gap: 1, paddingTop: 7 },
+  content: { paddingHorizontal: GUTTER.large, gap: GUTTER.small },
+  footer: { paddingHorizontal: GUTTER.large, gap: 8 },
+});

@@ -1,0 +1,4 @@
+/** Draws waypoints. */
+export function WaypointLayer() {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** Draws the overlay. What it renders (legend, time slider) appears above the toolbar. */
+export function WeatherLayer() {
+  return null;
+}

@@ -1,0 +1,2 @@
+/** Restores the forecast cache. */
+export async function startWeather(): Promise<void> {}
