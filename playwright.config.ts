@@ -19,6 +19,7 @@ export default defineConfig({
     baseURL: PREVIEW_URL,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    reducedMotion: "reduce",
     locale: "en-US",
     timezoneId: "America/New_York",
     actionTimeout: 30_000,
@@ -30,6 +31,10 @@ export default defineConfig({
   },
   projects: [
     { name: "e2e", testDir: "tests/e2e" },
-    { name: "screenshots", testDir: "tests/screenshots", use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) } },
+    {
+      name: "screenshots",
+      testDir: "tests/screenshots",
+      use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
+    },
   ],
 });

@@ -49,12 +49,16 @@ function getHost(): string {
 
 async function launch(): Promise<void> {
   console.log("Building the server…");
-  const server = superviseChild(startDevServer({ ...resolveDirectorySettings(), HOST: options.lan ? "0.0.0.0" : "127.0.0.1", PORT: apiPort }));
+  const server = superviseChild(
+    startDevServer({ ...resolveDirectorySettings(), HOST: options.lan ? "0.0.0.0" : "127.0.0.1", PORT: apiPort }),
+  );
   await waitUntilReady(`http://127.0.0.1:${apiPort}/healthz`, server);
   console.log(`\nAPI: http://${getHost()}:${apiPort}`);
   if (options["server-only"]) return;
   await waitUntilReady(`http://localhost:${previewPort}/status`, superviseChild(startPreview()));
-  console.log(`\nOpen Leadline at http://${getHost()}:${previewPort} (best in a phone-sized window). Ctrl-C stops everything.\n`);
+  console.log(
+    `\nOpen Leadline at http://${getHost()}:${previewPort} (best in a phone-sized window). Ctrl-C stops everything.\n`,
+  );
 }
 
 process.on("SIGINT", stopChildren).on("SIGTERM", stopChildren);

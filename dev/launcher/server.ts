@@ -23,7 +23,13 @@ export function startDevServer(environment: Record<string, string>): ChildProces
 /** Resolves once `url` answers 200. Rejects if `child` exits first. */
 export async function waitUntilReady(url: string, child: ChildProcess): Promise<void> {
   while (child.exitCode === null && child.signalCode === null) {
-    if (await fetch(url).then((response) => response.ok, () => false)) return;
+    if (
+      await fetch(url).then(
+        (response) => response.ok,
+        () => false,
+      )
+    )
+      return;
     await delay(200);
   }
   throw new Error(`process exited before ${url} was ready`);

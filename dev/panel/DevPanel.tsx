@@ -19,7 +19,10 @@ export function DevPanel({ standIns }: { standIns: StandIns }) {
   return (
     <View style={styles.container}>
       {isOpen && (
-        <ScrollView style={[styles.panel, { backgroundColor: colors.background }]} contentContainerStyle={styles.sections}>
+        <ScrollView
+          style={[styles.panel, { backgroundColor: colors.background }]}
+          contentContainerStyle={styles.sections}
+        >
           <BoatSection standIns={standIns} />
           <PhoneSection standIns={standIns} />
           <AccountSection standIns={standIns} />
@@ -28,7 +31,11 @@ export function DevPanel({ standIns }: { standIns: StandIns }) {
           <RegionSection standIns={standIns} />
         </ScrollView>
       )}
-      <Touchable aria-label="Dev panel" onPress={() => setIsOpen(!isOpen)} style={[styles.tab, { backgroundColor: colors.inverse }]}>
+      <Touchable
+        aria-label="Dev panel"
+        onPress={() => setIsOpen(!isOpen)}
+        style={[styles.tab, { backgroundColor: colors.inverse }]}
+      >
         <Text variant="caption" color="onInverse">
           {isOpen ? "‹" : "›"}
         </Text>
@@ -38,8 +45,25 @@ export function DevPanel({ standIns }: { standIns: StandIns }) {
 }
 
 const styles = StyleSheet.create({
-  container: { position: "absolute", top: 0, bottom: 0, left: 0, maxWidth: "100%", flexDirection: "row", pointerEvents: "box-none" },
+  container: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    left: 0,
+    maxWidth: "100%",
+    flexDirection: "row",
+    pointerEvents: "box-none",
+  },
   panel: { width: 340, flexShrink: 1, boxShadow: "0 0 24px rgba(0, 0, 0, 0.3)" },
   sections: { padding: 12, gap: 16 },
-  tab: { alignSelf: "center", width: 12, height: 48, opacity: 0.55, borderTopRightRadius: 8, borderBottomRightRadius: 8, alignItems: "center", justifyContent: "center" },
+  tab: {
+    alignSelf: "center",
+    width: 12,
+    height: 48,
+    opacity: 0.55,
+    borderTopRightRadius: 8,
+    borderBottomRightRadius: 8,
+    alignItems: "center",
+    justifyContent: "center",
+  },
 });

@@ -16,16 +16,31 @@ export function PhoneSection({ standIns: { clock, network, storage } }: { standI
 
   function advanceClocks(durationMs: number) {
     clock.advance(durationMs);
-    apiClient.put("/dev/clock", { offsetMs: clock.getOffsetMs() }).catch(() => showError("The server’s clock was not moved."));
+    apiClient
+      .put("/dev/clock", { offsetMs: clock.getOffsetMs() })
+      .catch(() => showError("The server’s clock was not moved."));
   }
 
   return (
     <RowGroup title={`Phone · ${formatDate(nowMs, Date.now())} ${formatTime(nowMs)}`}>
-      <SwitchRow title="Airplane mode" isOn={!isOnline} onChange={(isOn) => Object.assign(network.state, { isOnline: !isOn })} />
+      <SwitchRow
+        title="Airplane mode"
+        isOn={!isOnline}
+        onChange={(isOn) => Object.assign(network.state, { isOnline: !isOn })}
+      />
       <SwitchRow title="Wi-Fi" isOn={isWifi} onChange={(isOn) => Object.assign(network.state, { isWifi: isOn })} />
-      <SwitchRow title="Storage is full" isOn={isFull} onChange={(isOn) => Object.assign(storage.state, { isFull: isOn })} />
+      <SwitchRow
+        title="Storage is full"
+        isOn={isFull}
+        onChange={(isOn) => Object.assign(storage.state, { isFull: isOn })}
+      />
       {Object.entries(CLOCK_STEPS).map(([label, durationMs]) => (
-        <Row key={label} color="accent" title={`Advance the clock ${label}`} onPress={() => advanceClocks(durationMs)} />
+        <Row
+          key={label}
+          color="accent"
+          title={`Advance the clock ${label}`}
+          onPress={() => advanceClocks(durationMs)}
+        />
       ))}
     </RowGroup>
   );

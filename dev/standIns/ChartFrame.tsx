@@ -9,7 +9,11 @@ export function ChartFrame({ ref, html, backgroundColor, onMessage }: ChartHostP
   const frameRef = useRef<HTMLIFrameElement>(null);
   const page = useMemo(() => html.replace("<head>", `<head>${BRIDGE_SCRIPT}`), [html]);
   const handleMessage = useEffectEvent(onMessage);
-  useImperativeHandle(ref, () => ({ postMessage: (json) => frameRef.current?.contentWindow?.postMessage(json, "*") }), []);
+  useImperativeHandle(
+    ref,
+    () => ({ postMessage: (json) => frameRef.current?.contentWindow?.postMessage(json, "*") }),
+    [],
+  );
 
   useEffect(() => {
     const listener = (event: MessageEvent<string>) => {
@@ -19,5 +23,14 @@ export function ChartFrame({ ref, html, backgroundColor, onMessage }: ChartHostP
     return () => window.removeEventListener("message", listener);
   }, []);
 
-  return <iframe ref={frameRef} title="Chart" name="chart" sandbox="allow-scripts" srcDoc={page} style={{ width: "100%", height: "100%", border: 0, backgroundColor }} />;
+  return (
+    <iframe
+      ref={frameRef}
+      title="Chart"
+      name="chart"
+      sandbox="allow-scripts"
+      srcDoc={page}
+      style={{ width: "100%", height: "100%", border: 0, backgroundColor }}
+    />
+  );
 }

@@ -10,7 +10,10 @@ const MOVE_DURATION_MS = 450;
 export const DETAIL_ZOOM = 14;
 
 /** `viewport` follows every move; `settledViewport` changes only when a move ends. */
-export const viewportState = proxy<{ viewport: Viewport | null; settledViewport: Viewport | null }>({ viewport: null, settledViewport: null });
+export const viewportState = proxy<{ viewport: Viewport | null; settledViewport: Viewport | null }>({
+  viewport: null,
+  settledViewport: null,
+});
 
 /** Stored, so that the next launch restores the view. */
 export const lastViewState = proxy<{ camera: Camera | null }>({ camera: null });
@@ -42,7 +45,11 @@ function sendInsets(): void {
 }
 
 /** `camera.center` lands in the middle of the part of the chart that no sheet or control covers. */
-export function moveCamera(camera: Partial<Camera>, durationMs = MOVE_DURATION_MS, { ignoresInsets = false } = {}): void {
+export function moveCamera(
+  camera: Partial<Camera>,
+  durationMs = MOVE_DURATION_MS,
+  { ignoresInsets = false } = {},
+): void {
   if (ignoresInsets) sendToRenderer({ type: "setInsets", insets: NO_INSETS });
   else sendInsets();
   sendToRenderer({ type: "moveCamera", camera, durationMs });
@@ -50,7 +57,10 @@ export function moveCamera(camera: Partial<Camera>, durationMs = MOVE_DURATION_M
 
 /** Centres on `center`, and zooms in if the chart shows less detail than `minZoom`. */
 export function showPosition(center: Position, minZoom = DETAIL_ZOOM): void {
-  moveCamera({ center: { lat: center.lat, lon: center.lon }, zoom: Math.max(minZoom, viewportState.viewport?.zoom ?? 0) });
+  moveCamera({
+    center: { lat: center.lat, lon: center.lon },
+    zoom: Math.max(minZoom, viewportState.viewport?.zoom ?? 0),
+  });
 }
 
 export function fitPositions(positions: readonly Position[]): void {

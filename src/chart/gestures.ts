@@ -39,7 +39,11 @@ export function dispatchGesture(message: RendererMessage, defaults: DefaultGestu
   const toolHandler = toolHandlers.at(-1);
   if (toolHandler) {
     const pressedShape = shape && getShape(shape);
-    toolHandler({ position: pressedShape && "position" in pressedShape ? pressedShape.position : inspection.position, shape, inspection });
+    toolHandler({
+      position: pressedShape && "position" in pressedShape ? pressedShape.position : inspection.position,
+      shape,
+      inspection,
+    });
   } else if (message.type === "longPress") {
     defaults.onLongPress(inspection.position);
   } else if (shape) {

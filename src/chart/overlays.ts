@@ -29,7 +29,12 @@ const overlays = new Map<string, Overlay>();
 const handlersByOverlayId = new Map<string, ShapeHandlers>();
 
 /** Sends a change to the renderer, and keeps the result so that a reloaded page can be restored. */
-export function patchOverlay(overlayId: string, options: OverlayOptions, upserts: readonly OverlayShape[], removedIds: readonly string[] = []): void {
+export function patchOverlay(
+  overlayId: string,
+  options: OverlayOptions,
+  upserts: readonly OverlayShape[],
+  removedIds: readonly string[] = [],
+): void {
   const shapes = overlays.get(overlayId)?.shapes ?? new Map<string, OverlayShape>();
   overlays.set(overlayId, { options, shapes });
   const existingRemovedIds = removedIds.filter((id) => shapes.delete(id));
@@ -46,7 +51,12 @@ export function setOverlay(overlayId: string, options: OverlayOptions, shapes: r
     const previous = previousShapes.get(shape.id);
     return previous !== shape && JSON.stringify(previous) !== JSON.stringify(shape);
   });
-  patchOverlay(overlayId, options, changedShapes, [...previousShapes.keys()].filter((id) => !ids.has(id)));
+  patchOverlay(
+    overlayId,
+    options,
+    changedShapes,
+    [...previousShapes.keys()].filter((id) => !ids.has(id)),
+  );
 }
 
 export function removeOverlay(overlayId: string): void {
@@ -71,15 +81,25 @@ export function useShapeHandlers(overlayId: string, { onTap, onDrag }: ShapeHand
   const handleTap = useEffectEvent((shapeId: string) => onTap?.(shapeId));
   const handleDrag = useEffectEvent<NonNullable<ShapeHandlers["onDrag"]>>((...drag) => onDrag?.(...drag));
   useEffect(() => {
-    handlersByOverlayId.set(overlayId, { onTap: (shapeId) => handleTap(shapeId), onDrag: (...drag) => handleDrag(...drag) });
+    handlersByOverlayId.set(overlayId, {
+      onTap: (shapeId) => handleTap(shapeId),
+      onDrag: (...drag) => handleDrag(...drag),
+    });
     return () => void handlersByOverlayId.delete(overlayId);
   }, [overlayId]);
 }
 
 /** Draws `shapes` on the chart while the component is mounted. */
-export function useChartOverlay(overlayId: string, shapes: readonly OverlayShape[], { zIndex, isClustered, ...handlers }: Omit<OverlayOptions, "isTappable"> & ShapeHandlers): void {
+export function useChartOverlay(
+  overlayId: string,
+  shapes: readonly OverlayShape[],
+  { zIndex, isClustered, ...handlers }: Omit<OverlayOptions, "isTappable"> & ShapeHandlers,
+): void {
   const isTappable = handlers.onTap !== undefined;
   useShapeHandlers(overlayId, handlers);
-  useEffect(() => setOverlay(overlayId, { zIndex, isClustered, isTappable }, shapes), [overlayId, zIndex, isClustered, isTappable, shapes]);
+  useEffect(
+    () => setOverlay(overlayId, { zIndex, isClustered, isTappable }, shapes),
+    [overlayId, zIndex, isClustered, isTappable, shapes],
+  );
   useEffect(() => () => removeOverlay(overlayId), [overlayId]);
 }

@@ -6,9 +6,14 @@ function roundDownToStep(value: number): number {
 }
 
 /** Returns the longest round distance that fits in `maxLengthM`. */
-export function getScale(maxLengthM: number, units: UnitSystem, shortUnit: DepthUnit): { label: string; lengthM: number } {
+export function getScale(
+  maxLengthM: number,
+  units: UnitSystem,
+  shortUnit: DepthUnit,
+): { label: string; lengthM: number } {
   const longUnit = DISTANCE_UNITS[units];
-  const { symbol, meters } = maxLengthM >= longUnit.meters / 10 ? longUnit : { symbol: shortUnit, meters: METERS_PER_DEPTH_UNIT[shortUnit] };
+  const { symbol, meters } =
+    maxLengthM >= longUnit.meters / 10 ? longUnit : { symbol: shortUnit, meters: METERS_PER_DEPTH_UNIT[shortUnit] };
   const value = roundDownToStep(maxLengthM / meters);
   return { label: `${value} ${symbol}`, lengthM: value * meters };
 }

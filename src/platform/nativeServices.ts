@@ -19,7 +19,8 @@ import { createNativeSystem } from "@/platform/system";
 
 export function createNativeServices(): Services {
   const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
-  if (typeof apiUrl !== "string") throw new Error("extra.apiUrl is missing from the app config; set API_URL when building");
+  if (typeof apiUrl !== "string")
+    throw new Error("extra.apiUrl is missing from the app config; set API_URL when building");
   return {
     apiUrl,
     alarm: createNativeAlarm(),

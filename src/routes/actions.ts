@@ -5,5 +5,11 @@ import { settingsState } from "@/settings/state";
 
 /** Stores a route that was not computed by the router, such as one converted from a track. */
 export function createRoute(name: string, points: readonly RoutePoint[]): Promise<Route> {
-  return routeStore.create({ name, points, lengthM: getPathLengthM(points), autoRouted: false, cruiseSpeedKn: settingsState.cruiseSpeedKn });
+  return routeStore.create({
+    name,
+    points,
+    lengthM: getPathLengthM(points),
+    autoRouted: false,
+    cruiseSpeedKn: settingsState.cruiseSpeedKn,
+  });
 }

@@ -22,7 +22,8 @@ import { startWeather } from "@/weather/start";
 async function startFeatures(startFunctions: (() => Promise<void>)[]): Promise<void> {
   const results = await Promise.allSettled(startFunctions.map((startFeature) => startFeature()));
   for (const result of results) {
-    if (result.status === "rejected") showError("Part of Leadline didn’t start. Close the app and open it again.", result.reason);
+    if (result.status === "rejected")
+      showError("Part of Leadline didn’t start. Close the app and open it again.", result.reason);
   }
 }
 

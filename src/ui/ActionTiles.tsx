@@ -15,7 +15,11 @@ export function ActionTiles({ actions }: { actions: readonly TileAction[] }) {
       {actions.map(({ label, icon, onPress }, index) => {
         const foreground = index === 0 ? "onAccent" : "accent";
         return (
-          <Touchable key={label} onPress={() => onPress()} style={[styles.tile, { backgroundColor: index === 0 ? colors.accent : colors.card }]}>
+          <Touchable
+            key={label}
+            onPress={() => onPress()}
+            style={[styles.tile, { backgroundColor: index === 0 ? colors.accent : colors.card }]}
+          >
             <Icon glyph={icon} color={foreground} />
             <Text variant="caption" color={foreground} maxFontSizeMultiplier={1.3} style={styles.label}>
               {label}
@@ -29,6 +33,14 @@ export function ActionTiles({ actions }: { actions: readonly TileAction[] }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: 8 },
-  tile: { flex: 1, minHeight: 62, paddingVertical: 8, gap: 3, borderRadius: RADIUS.card, alignItems: "center", justifyContent: "center" },
+  tile: {
+    flex: 1,
+    minHeight: 62,
+    paddingVertical: 8,
+    gap: 3,
+    borderRadius: RADIUS.card,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   label: { textAlign: "center" },
 });

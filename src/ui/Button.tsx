@@ -34,7 +34,11 @@ export function Button({ label, onPress, variant = "primary", icon, isDisabled, 
       onPress={() => onPress()}
       style={[styles.button, background ? { backgroundColor: colors[background] } : styles.plain]}
     >
-      {isBusy ? <ActivityIndicator aria-hidden color={colors[foreground]} /> : icon && <Icon glyph={icon} color={foreground} size={20} />}
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors[foreground]} />
+      ) : (
+        icon && <Icon glyph={icon} color={foreground} size={20} />
+      )}
       <Text variant="headline" color={foreground} style={styles.label}>
         {label}
       </Text>

@@ -7,7 +7,9 @@ import { GUTTER, RADIUS, useFloatingStyle, useTheme } from "@/ui/theme";
 type Props = { children: ReactNode; style?: StyleProp<ViewStyle> };
 
 export function Card({ children, style }: Props) {
-  return <View style={[styles.card, styles.padded, { backgroundColor: useTheme().colors.card }, style]}>{children}</View>;
+  return (
+    <View style={[styles.card, styles.padded, { backgroundColor: useTheme().colors.card }, style]}>{children}</View>
+  );
 }
 
 /** A card above the chart, such as the recording card. */

@@ -16,7 +16,13 @@ export function SegmentedControl<T extends string | number>({ label, options, va
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable key={option.value} role="radio" aria-checked={isSelected} onPress={() => onChange(option.value)} style={styles.segment}>
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
             <View style={[styles.segmentFace, isSelected && { backgroundColor: colors.card }]}>
               <Text variant="label" maxFontSizeMultiplier={1.4} style={!isSelected && styles.unselected}>
                 {option.label}
@@ -33,12 +39,23 @@ export function SegmentedControl<T extends string | number>({ label, options, va
 export function Chips<T extends string | number>({ label, options, value, onChange }: Props<T>) {
   const { colors } = useTheme();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.chipScroller}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.chipScroller}
+    >
       <View role="radiogroup" aria-label={label} style={styles.chips}>
         {options.map((option) => {
           const isSelected = option.value === value;
           return (
-            <Touchable key={option.value} role="radio" aria-checked={isSelected} onPress={() => onChange(option.value)} style={styles.chip}>
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onChange(option.value)}
+              style={styles.chip}
+            >
               <View style={[styles.chipFace, { backgroundColor: isSelected ? colors.accent : colors.card }]}>
                 <Text variant="label" color={isSelected ? "onAccent" : "text"}>
                   {option.label}

@@ -26,7 +26,10 @@ export function Notice({ tone = "info", title, detail, icon, action }: Props) {
   const { colors } = useTheme();
   const { icon: defaultIcon, foreground, background } = TONES[tone];
   return (
-    <View role={tone === "danger" ? "alert" : "status"} style={[styles.notice, { backgroundColor: colors[background] }]}>
+    <View
+      role={tone === "danger" ? "alert" : "status"}
+      style={[styles.notice, { backgroundColor: colors[background] }]}
+    >
       <Icon glyph={icon ?? defaultIcon} color={foreground} size={20} />
       <View style={styles.texts}>
         <Text variant="label" color={foreground}>
@@ -67,5 +70,13 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2, paddingTop: 1 },
   action: { minHeight: TOUCH_TARGET, marginBottom: -10, marginTop: -4, justifyContent: "center" },
   actionLabel: { textDecorationLine: "underline" },
-  badge: { flexDirection: "row", alignItems: "center", alignSelf: "flex-start", gap: 4, paddingHorizontal: 9, paddingVertical: 4, borderRadius: 12 },
+  badge: {
+    flexDirection: "row",
+    alignItems: "center",
+    alignSelf: "flex-start",
+    gap: 4,
+    paddingHorizontal: 9,
+    paddingVertical: 4,
+    borderRadius: 12,
+  },
 });

@@ -67,9 +67,20 @@ type SwitchRowProps = Pick<Props, "title" | "subtitle" | "icon"> & { isOn: boole
 export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps) {
   const { colors } = useTheme();
   return (
-    <Touchable role="switch" aria-checked={isOn} aria-label={content.title} onPress={() => onChange(!isOn)} style={styles.row}>
+    <Touchable
+      role="switch"
+      aria-checked={isOn}
+      aria-label={content.title}
+      onPress={() => onChange(!isOn)}
+      style={styles.row}
+    >
       <RowContent {...content} />
-      <View style={[styles.track, isOn ? { backgroundColor: colors.accent, alignItems: "flex-end" } : { backgroundColor: colors.separator }]}>
+      <View
+        style={[
+          styles.track,
+          isOn ? { backgroundColor: colors.accent, alignItems: "flex-end" } : { backgroundColor: colors.separator },
+        ]}
+      >
         <View style={[styles.thumb, { backgroundColor: colors.onAccent, boxShadow: `0 1px 3px ${colors.shadow}` }]} />
       </View>
     </Touchable>

@@ -28,7 +28,15 @@ export function goBack(): void {
 }
 
 /** A full screen with a large title. Children are stacked with the standard gap. */
-export function Screen({ title, backLabel = "Back", onBack = goBack, headerAction, footer, isScrollable = true, children }: Props) {
+export function Screen({
+  title,
+  backLabel = "Back",
+  onBack = goBack,
+  headerAction,
+  footer,
+  isScrollable = true,
+  children,
+}: Props) {
   const content = (
     <>
       {title !== undefined && (
@@ -55,7 +63,11 @@ export function Screen({ title, backLabel = "Back", onBack = goBack, headerActio
           {headerAction}
         </View>
         {isScrollable ? (
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, styles.scrollEnd]}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, styles.scrollEnd]}
+          >
             {content}
           </ScrollView>
         ) : (

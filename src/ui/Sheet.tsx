@@ -62,7 +62,9 @@ export function Sheet({ title, subtitle, size = "tall", onClose, headerAction, h
 
   useEffect(() => {
     if (!isMeasured) return;
-    sheetState.coveredPt = isSidePanel ? { bottom: 0, left: panelLeft + panelWidth } : { bottom: restingHeight, left: 0 };
+    sheetState.coveredPt = isSidePanel
+      ? { bottom: 0, left: panelLeft + panelWidth }
+      : { bottom: restingHeight, left: 0 };
   }, [isMeasured, isSidePanel, panelLeft, panelWidth, restingHeight]);
 
   useFocusEffect(
@@ -94,7 +96,11 @@ export function Sheet({ title, subtitle, size = "tall", onClose, headerAction, h
     >
       <IsInsideSheetContext value>
         {/* At the lower stop the box is shortened, so that the footer stays on screen. */}
-        <View role="dialog" aria-label={title} style={[styles.fill, hasTwoStops && !isExpanded && { maxHeight: restingHeight - HANDLE_HEIGHT }]}>
+        <View
+          role="dialog"
+          aria-label={title}
+          style={[styles.fill, hasTwoStops && !isExpanded && { maxHeight: restingHeight - HANDLE_HEIGHT }]}
+        >
           <View onLayout={measureHeader} style={styles.header}>
             <View style={styles.titleRow}>
               <View style={styles.titles}>
@@ -117,7 +123,13 @@ export function Sheet({ title, subtitle, size = "tall", onClose, headerAction, h
               {children}
             </View>
           </BottomSheetScrollView>
-          <View onLayout={measureFooter} style={[styles.footer, { paddingTop: footer ? GUTTER.small : 0, paddingBottom: Math.max(insets.bottom, GUTTER.large) }]}>
+          <View
+            onLayout={measureFooter}
+            style={[
+              styles.footer,
+              { paddingTop: footer ? GUTTER.small : 0, paddingBottom: Math.max(insets.bottom, GUTTER.large) },
+            ]}
+          >
             {footer}
           </View>
         </View>

@@ -35,5 +35,13 @@ export function StatRow({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   label: { flexDirection: "row", alignItems: "center", gap: 4 },
   unit: { fontWeight: "400" },
-  row: { flexGrow: 1, flexShrink: 1, flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: GUTTER.small, rowGap: 4 },
+  row: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: GUTTER.small,
+    rowGap: 4,
+  },
 });

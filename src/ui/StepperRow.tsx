@@ -26,11 +26,23 @@ export function StepperRow({ title, icon, value, valueText, step, min, max, onCh
   const higherValue = Math.min(max, (Math.floor(value / step + TOLERANCE) + 1) * step);
   const stepper = (
     <View style={styles.stepper}>
-      <IconButton icon={Minus} label={`Decrease ${title.toLowerCase()}`} background="accentTint" isDisabled={value <= min} onPress={() => onChange(lowerValue)} />
+      <IconButton
+        icon={Minus}
+        label={`Decrease ${title.toLowerCase()}`}
+        background="accentTint"
+        isDisabled={value <= min}
+        onPress={() => onChange(lowerValue)}
+      />
       <Text variant="headline" aria-live="polite" maxFontSizeMultiplier={1.3} style={styles.value}>
         {valueText}
       </Text>
-      <IconButton icon={Plus} label={`Increase ${title.toLowerCase()}`} background="accentTint" isDisabled={value >= max} onPress={() => onChange(higherValue)} />
+      <IconButton
+        icon={Plus}
+        label={`Increase ${title.toLowerCase()}`}
+        background="accentTint"
+        isDisabled={value >= max}
+        onPress={() => onChange(higherValue)}
+      />
     </View>
   );
   return <Row title={title} icon={icon} trailing={stepper} />;

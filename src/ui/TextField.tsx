@@ -41,7 +41,11 @@ export function TextField({ label, isLabelHidden, error, onFocus, onBlur, ...pro
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, props.multiline && styles.multiline, { backgroundColor: colors.card, color: colors.text, borderColor }]}
+        style={[
+          styles.input,
+          props.multiline && styles.multiline,
+          { backgroundColor: colors.card, color: colors.text, borderColor },
+        ]}
         {...props}
       />
       {!!error && (
@@ -56,6 +60,15 @@ export function TextField({ label, isLabelHidden, error, onFocus, onBlur, ...pro
 const styles = StyleSheet.create({
   field: { gap: 4 },
   note: { paddingHorizontal: 4 },
-  input: { minHeight: 48, borderRadius: 14, borderWidth: 1.5, paddingHorizontal: GUTTER.small, paddingVertical: 10, fontSize: 17, outlineWidth: 0, outlineStyle: "solid" },
+  input: {
+    minHeight: 48,
+    borderRadius: 14,
+    borderWidth: 1.5,
+    paddingHorizontal: GUTTER.small,
+    paddingVertical: 10,
+    fontSize: 17,
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
   multiline: { minHeight: 84, textAlignVertical: "top" },
 });

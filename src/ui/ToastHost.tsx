@@ -52,8 +52,21 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  container: { position: "absolute", left: GUTTER.small, right: GUTTER.small, alignItems: "center", pointerEvents: "box-none" },
-  toast: { width: "100%", maxWidth: 480, minHeight: 52, flexDirection: "row", alignItems: "center", borderRadius: RADIUS.card },
+  container: {
+    position: "absolute",
+    left: GUTTER.small,
+    right: GUTTER.small,
+    alignItems: "center",
+    pointerEvents: "box-none",
+  },
+  toast: {
+    width: "100%",
+    maxWidth: 480,
+    minHeight: 52,
+    flexDirection: "row",
+    alignItems: "center",
+    borderRadius: RADIUS.card,
+  },
   message: { flex: 1, paddingHorizontal: GUTTER.large, paddingVertical: GUTTER.small },
   action: { minHeight: TOUCH_TARGET, justifyContent: "center", paddingHorizontal: GUTTER.large },
 });

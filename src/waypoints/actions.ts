@@ -8,7 +8,15 @@ import { showSaveError, showToast } from "@/ui/toast";
 export type NewWaypointFields = Position & Partial<RecordFields<Waypoint>>;
 
 /** Stores a waypoint in one step and confirms it. A failed write is shown, and the result is then null. */
-export async function saveWaypoint({ name, lat, lon, icon, colour, notes, depthM }: NewWaypointFields): Promise<Waypoint | null> {
+export async function saveWaypoint({
+  name,
+  lat,
+  lon,
+  icon,
+  colour,
+  notes,
+  depthM,
+}: NewWaypointFields): Promise<Waypoint | null> {
   try {
     const waypoint = await waypointStore.create({
       name: truncateText(name ?? createNumberedName("Mark", waypointStore.getVisible())),

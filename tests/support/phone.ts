@@ -14,7 +14,10 @@ export class Phone {
 
   /** Opens a fresh install at the first-run notice. */
   async install(): Promise<void> {
-    await this.page.addInitScript((apiUrl) => (window.leadlinePreviewOptions = { apiUrl, isPanelHidden: true }), API_URL);
+    await this.page.addInitScript(
+      (apiUrl) => (window.leadlinePreviewOptions = { apiUrl, isPanelHidden: true }),
+      API_URL,
+    );
     await this.page.goto("/");
   }
 
@@ -75,7 +78,10 @@ export class Phone {
   async showChartAt(center: Position, zoom: number): Promise<void> {
     await this.page.evaluate((camera) => window.leadline.moveCamera(camera, 0), { center, zoom });
     const frame = await this.getChartFrame();
-    await frame.waitForFunction((expectedZoom) => Math.abs((window as unknown as ChartWindow).chartMap.getZoom() - expectedZoom) < 1e-6, zoom);
+    await frame.waitForFunction(
+      (expectedZoom) => Math.abs((window as unknown as ChartWindow).chartMap.getZoom() - expectedZoom) < 1e-6,
+      zoom,
+    );
     await this.waitForChart();
   }
 
@@ -96,7 +102,9 @@ export class Phone {
   async getDrawnFeatures(): Promise<{ layerId: string; properties: Record<string, unknown> }[]> {
     const frame = await this.getChartFrame();
     return frame.evaluate(() =>
-      (window as unknown as ChartWindow).chartMap.queryRenderedFeatures().map(({ layer, properties }) => ({ layerId: layer.id, properties: { ...properties } })),
+      (window as unknown as ChartWindow).chartMap
+        .queryRenderedFeatures()
+        .map(({ layer, properties }) => ({ layerId: layer.id, properties: { ...properties } })),
     );
   }
 
@@ -119,7 +127,10 @@ export class Phone {
     const session = await this.page.context().newCDPSession(this.page);
     await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [from] });
     for (let step = 1; step <= stepCount; step++) {
-      const point = { x: from.x + ((to.x - from.x) * step) / stepCount, y: from.y + ((to.y - from.y) * step) / stepCount };
+      const point = {
+        x: from.x + ((to.x - from.x) * step) / stepCount,
+        y: from.y + ((to.y - from.y) * step) / stepCount,
+      };
       await session.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: [point] });
     }
     await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });

@@ -13,7 +13,9 @@ export default async function startServers(): Promise<() => Promise<void>> {
   const databaseUrl = new URL(process.env.DATABASE_URL ?? "postgres://localhost:5432/leadline");
   const databaseName = `leadline_e2e_${E2E_API_PORT}`;
   databaseUrl.pathname = "/postgres";
-  execFileSync("psql", [databaseUrl.href, "-qc", `DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`], { stdio: "ignore" });
+  execFileSync("psql", [databaseUrl.href, "-qc", `DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`], {
+    stdio: "ignore",
+  });
   databaseUrl.pathname = `/${databaseName}`;
 
   const server = startDevServer({

@@ -12,7 +12,13 @@ function acceptNotice(): void {
 export function NoticeScreen() {
   return (
     <Screen title="Before you cast off" backLabel={null}>
-      <Button label="Accept and continue" onPress={() => { acceptNotice(); router.push("/welcome"); }} />
+      <Button
+        label="Accept and continue"
+        onPress={() => {
+          acceptNotice();
+          router.push("/welcome");
+        }}
+      />
     </Screen>
   );
 }

@@ -41,7 +41,13 @@ export function BottomControls() {
   const isRow = useWindowDimensions().height < MIN_COLUMN_WINDOW_HEIGHT;
   const bottom = Math.max(insets.bottom, GUTTER.small);
   return (
-    <View style={[styles.container, { bottom, left: insets.left + GUTTER.small, right: insets.right + GUTTER.small }, isSheetOpen && styles.hidden]}>
+    <View
+      style={[
+        styles.container,
+        { bottom, left: insets.left + GUTTER.small, right: insets.right + GUTTER.small },
+        isSheetOpen && styles.hidden,
+      ]}
+    >
       <View style={styles.sides}>
         <View style={styles.legends}>
           <LayerLegend />
@@ -51,10 +57,19 @@ export function BottomControls() {
           <CompassButton />
           <ZoomControl isRow={isRow} />
           <PositionButton />
-          <FloatingButton icon={MapPinPlus} label="Mark my position" color="onAccent" background="accent" onPress={markBoatPosition} />
+          <FloatingButton
+            icon={MapPinPlus}
+            label="Mark my position"
+            color="onAccent"
+            background="accent"
+            onPress={markBoatPosition}
+          />
         </View>
       </View>
-      <View style={styles.center} onLayout={(event) => setControlInsets({ bottom: bottom + event.nativeEvent.layout.height })}>
+      <View
+        style={styles.center}
+        onLayout={(event) => setControlInsets({ bottom: bottom + event.nativeEvent.layout.height })}
+      >
         <WeatherLayer />
         <View role="toolbar" aria-label="Chart tools" style={[floatingStyle, styles.toolbar]}>
           <ToolbarButton icon={Layers} label="Layers" onPress={() => openSheet(<LayersSheet />)} />

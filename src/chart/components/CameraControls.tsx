@@ -25,7 +25,11 @@ export function CompassButton() {
   const bearingDeg = Math.round(useSnapshot(viewportState).viewport?.bearingDeg ?? 0);
   if (bearingDeg % 360 === 0) return null;
   return (
-    <Touchable aria-label="Turn the chart north-up" onPress={() => moveCamera({ bearingDeg: 0 })} style={[floatingStyle, styles.compass]}>
+    <Touchable
+      aria-label="Turn the chart north-up"
+      onPress={() => moveCamera({ bearingDeg: 0 })}
+      style={[floatingStyle, styles.compass]}
+    >
       <Svg width={28} height={28} viewBox="0 0 28 28" style={{ transform: [{ rotate: `${-bearingDeg}deg` }] }}>
         <Path d="M14 1l5 13H9z" fill={colors.danger} />
         <Path d="M14 27l5-13H9z" fill={colors.secondaryText} />

@@ -13,7 +13,13 @@ export function ChartBanner() {
   const isInsideRegion = useIsInsideRegion(useSettledViewport()?.center ?? null);
 
   if (hasFailed) {
-    return <Notice tone="danger" title="The chart can’t be drawn" detail="Close Leadline and open it again. Your spots are safe." />;
+    return (
+      <Notice
+        tone="danger"
+        title="The chart can’t be drawn"
+        detail="Close Leadline and open it again. Your spots are safe."
+      />
+    );
   }
   if (isInsideRegion || (isOnline && tileStatus !== "missing")) return null;
   return <Notice tone="warning" icon={WifiOff} title="Offline – no chart data here" />;

@@ -28,7 +28,10 @@ function TopSheet() {
 export function ChartScreen() {
   return (
     <View style={styles.screen}>
-      <ChartView onTap={(inspection) => openSheet(<ChartObjectSheet inspection={inspection} />)} onLongPress={dropWaypoint} />
+      <ChartView
+        onTap={(inspection) => openSheet(<ChartObjectSheet inspection={inspection} />)}
+        onLongPress={dropWaypoint}
+      />
       <TrackLayer />
       <AnchorLayer />
       <ActiveRouteLayer />

@@ -23,10 +23,22 @@ function useRendererSettings(): void {
   const { name: theme } = useTheme();
   const { depthUnit, layers, shallowM, safetyM, palette, highlightRangeM } = useSettings();
   const { poi } = layers;
-  const [relief, bathy, shading] = [hasPremium && layers.relief, hasPremium && layers.bathy, hasPremium && layers.shading];
+  const [relief, bathy, shading] = [
+    hasPremium && layers.relief,
+    hasPremium && layers.bathy,
+    hasPremium && layers.shading,
+  ];
 
   useEffect(() => {
-    const appearance = { theme, depthUnit, layers: { poi, relief, bathy, shading }, shallowM, safetyM, palette, highlightRangeM };
+    const appearance = {
+      theme,
+      depthUnit,
+      layers: { poi, relief, bathy, shading },
+      shallowM,
+      safetyM,
+      palette,
+      highlightRangeM,
+    };
     sendToRenderer({ type: "setAppearance", appearance });
   }, [loadCount, theme, depthUnit, poi, relief, bathy, shading, shallowM, safetyM, palette, highlightRangeM]);
 

@@ -44,13 +44,26 @@ type Props = {
 };
 
 /** The detail sheet of anything with a position: its actions, distance and bearing, then `children`. */
-export function PositionSheet({ title, position: { lat, lon }, depth, depthLabel = "Depth", isCentered, waypointFields, waypoint, children }: Props) {
+export function PositionSheet({
+  title,
+  position: { lat, lon },
+  depth,
+  depthLabel = "Depth",
+  isCentered,
+  waypointFields,
+  waypoint,
+  children,
+}: Props) {
   const position = { lat, lon };
   const { system } = getServices();
   const { formatDistance, formatPosition } = useFormatters();
   const boat = usePosition();
   const name = truncateText(title);
-  useChartOverlay("selection", waypoint ? [] : [{ id: "ring", kind: "dot", position, color: "accent", isHollow: true }], { zIndex: Z_INDEX.selection });
+  useChartOverlay(
+    "selection",
+    waypoint ? [] : [{ id: "ring", kind: "dot", position, color: "accent", isHollow: true }],
+    { zIndex: Z_INDEX.selection },
+  );
   useSheetFraming(`${lat},${lon}`, () => (isCentered ? showPosition(position) : revealPosition(position)));
 
   const copyCoordinates = () =>
@@ -58,7 +71,10 @@ export function PositionSheet({ title, position: { lat, lon }, depth, depthLabel
       () => showToast("Coordinates copied"),
       (error: unknown) => showError("Couldn’t copy the coordinates.", error),
     );
-  const openOutside = () => system.openInNavigationApp(position, title).catch((error: unknown) => showError("No navigation app could be opened.", error));
+  const openOutside = () =>
+    system
+      .openInNavigationApp(position, title)
+      .catch((error: unknown) => showError("No navigation app could be opened.", error));
   const saveAction = {
     label: "Save",
     icon: BookmarkPlus,
@@ -69,7 +85,11 @@ export function PositionSheet({ title, position: { lat, lon }, depth, depthLabel
     <Sheet title={title} subtitle={formatPosition(position)} size="half">
       <ActionTiles
         actions={[
-          { label: "Route here", icon: Route, onPress: () => openRoutePlanner({ ...position, name, waypointId: waypoint?.id }) },
+          {
+            label: "Route here",
+            icon: Route,
+            onPress: () => openRoutePlanner({ ...position, name, waypointId: waypoint?.id }),
+          },
           ...(waypoint?.actions ?? [saveAction]),
           { label: "Copy", icon: Copy, onPress: copyCoordinates },
         ]}
@@ -86,8 +106,18 @@ export function PositionSheet({ title, position: { lat, lon }, depth, depthLabel
       {children}
       <RowGroup>
         {!boat && <Row icon={LocateFixed} title="Show distance and bearing" onPress={requestPosition} />}
-        <Row hasChevron icon={CloudSun} title="Weather and tide here" onPress={() => pushSheet(<WeatherSheet position={position} title={title} />)} />
-        <Row hasChevron icon={Ruler} title="Measure from here" onPress={() => openSheet(<MeasureSheet start={position} />)} />
+        <Row
+          hasChevron
+          icon={CloudSun}
+          title="Weather and tide here"
+          onPress={() => pushSheet(<WeatherSheet position={position} title={title} />)}
+        />
+        <Row
+          hasChevron
+          icon={Ruler}
+          title="Measure from here"
+          onPress={() => openSheet(<MeasureSheet start={position} />)}
+        />
         <Row icon={ExternalLink} title="Open in another app" onPress={openOutside} />
       </RowGroup>
     </Sheet>

@@ -19,9 +19,16 @@ import { WeatherChip } from "@/weather/components/WeatherChip";
 export function TopControls() {
   const insets = useSafeAreaInsets();
   const isSheetOpen = useIsSheetOpen();
-  const padding = { paddingTop: Math.max(insets.top, GUTTER.small), paddingLeft: insets.left + GUTTER.small, paddingRight: insets.right + GUTTER.small };
+  const padding = {
+    paddingTop: Math.max(insets.top, GUTTER.small),
+    paddingLeft: insets.left + GUTTER.small,
+    paddingRight: insets.right + GUTTER.small,
+  };
   return (
-    <View style={[styles.container, padding]} onLayout={(event) => setControlInsets({ top: event.nativeEvent.layout.height })}>
+    <View
+      style={[styles.container, padding]}
+      onLayout={(event) => setControlInsets({ top: event.nativeEvent.layout.height })}
+    >
       <View style={[styles.stack, isSheetOpen && styles.hidden]}>
         <View style={styles.bar}>
           <FloatingButton icon={Menu} label="Menu" onPress={() => openSheet(<MenuSheet />)} />

@@ -32,11 +32,25 @@ export function MeasureSheet({ start }: { start?: Position }) {
     setPoints((previous) => previous.map((point, index) => (String(index) === shapeId ? position : point)));
 
   const shapes: OverlayShape[] = [
-    ...(lastLeg ? [{ id: "line", kind: "line", positions: points, color: "text", widthPt: 2.5, isDashed: true } as const] : []),
+    ...(lastLeg
+      ? [{ id: "line", kind: "line", positions: points, color: "text", widthPt: 2.5, isDashed: true } as const]
+      : []),
     ...legs.map(({ from, to, lengthM }, index): OverlayShape => {
-      return { id: `leg-${index}`, kind: "label", position: getMidpoint(from, to), text: toText(formatDistance(lengthM)), color: "text" };
+      return {
+        id: `leg-${index}`,
+        kind: "label",
+        position: getMidpoint(from, to),
+        text: toText(formatDistance(lengthM)),
+        color: "text",
+      };
     }),
-    ...points.map((position, index): OverlayShape => ({ id: String(index), kind: "dot", position, color: "text", isDraggable: true })),
+    ...points.map((position, index): OverlayShape => ({
+      id: String(index),
+      kind: "dot",
+      position,
+      color: "text",
+      isDraggable: true,
+    })),
   ];
   useChartOverlay("measure", shapes, { zIndex: Z_INDEX.tool, onDrag: movePoint });
   useChartGestures(({ position }) => addPoint(position));
@@ -45,10 +59,17 @@ export function MeasureSheet({ start }: { start?: Position }) {
     <Sheet
       title="Measure"
       subtitle={HINTS[points.length] ?? "Tap to add a point, or drag one"}
-      headerAction={<IconButton icon={LocateFixed} label="Add my position" background="accentTint" onPress={addBoatPosition} />}
+      headerAction={
+        <IconButton icon={LocateFixed} label="Add my position" background="accentTint" onPress={addBoatPosition} />
+      }
       footer={
         <ButtonRow>
-          <Button variant="secondary" label="Undo" isDisabled={points.length === 0} onPress={() => setPoints(points.slice(0, -1))} />
+          <Button
+            variant="secondary"
+            label="Undo"
+            isDisabled={points.length === 0}
+            onPress={() => setPoints(points.slice(0, -1))}
+          />
           <Button variant="secondary" label="Clear" isDisabled={points.length === 0} onPress={() => setPoints([])} />
         </ButtonRow>
       }
