@@ -128,10 +128,11 @@ func (s *Service) admitRequest(ctx context.Context, clientIP, email string) (str
 	if err := s.limiter.CountRequest(ctx, s.clientRule, ratelimit.GetClientSubject(clientIP)); err != nil {
 		return "", err
 	}
-	return normalizeEmail(email)
+	return NormalizeEmail(email)
 }
 
-func normalizeEmail(input string) (string, error) {
+// NormalizeEmail returns input trimmed and in lower case, or an apperror.Invalid error.
+func NormalizeEmail(input string) (string, error) {
 	email := strings.ToLower(strings.TrimSpace(input))
 	parsed, err := netmail.ParseAddress(email)
 	_, domain, _ := strings.Cut(email, "@")
