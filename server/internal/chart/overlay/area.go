@@ -4,6 +4,7 @@ import (
 	"math"
 
 	"github.com/paulmach/orb"
+	"github.com/paulmach/orb/planar"
 	"github.com/peterstace/simplefeatures/geom"
 	"github.com/peterstace/simplefeatures/rtree"
 )
@@ -106,6 +107,17 @@ func (a *Area) hasEdgeNear(bounds orb.Bound) bool {
 	_ = a.index.RangeSearch(segment{start: bounds.Min, end: bounds.Max}.getBox(), func(int) error {
 		isFound = true
 		return rtree.Stop
+	})
+	return isFound
+}
+
+// IsOnEdge reports whether point is within a few centimetres of the boundary of a.
+func (a *Area) IsOnEdge(point orb.Point) bool {
+	const toleranceDeg = 5e-7
+	isFound := false
+	bounds := point.Bound().Pad(toleranceDeg)
+	a.visitSegments(segment{start: bounds.Min, end: bounds.Max}.getBox(), func(edge segment) {
+		isFound = isFound || planar.DistanceFromSegment(edge.start, edge.end, point) < toleranceDeg
 	})
 	return isFound
 }

@@ -51,7 +51,7 @@ func (a *Area) clipLines(lines orb.MultiLineString) orb.MultiLineString {
 					isInside = a.Contains(segment{start: start, end: end}.interpolate(0.5))
 				}
 				if isInside {
-					clipped = appendSegment(clipped, start, end)
+					clipped = AppendSegment(clipped, start, end)
 				}
 				start = end
 			}
@@ -61,7 +61,8 @@ func (a *Area) clipLines(lines orb.MultiLineString) orb.MultiLineString {
 	return clipped
 }
 
-func appendSegment(lines orb.MultiLineString, start, end orb.Point) orb.MultiLineString {
+// AppendSegment extends the last of lines if it ends at start, and otherwise adds a line.
+func AppendSegment(lines orb.MultiLineString, start, end orb.Point) orb.MultiLineString {
 	if last := len(lines) - 1; last >= 0 && lines[last][len(lines[last])-1] == start {
 		lines[last] = append(lines[last], end)
 		return lines

@@ -5,15 +5,14 @@ import (
 	"cmp"
 	"context"
 	"fmt"
-	"runtime"
 	"slices"
 	"time"
 
 	"github.com/paulmach/orb"
-	"golang.org/x/sync/errgroup"
 
 	"leadline/server/internal/chart/cache"
 	"leadline/server/internal/chart/overlay"
+	"leadline/server/internal/chart/parallel"
 	"leadline/server/internal/enc"
 )
 
@@ -54,7 +53,7 @@ type Cell struct {
 func New(ctx context.Context, sources []Source) (*Quilt, error) {
 	q := &Quilt{features: cache.New[featureKey](featureCacheBytes, estimateBytes)}
 	cellsBySource := make([][]*Cell, len(sources))
-	err := runParallel(ctx, len(sources), func(index int) (err error) {
+	err := parallel.Run(ctx, len(sources), func(index int) (err error) {
 		cellsBySource[index], err = q.readCells(sources[index])
 		return err
 	})
@@ -65,7 +64,7 @@ func New(ctx context.Context, sources []Source) (*Quilt, error) {
 	slices.SortStableFunc(q.cells, func(a, b *Cell) int {
 		return cmp.Or(cmp.Compare(a.Scale, b.Scale), b.IssuedAt.Compare(a.IssuedAt), cmp.Compare(a.Name, b.Name))
 	})
-	if err := runParallel(ctx, len(q.cells), q.computeVisibleArea); err != nil {
+	if err := parallel.Run(ctx, len(q.cells), q.computeVisibleArea); err != nil {
 		return nil, err
 	}
 	q.cells = slices.DeleteFunc(q.cells, func(cell *Cell) bool { return len(cell.Visible) == 0 })
@@ -79,20 +78,6 @@ func NewSources(cells ...*enc.Cell) []Source {
 		sources[index] = func() (*enc.Cell, error) { return cell, nil }
 	}
 	return sources
-}
-
-func runParallel(ctx context.Context, count int, run func(index int) error) error {
-	group, ctx := errgroup.WithContext(ctx)
-	group.SetLimit(runtime.GOMAXPROCS(0))
-	for index := range count {
-		group.Go(func() error {
-			if err := ctx.Err(); err != nil {
-				return err
-			}
-			return run(index)
-		})
-	}
-	return group.Wait()
 }
 
 func (q *Quilt) readCells(source Source) ([]*Cell, error) {
@@ -178,3 +163,6 @@ func (c *Cell) IsVisibleAt(point orb.Point) bool { return c.visibleArea.Contains
 func (c *Cell) ClipToVisible(geometry orb.Geometry) (orb.Geometry, error) {
 	return c.visibleArea.Clip(geometry)
 }
+
+// IsOnBorder reports whether point lies on the boundary of c.Visible.
+func (c *Cell) IsOnBorder(point orb.Point) bool { return c.visibleArea.IsOnEdge(point) }

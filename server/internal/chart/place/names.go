@@ -1,0 +1,135 @@
+package place
+
+import (
+	"cmp"
+	"maps"
+	"math"
+	"slices"
+	"strings"
+
+	"github.com/paulmach/orb"
+	"github.com/paulmach/orb/geo"
+
+	"leadline/server/internal/chart/overlay"
+	"leadline/server/internal/chart/quilt"
+	"leadline/server/internal/chart/vectortile"
+	"leadline/server/internal/enc"
+)
+
+const (
+	minNameZoom = 5
+	maxNameZoom = 14
+	// minTownZoom leaves the lower zooms to the towns of the world overview.
+	minTownZoom = 9
+	// minLabeledSizePx is the size from which an area is labelled.
+	minLabeledSizePx = 22
+	// maxLabelLength sets apart the descriptions that some cells hold in place of a name.
+	maxLabelLength = 36
+	// Two occurrences of a name are one place within the larger of these distances: on the ground, and on the chart.
+	minSameNameDistanceM   = 1000
+	sameNameChartDistanceM = 0.01
+)
+
+var nameKinds = map[string]Kind{
+	"SEAARE": Water, "RIVERS": Water, "LAKARE": Water, "CANALS": Water, "LNDARE": Island, "LNDRGN": Land, "BUAARE": Town,
+}
+
+// nameOccurrence is one named feature of one cell.
+type nameOccurrence struct {
+	Place
+	// reach encloses the other occurrences that are the same place.
+	reach     orb.Bound
+	bounds    orb.Bound
+	isVisible bool
+	scale     int
+}
+
+// findNames includes the features that a more detailed cell hides: a name on a small-scale chart is an important one.
+func findNames(cell *quilt.Cell, features []enc.Feature) []nameOccurrence {
+	var occurrences []nameOccurrence
+	for _, feature := range features {
+		kind, name := nameKinds[feature.Class], feature.Attributes["OBJNAM"]
+		if kind == "" || name == "" {
+			continue
+		}
+		position, bounds := overlay.FindLabelPoint(feature.Geometry), feature.Geometry.Bound()
+		if math.Abs(position.Lon()) > 180 {
+			continue
+		}
+		zoom := min(vectortile.GetScaleZoom(cell.Scale, position.Lat()), maxNameZoom-1)
+		if kind == Town {
+			zoom = max(minTownZoom, zoom-1)
+		} else {
+			zoom = min(zoom+0.5, vectortile.GetSizeZoom(bounds, minLabeledSizePx))
+		}
+		if len(name) > maxLabelLength {
+			zoom = maxNameZoom
+		}
+		occurrences = append(occurrences, nameOccurrence{
+			Place:  Place{Kind: kind, Name: name, Position: position, MinZoom: max(minNameZoom, int(math.Round(zoom)))},
+			reach:  geo.BoundPad(bounds, max(minSameNameDistanceM, sameNameChartDistanceM*float64(cell.Scale))),
+			bounds: bounds, isVisible: cell.IsVisibleAt(position), scale: cell.Scale,
+		})
+	}
+	return occurrences
+}
+
+// mergeNames returns one place for each group of nearby occurrences of a name.
+func mergeNames(occurrences []nameOccurrence) []Place {
+	groupsByName := map[string][][]nameOccurrence{}
+	for _, occurrence := range occurrences {
+		key := normalizeText(occurrence.Name)
+		joined := []nameOccurrence{occurrence}
+		var otherGroups [][]nameOccurrence
+		for _, group := range groupsByName[key] {
+			// A point joins one group only, so that it cannot fuse two places that a detailed cell tells apart.
+			canJoin := len(joined) == 1 || occurrence.bounds.Min != occurrence.bounds.Max
+			if canJoin && slices.ContainsFunc(group, func(member nameOccurrence) bool { return occurrence.reach.Intersects(member.bounds) }) {
+				joined = append(joined, group...)
+			} else {
+				otherGroups = append(otherGroups, group)
+			}
+		}
+		groupsByName[key] = append(otherGroups, joined)
+	}
+	var places []Place
+	for _, key := range slices.Sorted(maps.Keys(groupsByName)) {
+		for _, group := range groupsByName[key] {
+			places = append(places, classifyName(chooseOccurrence(group), key))
+		}
+	}
+	return places
+}
+
+// chooseOccurrence labels the largest visible occurrence, from the lowest zoom of any.
+func chooseOccurrence(group []nameOccurrence) Place {
+	getVisibleSize := func(occurrence nameOccurrence) float64 {
+		if !occurrence.isVisible {
+			return -1
+		}
+		return getDistanceM(occurrence.bounds.Min, occurrence.bounds.Max)
+	}
+	chosen := slices.MaxFunc(group, func(a, b nameOccurrence) int {
+		return cmp.Or(cmp.Compare(getVisibleSize(a), getVisibleSize(b)), cmp.Compare(b.scale, a.scale))
+	}).Place
+	for _, occurrence := range group {
+		chosen.MinZoom = min(chosen.MinZoom, occurrence.MinZoom)
+		if chosen.Kind == Land && occurrence.Kind != Water {
+			chosen.Kind = occurrence.Kind
+		}
+	}
+	return chosen
+}
+
+// classifyName recognises beaches, islands and small harbours, which cells mark by name alone.
+func classifyName(named Place, normalizedName string) Place {
+	switch lastWord := normalizedName[strings.LastIndex(normalizedName, " ")+1:]; {
+	case named.Kind == Land && lastWord == "beach":
+		named.Kind = Beach
+	case named.Kind == Land && (lastWord == "island" || lastWord == "key"):
+		named.Kind = Island
+	case named.Kind == Water && lastWord == "harbor" && named.MinZoom >= POIZoom-1:
+		named.Kind = Harbour
+	}
+	return named
+}

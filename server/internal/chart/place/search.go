@@ -1,0 +1,163 @@
+package place
+
+import (
+	"cmp"
+	"math"
+	"slices"
+	"strings"
+
+	"github.com/paulmach/orb"
+)
+
+// Match penalties. A place twice as far away has a penalty about 1 higher.
+const (
+	penaltyExactName  = 0
+	penaltyCategory   = 0
+	penaltyNamePrefix = 2
+	penaltyWordPrefix = 3
+	penaltyMixedWords = 4
+	penaltySubstring  = 7
+	// penaltyPerZoom breaks ties in favour of important places.
+	penaltyPerZoom = 0.05
+	// minSubstringLength keeps one or two letters from matching inside every word.
+	minSubstringLength = 3
+	// nearDistanceM is the distance below which a nearer place gains little.
+	nearDistanceM = 2000
+)
+
+// categoryWords holds the words by which people ask for each category, normalized.
+var categoryWords = map[Kind]string{
+	Ramp:    " boat ramps launches launching slipways ",
+	Fuel:    " fuel gas gasoline diesel petrol docks stations ",
+	Marina:  " marinas ",
+	Harbour: " harbors ports ",
+	Beach:   " beaches ",
+	Shop:    " shops stores bait tackle supplies chandlery ",
+}
+
+// Index searches a fixed list of places. It is safe for concurrent use.
+type Index struct {
+	entries []indexEntry
+}
+
+// indexEntry holds normalized text with a space before each word.
+type indexEntry struct {
+	*Place
+	name, category, info string
+}
+
+// NewIndex indexes places, and those of worldNames that places does not hold already.
+func NewIndex(places, worldNames []Place) *Index {
+	const sameTownDistanceM = 10_000
+	index := &Index{}
+	positionsByName := map[string][]orb.Point{}
+	for order, current := range slices.Concat(places, worldNames) {
+		name := " " + normalizeText(current.Name)
+		if slices.ContainsFunc(positionsByName[name], func(position orb.Point) bool {
+			return order >= len(places) && getDistanceM(position, current.Position) < sameTownDistanceM
+		}) {
+			continue
+		}
+		positionsByName[name] = append(positionsByName[name], current.Position)
+		entry := indexEntry{Place: &current, name: name, category: categoryWords[current.Kind], info: " " + normalizeText(current.Info)}
+		index.entries = append(index.entries, entry)
+	}
+	return index
+}
+
+// Query selects places. Each field but Limit is optional.
+type Query struct {
+	Text string
+	// Bounds has Min.Lon() greater than Max.Lon() when it crosses longitude 180.
+	Bounds *orb.Bound
+	// Origin is the position whose nearer places rank higher.
+	Origin *orb.Point
+	Limit  int
+}
+
+// Search returns up to query.Limit places, the best first.
+func (i *Index) Search(query Query) (places []Place, isTruncated bool) {
+	type result struct {
+		*Place
+		penalty float64
+	}
+	text := newTextQuery(query.Text)
+	var results []result
+	for index := range i.entries {
+		entry := &i.entries[index]
+		if query.Bounds != nil && !isInBounds(*query.Bounds, entry.Position) {
+			continue
+		}
+		penalty, isMatch := text.match(entry)
+		if !isMatch {
+			continue
+		}
+		if query.Origin != nil {
+			penalty += math.Log2(1 + getDistanceM(*query.Origin, entry.Position)/nearDistanceM)
+		}
+		results = append(results, result{Place: entry.Place, penalty: penalty + penaltyPerZoom*float64(entry.MinZoom)})
+	}
+	slices.SortFunc(results, func(a, b result) int {
+		if a.penalty != b.penalty {
+			return cmp.Compare(a.penalty, b.penalty)
+		}
+		return cmp.Compare(a.ID, b.ID)
+	})
+	for _, found := range results[:min(query.Limit, len(results))] {
+		places = append(places, *found.Place)
+	}
+	return places, len(results) > query.Limit
+}
+
+func isInBounds(bounds orb.Bound, position orb.Point) bool {
+	if bounds.Left() <= bounds.Right() {
+		return bounds.Contains(position)
+	}
+	return position.Lat() >= bounds.Bottom() && position.Lat() <= bounds.Top() && (position.Lon() >= bounds.Left() || position.Lon() <= bounds.Right())
+}
+
+// textQuery holds normalized text with a space before each word, so that a substring test matches the start of a word.
+type textQuery struct {
+	isAbsent bool
+	phrase   string
+	words    []string
+}
+
+func newTextQuery(text string) textQuery {
+	query := textQuery{isAbsent: strings.TrimSpace(text) == "", phrase: " " + normalizeText(text)}
+	for word := range strings.FieldsSeq(query.phrase) {
+		query.words = append(query.words, " "+word)
+	}
+	return query
+}
+
+func (q textQuery) match(entry *indexEntry) (penalty float64, isMatch bool) {
+	if len(q.words) == 0 {
+		return 0, q.isAbsent
+	}
+	nameCount, categoryCount := 0, 0
+	for _, word := range q.words {
+		isInName := strings.Contains(entry.name, word)
+		isCategory := len(word) > minSubstringLength && strings.Contains(entry.category, word)
+		if !isInName && !isCategory && !strings.Contains(entry.info, word) {
+			return penaltySubstring, len(q.phrase) > minSubstringLength && strings.Contains(entry.name, q.phrase[1:])
+		}
+		if isInName {
+			nameCount++
+		}
+		if isCategory {
+			categoryCount++
+		}
+	}
+	switch {
+	case entry.name == q.phrase:
+		return penaltyExactName, true
+	case categoryCount == len(q.words):
+		return penaltyCategory, true
+	case strings.HasPrefix(entry.name, q.phrase):
+		return penaltyNamePrefix, true
+	case nameCount == len(q.words):
+		return penaltyWordPrefix, true
+	}
+	return penaltyMixedWords, true
+}
