@@ -11,6 +11,7 @@ import (
 	"leadline/server/internal/chart/pack"
 	"leadline/server/internal/chart/quilt"
 	"leadline/server/internal/chart/vectortile"
+	"leadline/server/internal/enc"
 )
 
 func describePack(cells *quilt.Quilt, options ImportOptions) (pack.Description, error) {
@@ -29,42 +30,47 @@ func describePack(cells *quilt.Quilt, options ImportOptions) (pack.Description, 
 	return description, err
 }
 
-// findInitialView centres on the busiest water of the most detailed charts: the densest group of channel buoys.
+// findInitialView centres on the densest group of channel buoys in the most detailed cell.
 func findInitialView(cells []*quilt.Cell) (pack.View, error) {
-	const maxCellCount, maxZoom, viewRadiusPx = 12, 12.5, 250.0
-	mostDetailed := cells[0]
-	view := pack.View{Center: overlay.FindLabelPoint(mostDetailed.Visible)}
-	view.Zoom = min(maxZoom, math.Round(vectortile.GetScaleZoom(mostDetailed.Scale, view.Center.Lat())))
-	radius := viewRadiusPx / vectortile.TileSizePx / math.Exp2(view.Zoom)
-	mostNeighbors := 0
-	for _, cell := range cells[:min(maxCellCount, len(cells))] {
-		if cell.Scale > mostDetailed.Scale {
-			break
-		}
-		buoys, err := findBuoys(cell)
-		if err != nil {
-			return pack.View{}, err
-		}
-		for _, buoy := range buoys {
-			neighbors := slices.DeleteFunc(slices.Clone(buoys), func(other orb.Point) bool {
-				return planar.Distance(vectortile.Project(buoy), vectortile.Project(other)) > radius
-			})
-			if len(neighbors) > mostNeighbors {
-				mostNeighbors = len(neighbors)
-				view.Center, _ = planar.CentroidArea(neighbors)
-			}
-		}
+	const maxZoom, viewRadiusPx = 12.5, 250.0
+	cell, features, err := findMostDetailedCell(cells)
+	if err != nil {
+		return pack.View{}, err
 	}
-	return view, nil
-}
-
-func findBuoys(cell *quilt.Cell) (orb.MultiPoint, error) {
-	features, err := cell.LoadFeatures()
+	view := pack.View{Center: overlay.FindLabelPoint(cell.Visible)}
+	view.Zoom = min(maxZoom, math.Round(vectortile.GetScaleZoom(cell.Scale, view.Center.Lat())))
 	var buoys orb.MultiPoint
 	for _, feature := range features {
 		if position, isPoint := feature.Geometry.(orb.Point); isPoint && feature.Class == "BOYLAT" && cell.IsVisibleAt(position) {
 			buoys = append(buoys, position)
 		}
 	}
-	return buoys, err
+	radius, largestGroupSize := viewRadiusPx/vectortile.TileSizePx/math.Exp2(view.Zoom), 0
+	for _, buoy := range buoys {
+		group := slices.DeleteFunc(slices.Clone(buoys), func(other orb.Point) bool {
+			return planar.Distance(vectortile.Project(buoy), vectortile.Project(other)) > radius
+		})
+		if len(group) > largestGroupSize {
+			largestGroupSize = len(group)
+			view.Center, _ = planar.CentroidArea(group)
+		}
+	}
+	return view, nil
+}
+
+// findMostDetailedCell returns, of the cells with the largest scale, the one with the most features.
+func findMostDetailedCell(cells []*quilt.Cell) (found *quilt.Cell, foundFeatures []enc.Feature, err error) {
+	for _, cell := range cells {
+		if cell.Scale > cells[0].Scale {
+			break
+		}
+		features, err := cell.LoadFeatures()
+		if err != nil {
+			return nil, nil, err
+		}
+		if len(features) > len(foundFeatures) {
+			found, foundFeatures = cell, features
+		}
+	}
+	return found, foundFeatures, nil
 }

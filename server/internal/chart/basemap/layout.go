@@ -64,7 +64,8 @@ func (e *storedExtent) contains(tile maptile.Tile) bool {
 	isFound := false
 	// RangeSearch returns only the errors of its callback.
 	_ = e.index.RangeSearch(toBox(tile.Bound()), func(lastZoom int) error {
-		if isFound = lastZoom >= int(tile.Z); isFound {
+		if lastZoom >= int(tile.Z) {
+			isFound = true
 			return rtree.Stop
 		}
 		return nil
