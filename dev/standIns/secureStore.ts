@@ -2,6 +2,16 @@ import type { SecureStore } from "@/platform/secureStore";
 
 import type { StandInContext } from "./context";
 
-export function createSecureStoreStandIn(_context: StandInContext): SecureStore {
-  return {};
+/** Applies the key rule of expo-secure-store. */
+function getStorageKey(key: string): string {
+  if (!/^[\w.-]+$/.test(key)) throw new Error(`secure store key "${key}" has a character that is not allowed`);
+  return `dev:secure:${key}`;
+}
+
+export function createSecureStoreStandIn({ storage }: StandInContext): SecureStore {
+  return {
+    getItem: async (key) => (await storage.getMany([getStorageKey(key)]))[0] ?? null,
+    setItem: async (key, value) => storage.setMany([[getStorageKey(key), value]]),
+    deleteItem: async (key) => storage.removeMany([getStorageKey(key)]),
+  };
 }
