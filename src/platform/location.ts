@@ -17,8 +17,6 @@ export type Fix = Position & {
 /** `approximate`: allowed without precise location. `servicesOff`: location is off for the whole phone. */
 export type LocationAccess = "undetermined" | "granted" | "approximate" | "denied" | "servicesOff";
 
-export type FixHandler = (fixes: readonly Fix[]) => Promise<void>;
-
 export type LocationService = {
   getAccess(): Promise<LocationAccess>;
   /** Prompts if the system still allows it. */
@@ -26,9 +24,7 @@ export type LocationService = {
   /** Asks to be relaunched for fixes after the system has ended the app. Updates work without it. */
   requestRelaunchAccess(): Promise<void>;
   getSingleFix(): Promise<Fix>;
-  /** Sets the receiver of updates. Fixes that arrive earlier wait for it. */
-  setFixHandler(handler: FixHandler): void;
-  /** Starts or restarts about one fix a second, also in the background and across launches. */
+  /** Starts or restarts the location task: about one fix a second, also in the background and across launches. */
   startUpdates(): Promise<void>;
   stopUpdates(): Promise<void>;
 };
@@ -77,17 +73,15 @@ async function getAccess(): Promise<LocationAccess> {
   return ios?.accuracy === "reduced" || android?.accuracy === "coarse" ? "approximate" : "granted";
 }
 
-/** Defines the background task, so it must be called while the entry module is evaluated. */
+/** Must be called while the entry module is evaluated, because the system can launch the app for the task alone. */
+export function defineLocationTask(handleFixes: (fixes: readonly Fix[]) => Promise<void>): void {
+  // An error still runs the handler, which is a chance to notice a missed deadline.
+  defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, ({ data, error }) =>
+    handleFixes(error ? [] : data.locations.map(toFix)),
+  );
+}
+
 export function createNativeLocation(): LocationService {
-  let resolveHandler: (handler: FixHandler) => void;
-  const pendingHandler = new Promise<FixHandler>((resolve) => (resolveHandler = resolve));
-
-  defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, error }) => {
-    const handleFixes = await pendingHandler;
-    // An error still runs the handler, which is a chance to notice a missed deadline.
-    await handleFixes(error ? [] : data.locations.map(toFix));
-  });
-
   return {
     getAccess,
     async requestAccess() {
@@ -99,7 +93,6 @@ export function createNativeLocation(): LocationService {
       if (Platform.OS === "ios") await Location.requestBackgroundPermissionsAsync();
     },
     getSingleFix: async () => toFix(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Highest })),
-    setFixHandler: (handler) => resolveHandler(handler),
     async startUpdates() {
       // Android refuses to start a foreground service from the background. The system has restored the task then.
       if (AppState.currentState !== "active" && (await Location.hasStartedLocationUpdatesAsync(TASK_NAME))) return;

@@ -32,15 +32,21 @@ export class RecordingJournal {
   private storedPointCount = 0;
   private readonly enqueue = createSerialQueue();
 
-  constructor(private readonly storage: Storage) {}
+  constructor(private readonly getStorage: () => Storage) {}
+
+  /** Empties memory for a new recording. */
+  reset(): void {
+    this.points = [];
+    this.storedPointCount = 0;
+  }
 
   /** Returns null when no recording is in progress. An unreadable chunk costs only its own points. */
   async load(): Promise<Recording | null> {
-    const [headerText] = await this.storage.getMany([HEADER_KEY]);
+    const [headerText] = await this.getStorage().getMany([HEADER_KEY]);
     if (!headerText) return null;
     const recording = decodeStoredValue<Recording>(headerText);
     const keys = getChunkKeys(recording.trackId, 0, recording.pointCount).map(([key]) => key);
-    this.points = (await this.storage.getMany(keys)).flatMap((text, index) => {
+    this.points = (await this.getStorage().getMany(keys)).flatMap((text, index) => {
       try {
         return decodeStoredValue<StoredPoint[]>(text ?? "").map(toRecordedPoint);
       } catch (error) {
@@ -62,18 +68,18 @@ export class RecordingJournal {
         const chunk = points.slice(start, Math.min(start + POINTS_PER_CHUNK, pointCount));
         return [key, encodeStoredValue(chunk.map(toStoredPoint))] as const;
       });
-      await this.storage.setMany([...chunks, [HEADER_KEY, encodeStoredValue(recording)]]);
+      await this.getStorage().setMany([...chunks, [HEADER_KEY, encodeStoredValue(recording)]]);
       this.storedPointCount = pointCount;
     });
   }
 
   /** Removes the header first, so that an interruption cannot leave a recording without its points. */
   clear(): Promise<void> {
+    const storage = this.getStorage();
     return this.enqueue(async () => {
-      await this.storage.removeMany([HEADER_KEY]);
-      this.points = [];
-      this.storedPointCount = 0;
-      await this.storage.removeMany((await this.storage.getAllKeys()).filter((key) => key.startsWith(CHUNK_KEY_PREFIX)));
+      await storage.removeMany([HEADER_KEY]);
+      await storage.removeMany((await storage.getAllKeys()).filter((key) => key.startsWith(CHUNK_KEY_PREFIX)));
+      this.reset();
     });
   }
 }

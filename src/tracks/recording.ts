@@ -88,6 +88,10 @@ export function applyRestart(recording: Recording, nowMs: number): Recording {
   return { ...restarted, interruptedAtMs: recording.lastActiveAtMs };
 }
 
+export function getSegmentStarts(points: readonly RecordedPoint[]): number[] {
+  return points.flatMap(({ startsSegment }, index) => (startsSegment || index === 0 ? [index] : []));
+}
+
 function roundTo(value: number, decimalCount: number): number {
   return Number(value.toFixed(decimalCount));
 }

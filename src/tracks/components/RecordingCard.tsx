@@ -1,4 +1,29 @@
-/** A FloatingCard at the top of the chart. */
+import Pause from "lucide-react-native/icons/pause";
+import { StyleSheet, View } from "react-native";
+
+import { RecorderButtons } from "@/tracks/components/RecorderButtons";
+import { RecordingNotices } from "@/tracks/components/RecordingNotices";
+import { RecordingStats } from "@/tracks/components/RecordingStats";
+import { pauseRecording, useRecorder } from "@/tracks/recorder";
+import { FloatingCard } from "@/ui/Card";
+import { IconButton } from "@/ui/IconButton";
+import { useIsSheetOpen } from "@/ui/sheets";
+
 export function RecordingCard() {
-  return null;
+  const { recording } = useRecorder();
+  const isSheetOpen = useIsSheetOpen();
+  if (!recording) return null;
+  const isPaused = recording.state === "paused";
+  return (
+    <FloatingCard>
+      <View style={styles.row}>
+        <RecordingStats recording={recording} />
+        {!isPaused && <IconButton icon={Pause} label="Pause recording" background="accentTint" onPress={() => void pauseRecording()} />}
+      </View>
+      {!isSheetOpen && <RecordingNotices recording={recording} />}
+      {!isSheetOpen && isPaused && <RecorderButtons />}
+    </FloatingCard>
+  );
 }
+
+const styles = StyleSheet.create({ row: { flexDirection: "row", alignItems: "center", gap: 6 } });

@@ -1,0 +1,23 @@
+import { deleteWithUndo } from "@/records/deleteWithUndo";
+import { trackStore } from "@/records/stores";
+import { MAX_ROUTE_POINTS, type Route, type TrackGeometry, type TrackSummary } from "@/records/types";
+import { createRoute } from "@/routes/actions";
+import { trackGeometryStore } from "@/tracks/geometryStore";
+import { simplifyPath } from "@/tracks/simplify";
+
+/** About the accuracy of a phone's GPS, so that the route stays in the water that the boat passed through. */
+const ROUTE_TOLERANCE_M = 5;
+
+async function copyPoints(sourceId: string, targetId: string): Promise<void> {
+  await trackGeometryStore.write(targetId, await trackGeometryStore.read(sourceId));
+}
+
+export function deleteTracks(tracks: readonly TrackSummary[]): Promise<void> {
+  return deleteWithUndo(trackStore, tracks, copyPoints);
+}
+
+/** `deviationM` is the largest distance between the track and the route. A gap between segments becomes a straight leg. */
+export async function convertToRoute(name: string, { points }: TrackGeometry): Promise<{ route: Route; deviationM: number }> {
+  const { positions, deviationM } = simplifyPath(points, ROUTE_TOLERANCE_M, MAX_ROUTE_POINTS);
+  return { route: await createRoute(name, positions), deviationM };
+}
