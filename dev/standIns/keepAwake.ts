@@ -1,7 +1,9 @@
+import type { StandInContext } from "@dev/standIns/context";
+
 import type { KeepAwake } from "@/platform/keepAwake";
 
-import type { StandInContext } from "./context";
-
-export function createKeepAwakeStandIn(_context: StandInContext): KeepAwake {
-  return {};
+export function createKeepAwakeStandIn(_context: StandInContext) {
+  const state = { isEnabled: false };
+  const keepAwake: KeepAwake = { setEnabled: async (isEnabled) => void (state.isEnabled = isEnabled) };
+  return { ...keepAwake, state };
 }

@@ -1,7 +1,56 @@
-import type { Notifications } from "@/platform/notifications";
+import { proxy } from "valtio";
 
-import type { StandInContext } from "./context";
+import type { StandInContext } from "@dev/standIns/context";
+import { keepAcrossRestarts } from "@dev/standIns/storedState";
 
-export function createNotificationsStandIn(_context: StandInContext): Notifications {
-  return {};
+import type { AlarmNotification, NotificationAccess, Notifications } from "@/platform/notifications";
+
+const MIN_REPEAT_INTERVAL_S = 60;
+
+type Schedule = { notification: AlarmNotification; dueMs: number };
+
+/** The system's notification centre. It uses no timer, so it works while the app's timers are suspended. */
+export function createNotificationsStandIn({ clock, storage }: StandInContext) {
+  /** `reply` is what the user answers to the prompt, which appears only while `access` is undetermined. */
+  const permission = proxy<{ access: NotificationAccess; reply: NotificationAccess }>({
+    access: "undetermined",
+    reply: "granted",
+  });
+  const loaded = keepAcrossRestarts(storage, "dev:notification-permission", permission);
+  const schedules = new Map<string, Schedule>();
+  const shown = new Map<string, AlarmNotification>();
+
+  function showNotification(notification: AlarmNotification): void {
+    if (permission.access === "granted") shown.set(notification.id, notification);
+  }
+
+  /** Returns the notifications that the phone has sounded and still lists. */
+  function getShown(): AlarmNotification[] {
+    for (const { notification, dueMs } of schedules.values()) {
+      if (clock.now() >= dueMs) showNotification(notification);
+    }
+    return [...shown.values()];
+  }
+
+  const service: Notifications = {
+    getAccess: () => loaded.then(() => permission.access),
+    async requestAccess() {
+      await loaded;
+      if (permission.access === "undetermined") permission.access = permission.reply;
+      return permission.access;
+    },
+    show: (notification) => loaded.then(() => showNotification(notification)),
+    async scheduleRepeating(notification, intervalS) {
+      if (intervalS < MIN_REPEAT_INTERVAL_S)
+        throw new Error(`intervalS ${intervalS} is below ${MIN_REPEAT_INTERVAL_S}`);
+      getShown();
+      schedules.set(notification.id, { notification, dueMs: clock.now() + intervalS * 1000 });
+    },
+    async remove(id) {
+      schedules.delete(id);
+      shown.delete(id);
+    },
+    openExactAlarmSettings: null,
+  };
+  return { ...service, permission, schedules, getShown };
 }

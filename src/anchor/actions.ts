@@ -54,8 +54,10 @@ async function commitWatch(nextWatch: AnchorWatch | null, trail = anchorState.tr
   anchorState.watch = watch && ref(watch);
   anchorState.trail = ref(trail);
   if (watch?.alarmCause) anchorState.isTesting = false;
-  scheduleCheck();
-  await Promise.all([updateAlerts(watch, anchorState.isTesting), needsWrite && storeWatch(watch, hasTrailChanged)]);
+  await Promise.all([
+    updateAlerts(watch, anchorState.isTesting).then(scheduleCheck),
+    needsWrite && storeWatch(watch, hasTrailChanged),
+  ]);
 }
 
 function checkWatch(): Promise<void> {

@@ -33,7 +33,10 @@ export function resetAlerts(): void {
 }
 
 /** Calls run in order, so that a late schedule cannot outlive the cancellation that followed it. */
-function callNotifications(call: (notifications: Notifications) => Promise<void>, onFailure: () => void): Promise<void> {
+function callNotifications(
+  call: (notifications: Notifications) => Promise<void>,
+  onFailure: () => void,
+): Promise<void> {
   return enqueue(() => call(getServices().notifications)).catch((error) => {
     console.warn("anchor notification could not be updated", error);
     onFailure();
@@ -51,11 +54,14 @@ async function updateSound(kind: AlertKind | null): Promise<void> {
 }
 
 async function updateAlarmNotification(kind: AlertKind | null, nowMs: number): Promise<void> {
-  const isCurrent = kind ? shown?.kind === kind && Math.abs(nowMs - shown.timeMs) < NOTIFICATION_REPEAT_MS : shown === null;
+  const isCurrent = kind
+    ? shown?.kind === kind && Math.abs(nowMs - shown.timeMs) < NOTIFICATION_REPEAT_MS
+    : shown === null;
   if (isCurrent) return;
   shown = kind && { kind, timeMs: nowMs };
   await callNotifications(
-    (notifications) => (kind ? notifications.show({ id: ALARM_ID, ...ALERT_TEXTS[kind] }) : notifications.remove(ALARM_ID)),
+    (notifications) =>
+      kind ? notifications.show({ id: ALARM_ID, ...ALERT_TEXTS[kind] }) : notifications.remove(ALARM_ID),
     () => (shown = undefined),
   );
 }

@@ -18,7 +18,14 @@ export function createCircleShapes(
     { id: "circle", kind: "circle", color, center, radiusM, isDashed: true },
     { id: "anchor", kind: "pin", color, position: center, icon: "anchor", isDraggable },
   ];
-  if (boat) shapes.push({ id: "rode", kind: "line", color, positions: [center, { lat: boat.lat, lon: boat.lon }], widthPt: 1.5 });
+  if (boat)
+    shapes.push({
+      id: "rode",
+      kind: "line",
+      color,
+      positions: [center, { lat: boat.lat, lon: boat.lon }],
+      widthPt: 1.5,
+    });
   return shapes;
 }
 
@@ -29,6 +36,8 @@ export function createTrailShapes(trail: readonly TrailPoint[]): OverlayShape[] 
 }
 
 export function frameCircle(circle: AnchorCircle, boat: Position | null): void {
-  const rim = [0, 90, 180, 270].map((bearingDeg) => getDestination(circle, circle.radiusM * FRAMING_RADIUS_FACTOR, bearingDeg));
+  const rim = [0, 90, 180, 270].map((bearingDeg) =>
+    getDestination(circle, circle.radiusM * FRAMING_RADIUS_FACTOR, bearingDeg),
+  );
   fitPositions(boat ? [...rim, boat] : rim);
 }

@@ -18,7 +18,14 @@ type AnchorState = {
 };
 
 export function createAnchorState(): AnchorState {
-  return { watch: null, trail: [], draft: null, isTesting: false, notificationAccess: "undetermined", hasStorageError: false };
+  return {
+    watch: null,
+    trail: [],
+    draft: null,
+    isTesting: false,
+    notificationAccess: "undetermined",
+    hasStorageError: false,
+  };
 }
 
 export const anchorState = proxy(createAnchorState());

@@ -20,7 +20,9 @@ export function readWatch(): Promise<AnchorWatch | null> {
 
 /** An unreadable trail must not cost the watch, so it reads as empty. */
 export async function readTrail(): Promise<readonly TrailPoint[]> {
-  return (await readValue<TrailPoint[]>(TRAIL_KEY).catch((error) => console.warn("unreadable anchor trail", error))) ?? [];
+  return (
+    (await readValue<TrailPoint[]>(TRAIL_KEY).catch((error) => console.warn("unreadable anchor trail", error))) ?? []
+  );
 }
 
 /** Stores `watch`, and `trail` if it is given. A null `watch` removes both. */

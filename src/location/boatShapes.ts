@@ -36,6 +36,7 @@ export function createPositionShapes(fix: Fix, isLive: boolean): OverlayShape[] 
     return [...shapes, { id: "boat", kind: "boat", color: "accent", position, label, opacity: 0.75 }];
   }
   const courseLine = getCourseLine(fix);
-  if (courseLine) shapes.push({ id: "course", kind: "line", color: "accent", positions: courseLine, widthPt: 2, isDashed: true });
+  if (courseLine)
+    shapes.push({ id: "course", kind: "line", color: "accent", positions: courseLine, widthPt: 2, isDashed: true });
   return [...shapes, createBoatShape(fix)];
 }

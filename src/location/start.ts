@@ -4,6 +4,7 @@ import { refreshAnchorWatch, restoreAnchorWatch } from "@/anchor/actions";
 import { anchorState } from "@/anchor/state";
 import { createLocationState, locationState } from "@/location/state";
 import { type LocationNeed, restoreLocationNeeds, setIsForeground } from "@/location/updates";
+import { removeOrphanedPoints } from "@/tracks/actions";
 import { recorderState, restoreRecording } from "@/tracks/recorder";
 import { loadShownTracks } from "@/tracks/shownTracks";
 import { showError } from "@/ui/toast";
@@ -29,5 +30,5 @@ export async function startLocationFeatures(): Promise<void> {
     void setIsForeground(status === "active");
     if (status === "active") void refreshAnchorWatch();
   });
-  await loadShownTracks();
+  await Promise.all([loadShownTracks(), removeOrphanedPoints()]);
 }

@@ -38,7 +38,10 @@ export function setLatestFix(fix: Fix): void {
   locationState.latestFix = ref(fix);
   locationState.isLatestFixFresh = true;
   cancelStaleTimer?.();
-  cancelStaleTimer = getServices().clock.setTimer(() => (locationState.isLatestFixFresh = false), FRESH_FIX_DURATION_MS);
+  cancelStaleTimer = getServices().clock.setTimer(
+    () => (locationState.isLatestFixFresh = false),
+    FRESH_FIX_DURATION_MS,
+  );
 }
 
 export function setFollowMode(followMode: FollowMode): void {

@@ -36,7 +36,10 @@ async function createChannel(): Promise<void> {
     importance: Native.AndroidImportance.MAX,
     sound: SOUND_FILE_NAME,
     // The alarm stream has its own volume, which silent mode leaves on.
-    audioAttributes: { usage: Native.AndroidAudioUsage.ALARM, contentType: Native.AndroidAudioContentType.SONIFICATION },
+    audioAttributes: {
+      usage: Native.AndroidAudioUsage.ALARM,
+      contentType: Native.AndroidAudioContentType.SONIFICATION,
+    },
     bypassDnd: true,
     enableVibrate: true,
     vibrationPattern: VIBRATION_PATTERN_MS,

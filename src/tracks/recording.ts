@@ -66,7 +66,13 @@ export function applyFix(recording: Recording, fix: Fix, nowMs: number): Recordi
     distanceM: recording.distanceM + stepM,
     pointCount: recording.pointCount + 1,
     lastActiveAtMs: nowMs,
-    segmentEnd: { lat: roundTo(fix.lat, 7), lon: roundTo(fix.lon, 7), timeMs: fix.timeMs, speedKn, startsSegment: !previous },
+    segmentEnd: {
+      lat: roundTo(fix.lat, 7),
+      lon: roundTo(fix.lon, 7),
+      timeMs: fix.timeMs,
+      speedKn,
+      startsSegment: !previous,
+    },
   };
 }
 

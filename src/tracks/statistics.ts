@@ -14,7 +14,9 @@ export type TrackStatistics = {
 
 type SpeedSample = { offset: number; speedKn: number };
 
-export function getSegments({ points, segmentStarts }: TrackGeometry): TrackPoint[][] {
+export type SegmentedPath<T> = { points: readonly T[]; segmentStarts: readonly number[] };
+
+export function getSegments<T>({ points, segmentStarts }: SegmentedPath<T>): T[][] {
   return segmentStarts.map((start, index) => points.slice(start, segmentStarts[index + 1]));
 }
 

@@ -48,7 +48,8 @@ export function AlarmOverlay() {
 
   const { icon, buttonLabel, footnote } = ALERTS[kind];
   const { title, body } = ALERT_TEXTS[kind];
-  const [background, foreground] = theme === "night" ? (["dangerTint", "danger"] as const) : (["danger", "onAccent"] as const);
+  const [background, foreground] =
+    theme === "night" ? (["dangerTint", "danger"] as const) : (["danger", "onAccent"] as const);
   const padding = {
     paddingTop: insets.top + GUTTER.large,
     paddingBottom: insets.bottom + GUTTER.large,
@@ -56,7 +57,12 @@ export function AlarmOverlay() {
     paddingRight: insets.right + 24,
   };
   return (
-    <View role="alertdialog" aria-modal aria-label={title} style={[StyleSheet.absoluteFill, styles.screen, padding, { backgroundColor: colors[background] }]}>
+    <View
+      role="alertdialog"
+      aria-modal
+      aria-label={title}
+      style={[StyleSheet.absoluteFill, styles.screen, padding, { backgroundColor: colors[background] }]}
+    >
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <Icon glyph={icon} color={foreground} size={72} />
         <Text role="alert" variant="largeTitle" color={foreground} maxFontSizeMultiplier={1.3} style={styles.centered}>
@@ -70,7 +76,10 @@ export function AlarmOverlay() {
       <Text variant="secondary" color={foreground} maxFontSizeMultiplier={1.3} style={styles.centered}>
         {footnote}
       </Text>
-      <Touchable onPress={() => void acknowledgeAlarm()} style={[styles.button, { backgroundColor: colors[foreground] }]}>
+      <Touchable
+        onPress={() => void acknowledgeAlarm()}
+        style={[styles.button, { backgroundColor: colors[foreground] }]}
+      >
         <Text variant="title" color={background} maxFontSizeMultiplier={1.3}>
           {buttonLabel}
         </Text>

@@ -27,9 +27,16 @@ function WatchCard({ watch }: { watch: AnchorWatch }) {
   const radiusText = toText(formatLength(watch.radiusM, 0));
   const distanceText = distanceM === null ? "" : `${formatLength(distanceM, 0).value} of ${radiusText}`;
   const lastGap = watch.gaps.at(-1);
-  const warning = lastGap ? `No position from ${describeGap(lastGap)}` : notificationAccess === "denied" ? "Notifications are off" : "";
+  const warning = lastGap
+    ? `No position from ${describeGap(lastGap)}`
+    : notificationAccess === "denied"
+      ? "Notifications are off"
+      : "";
   return (
-    <Touchable aria-label={["Anchor watch", title, distanceText, warning].filter(Boolean).join(", ")} onPress={openAnchorSheet}>
+    <Touchable
+      aria-label={["Anchor watch", title, distanceText, warning].filter(Boolean).join(", ")}
+      onPress={openAnchorSheet}
+    >
       <FloatingCard style={styles.card}>
         <Icon glyph={Anchor} color={color} size={26} />
         <View style={styles.content}>

@@ -32,7 +32,12 @@ export function DistanceGauge(props: Props) {
     <>
       <View style={styles.figures}>
         <View accessible role="group" aria-label={`Distance from anchor ${distance ? toText(distance) : "unknown"}`}>
-          <Text variant="value" color={props.color === "danger" ? "danger" : "text"} maxFontSizeMultiplier={1.3} style={styles.distance}>
+          <Text
+            variant="value"
+            color={props.color === "danger" ? "danger" : "text"}
+            maxFontSizeMultiplier={1.3}
+            style={styles.distance}
+          >
             {distance?.value ?? "–"}
             <Text variant="secondary" maxFontSizeMultiplier={1.3} style={styles.unit}>
               {distance && `\u2009${distance.unit}`}
@@ -47,7 +52,13 @@ export function DistanceGauge(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", justifyContent: "space-between", columnGap: 8 },
+  figures: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    justifyContent: "space-between",
+    columnGap: 8,
+  },
   distance: { fontSize: 56, letterSpacing: -1.5 },
   unit: { fontSize: 22, fontWeight: "400", letterSpacing: 0 },
   bar: { height: 10, borderRadius: 5 },

@@ -72,7 +72,11 @@ export function PlaceAnchorSheet() {
     </ButtonRow>
   );
   return (
-    <Sheet title={watch ? "Move anchor" : "Anchor alert"} subtitle="Tap the chart where the anchor lies" footer={footer}>
+    <Sheet
+      title={watch ? "Move anchor" : "Anchor alert"}
+      subtitle="Tap the chart where the anchor lies"
+      footer={footer}
+    >
       <LocationProblemNotice subject="The anchor alert" />
       {isBoatOutside && (
         <Notice

@@ -37,7 +37,9 @@ export function WatchSheet({ watch }: { watch: AnchorWatch }) {
     void cancelWatch();
   }
 
-  const gpsText = boat ? `GPS ±${toText(formatLength(boat.accuracyM, 0))}` : `no position since ${formatTime(watch.lastFixAtMs)}`;
+  const gpsText = boat
+    ? `GPS ±${toText(formatLength(boat.accuracyM, 0))}`
+    : `no position since ${formatTime(watch.lastFixAtMs)}`;
   const footer = (
     <ButtonRow>
       <Button variant="secondary" label="Test alarm" onPress={() => void testAlarm()} />
@@ -45,7 +47,11 @@ export function WatchSheet({ watch }: { watch: AnchorWatch }) {
     </ButtonRow>
   );
   return (
-    <Sheet title={title} subtitle={`Watching since ${formatTime(Date.parse(watch.startedAt))} · ${gpsText}`} footer={footer}>
+    <Sheet
+      title={title}
+      subtitle={`Watching since ${formatTime(Date.parse(watch.startedAt))} · ${gpsText}`}
+      footer={footer}
+    >
       <WatchNotices watch={watch} />
       <Card>
         <DistanceGauge distanceM={distanceM} radiusM={watch.radiusM} color={color} />

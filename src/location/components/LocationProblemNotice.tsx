@@ -12,7 +12,9 @@ export function LocationProblemNotice({ subject }: { subject: string }) {
   const { access, hasStartFailed } = useSnapshot(locationState);
   if (access !== "granted") {
     const action = access === "undetermined" ? RETRY_ACTION : OPEN_SETTINGS_ACTION;
-    return <Notice tone="danger" title={`${subject} needs location access`} detail={ACCESS_ADVICE[access]} action={action} />;
+    return (
+      <Notice tone="danger" title={`${subject} needs location access`} detail={ACCESS_ADVICE[access]} action={action} />
+    );
   }
   return hasStartFailed ? <Notice tone="danger" title="GPS didn’t start" action={RETRY_ACTION} /> : null;
 }

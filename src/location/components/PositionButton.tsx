@@ -27,7 +27,10 @@ export function PositionButton() {
     setIsLocating(false);
     if (!fix) return;
     showPosition(fix);
-    showToast(`Your position at ${formatTime(fix.timeMs)}`, { label: "Follow live", onPress: () => router.push("/paywall") });
+    showToast(`Your position at ${formatTime(fix.timeMs)}`, {
+      label: "Follow live",
+      onPress: () => router.push("/paywall"),
+    });
   }
 
   if (!isPremium) {

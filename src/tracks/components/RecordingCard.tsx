@@ -18,7 +18,14 @@ export function RecordingCard() {
     <FloatingCard>
       <View style={styles.row}>
         <RecordingStats recording={recording} />
-        {!isPaused && <IconButton icon={Pause} label="Pause recording" background="accentTint" onPress={() => void pauseRecording()} />}
+        {!isPaused && (
+          <IconButton
+            icon={Pause}
+            label="Pause recording"
+            background="accentTint"
+            onPress={() => void pauseRecording()}
+          />
+        )}
       </View>
       {!isSheetOpen && <RecordingNotices recording={recording} />}
       {!isSheetOpen && isPaused && <RecorderButtons />}

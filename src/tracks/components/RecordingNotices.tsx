@@ -23,7 +23,11 @@ export function RecordingNotices({ recording: { state, interruptedAtMs } }: { re
         </Text>
       )}
       {hasStorageError && (
-        <Notice tone="danger" title="Your track isn’t being saved" detail="Free up some space before you close Leadline." />
+        <Notice
+          tone="danger"
+          title="Your track isn’t being saved"
+          detail="Free up some space before you close Leadline."
+        />
       )}
       {interruptedAtMs !== null && (
         <Notice

@@ -20,7 +20,9 @@ export function RecordingStats({ recording }: { recording: Recording }) {
     <StatRow>
       <Stat
         label={isPaused ? "Paused" : "Recording"}
-        labelPrefix={<View style={[styles.dot, { backgroundColor: isPaused ? colors.secondaryText : colors.danger }]} />}
+        labelPrefix={
+          <View style={[styles.dot, { backgroundColor: isPaused ? colors.secondaryText : colors.danger }]} />
+        }
         quantity={{ value: formatElapsedTime(getElapsedMs(recording, nowMs)), unit: "" }}
       />
       <Stat label="Distance" quantity={formatDistance(recording.distanceM)} />

@@ -19,12 +19,22 @@ export function RenameTrackSheet({ track }: { track: TrackSummary }) {
   function saveName() {
     const nameError = getNameError(name);
     setError(nameError);
-    if (!nameError) trackStore.update(track.id, { name: name.trim() }).then(closeSheet, () => setError(SAVE_ERROR_MESSAGE));
+    if (!nameError)
+      trackStore.update(track.id, { name: name.trim() }).then(closeSheet, () => setError(SAVE_ERROR_MESSAGE));
   }
 
   return (
     <Sheet title="Rename track" onClose={closeSheet} footer={<Button label="Save" onPress={saveName} />}>
-      <TextField label="Name" value={name} error={error} autoFocus selectTextOnFocus returnKeyType="done" onChangeText={setName} onSubmitEditing={saveName} />
+      <TextField
+        label="Name"
+        value={name}
+        error={error}
+        autoFocus
+        selectTextOnFocus
+        returnKeyType="done"
+        onChangeText={setName}
+        onSubmitEditing={saveName}
+      />
     </Sheet>
   );
 }

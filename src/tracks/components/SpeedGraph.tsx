@@ -28,7 +28,14 @@ export function SpeedGraph({ speedsKn, maxSpeedKn }: Props) {
       </View>
       <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none">
         <Path d={`${line}V${HEIGHT}H0Z`} fill={colors.track} fillOpacity={0.16} />
-        <Line x2={WIDTH} y1={getY(maxSpeedKn)} y2={getY(maxSpeedKn)} stroke={colors.secondaryText} strokeOpacity={0.5} strokeDasharray="3 4" />
+        <Line
+          x2={WIDTH}
+          y1={getY(maxSpeedKn)}
+          y2={getY(maxSpeedKn)}
+          stroke={colors.secondaryText}
+          strokeOpacity={0.5}
+          strokeDasharray="3 4"
+        />
         <Path d={line} fill="none" stroke={colors.track} strokeWidth={2} strokeLinejoin="round" />
       </Svg>
     </View>

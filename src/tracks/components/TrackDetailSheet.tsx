@@ -37,7 +37,8 @@ export function TrackDetailSheet({ trackId }: { trackId: string }) {
 }
 
 async function makeRoute(name: string, geometry: TrackGeometry | null): Promise<void> {
-  if (!geometry || geometry.points.length < MIN_ROUTE_POINTS) return showError("This track is too short to make a route.");
+  if (!geometry || geometry.points.length < MIN_ROUTE_POINTS)
+    return showError("This track is too short to make a route.");
   try {
     const { route, deviationM } = await convertToRoute(name, geometry);
     openSheet(<RouteDetailSheet routeId={route.id} />);
@@ -52,7 +53,10 @@ async function makeRoute(name: string, geometry: TrackGeometry | null): Promise<
 function TrackDetail({ track }: { track: TrackSummary }) {
   const { geometry, hasFailed } = useTrackGeometry(track);
   const isShown = useShownTrackIds().includes(track.id);
-  const shapes = useMemo(() => (geometry ? [...createTrackLines(geometry, 4), ...createEndDots(geometry)] : []), [geometry]);
+  const shapes = useMemo(
+    () => (geometry ? [...createTrackLines(geometry, 4), ...createEndDots(geometry)] : []),
+    [geometry],
+  );
   useChartOverlay("track-detail", shapes, { zIndex: Z_INDEX.selection });
   useSheetFraming(geometry, () => fitPositions(geometry?.points ?? []));
 
@@ -73,7 +77,9 @@ function TrackDetail({ track }: { track: TrackSummary }) {
       />
       {geometry && <TrackStatisticsCard distanceM={track.distanceM} geometry={geometry} />}
       {!geometry && !hasFailed && <LoadingState label="Opening the track…" />}
-      {hasFailed && <Notice tone="danger" title="Couldn’t read this track" detail="Close Leadline and open it again." />}
+      {hasFailed && (
+        <Notice tone="danger" title="Couldn’t read this track" detail="Close Leadline and open it again." />
+      )}
       {!!track.notes && (
         <Card>
           <Text>{track.notes}</Text>

@@ -42,7 +42,11 @@ function SavedTrackLine({ track }: { track: TrackSummary }) {
 function LiveTrackLine({ pointCount }: { pointCount: number }) {
   const drawnCount = useRef(0);
   useEffect(() => {
-    patchOverlay(LIVE_OVERLAY_ID, { zIndex: Z_INDEX.track }, createLiveLineUpserts(getRecordedPoints(), drawnCount.current));
+    patchOverlay(
+      LIVE_OVERLAY_ID,
+      { zIndex: Z_INDEX.track },
+      createLiveLineUpserts(getRecordedPoints(), drawnCount.current),
+    );
     drawnCount.current = pointCount;
   }, [pointCount]);
   useEffect(

@@ -11,7 +11,10 @@ import { Text } from "@/ui/Text";
 
 export function TrackStatisticsCard({ distanceM, geometry }: { distanceM: number; geometry: TrackGeometry }) {
   const { formatDistance, formatSpeed } = useFormatters();
-  const { durationS, averageSpeedKn, maxSpeedKn, speedProfileKn } = useMemo(() => getTrackStatistics(geometry), [geometry]);
+  const { durationS, averageSpeedKn, maxSpeedKn, speedProfileKn } = useMemo(
+    () => getTrackStatistics(geometry),
+    [geometry],
+  );
   return (
     <Card>
       <StatRow>
