@@ -13,6 +13,8 @@ const (
 	// maxTileLoadCount bounds the time of a request, and maxGraphBytes the memory that it keeps from eviction.
 	maxTileLoadCount = 60_000
 	maxGraphBytes    = 192 << 20
+	// minTraceLength, half a millimetre in pixels, gives a line between equal points a direction.
+	minTraceLength = 1e-4
 )
 
 // view is the chart as one request sees it, for one boat. It is not safe for concurrent use.
@@ -114,9 +116,8 @@ func (v *view) isLineSafe(from, to vector.Point) bool {
 
 // traceLine returns what the chart's geometry has under a line. Start and End are fractions of the whole line.
 func (v *view) traceLine(from, to vector.Point) []vector.Stretch {
-	if from == to {
-		// A line needs a direction; this one is half a millimetre long.
-		to.X += 1e-4
+	if from.DistanceTo(to) < minTraceLength {
+		to.X = from.X + minTraceLength
 	}
 	var stretches []vector.Stretch
 	for step := range vector.TraverseGrid(from, to, vector.TileSize) {
