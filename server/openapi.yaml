@@ -178,6 +178,82 @@ components:
       required:
       - distanceM
       type: object
+    Device:
+      properties:
+        compatible:
+          description: The model is supported and its software is 20.0 or later.
+          type: boolean
+        gpxLimits:
+          $ref: '#/components/schemas/GpxLimits'
+        id:
+          format: uuid
+          type: string
+        isModelSupported:
+          type: boolean
+        lastSyncAt:
+          format: date-time
+          type: string
+        model:
+          type: string
+        registeredAt:
+          format: date-time
+          type: string
+        serial:
+          type: string
+        softwareVersion:
+          type: string
+        token:
+          description: The bearer token with which the device calls `/sync`. Present
+            only in the reply that issues it.
+          type: string
+        userId:
+          format: uuid
+          type: string
+      required:
+      - id
+      - userId
+      - serial
+      - model
+      - softwareVersion
+      - registeredAt
+      - compatible
+      - isModelSupported
+      - gpxLimits
+      type: object
+    DeviceFamily:
+      properties:
+        gpxLimits:
+          $ref: '#/components/schemas/GpxLimits'
+        name:
+          type: string
+        supportsSync:
+          type: boolean
+      required:
+      - name
+      - supportsSync
+      - gpxLimits
+      type: object
+    DeviceRegistration:
+      properties:
+        model:
+          example: HDS-9 Live
+          maxLength: 60
+          minLength: 1
+          type: string
+        serial:
+          maxLength: 40
+          minLength: 1
+          type: string
+        softwareVersion:
+          example: '20.1'
+          maxLength: 40
+          minLength: 1
+          type: string
+      required:
+      - serial
+      - model
+      - softwareVersion
+      type: object
     Entitlement:
       properties:
         periodEndsAt:
@@ -291,6 +367,26 @@ components:
         nullable: true
         type: number
       type: array
+    GpxLimits:
+      description: What a chartplotter can hold. Name lengths count characters.
+      properties:
+        routeNameLength:
+          type: integer
+        routePointCount:
+          type: integer
+        trackNameLength:
+          type: integer
+        trackPointCount:
+          type: integer
+        waypointNameLength:
+          type: integer
+      required:
+      - waypointNameLength
+      - routeNameLength
+      - trackNameLength
+      - routePointCount
+      - trackPointCount
+      type: object
     GridForecast:
       properties:
         frames:
@@ -1214,6 +1310,134 @@ paths:
         default:
           $ref: '#/components/responses/Error'
       summary: Describes the current chart pack.
+  /device-families:
+    get:
+      operationId: listDeviceFamilies
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                properties:
+                  families:
+                    items:
+                      $ref: '#/components/schemas/DeviceFamily'
+                    type: array
+                required:
+                - families
+                type: object
+          description: The families.
+        default:
+          $ref: '#/components/responses/Error'
+      summary: Lists the chartplotter families that the server knows, with their GPX
+        limits.
+  /devices:
+    get:
+      operationId: listDevices
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                properties:
+                  devices:
+                    items:
+                      $ref: '#/components/schemas/Device'
+                    type: array
+                required:
+                - devices
+                type: object
+          description: The devices.
+        default:
+          $ref: '#/components/responses/Error'
+      security:
+      - sessionToken: []
+      summary: Lists the user's chartplotters, oldest first.
+    post:
+      description: A serial number that the user has registered already updates that
+        device and keeps its token.
+      operationId: registerDevice
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceRegistration'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
+          description: The device. Only the first registration carries `token`.
+        default:
+          $ref: '#/components/responses/Error'
+      security:
+      - sessionToken: []
+      summary: Registers and activates a chartplotter, compatible or not.
+  /devices/{deviceId}:
+    delete:
+      operationId: removeDevice
+      responses:
+        '204':
+          description: The device is removed.
+        default:
+          $ref: '#/components/responses/Error'
+      security:
+      - sessionToken: []
+      summary: Removes a chartplotter and revokes its token.
+    parameters:
+    - in: path
+      name: deviceId
+      required: true
+      schema:
+        format: uuid
+        type: string
+  /devices/{deviceId}/syncs:
+    parameters:
+    - in: path
+      name: deviceId
+      required: true
+      schema:
+        format: uuid
+        type: string
+    post:
+      operationId: recordLocalSync
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
+          description: The device with its new `lastSyncAt`.
+        default:
+          $ref: '#/components/responses/Error'
+      security:
+      - sessionToken: []
+      summary: Records that a phone has just synced with the chartplotter over the
+        local network.
+  /devices/{deviceId}/token:
+    parameters:
+    - in: path
+      name: deviceId
+      required: true
+      schema:
+        format: uuid
+        type: string
+    post:
+      operationId: replaceDeviceToken
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
+          description: The device with its new `token`.
+        default:
+          $ref: '#/components/responses/Error'
+      security:
+      - sessionToken: []
+      summary: Revokes a chartplotter's token and issues a new one.
   /entitlement:
     get:
       operationId: getEntitlement

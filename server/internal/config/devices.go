@@ -1,4 +1,7 @@
 package config
 
 // Devices holds the devices settings.
-type Devices struct{}
+type Devices struct {
+	// FamiliesFile replaces the built-in list of chartplotter families.
+	FamiliesFile string `env:"DEVICE_FAMILIES_FILE"`
+}
