@@ -1,2 +1,6 @@
-/** Recovers from an interrupted import. */
-export async function startGpx(): Promise<void> {}
+import { recoverImport } from "./importTransaction";
+
+/** Recovers from an interrupted import. It must run before orphaned track points are removed. */
+export function startGpx(): Promise<void> {
+  return recoverImport();
+}

@@ -1,0 +1,16 @@
+import { Card } from "@/ui/Card";
+import { Stat, StatRow } from "@/ui/Stat";
+
+import type { Collection } from "../collection";
+
+export function CollectionCounts({ items: { waypoints, routes, tracks } }: { items: Collection }) {
+  return (
+    <Card>
+      <StatRow>
+        {Object.entries({ Waypoints: waypoints, Routes: routes, Tracks: tracks }).map(([label, { length }]) => (
+          <Stat key={label} label={label} quantity={{ value: length.toLocaleString("en-US"), unit: "" }} />
+        ))}
+      </StatRow>
+    </Card>
+  );
+}

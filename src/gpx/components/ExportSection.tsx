@@ -1,0 +1,42 @@
+import { router } from "expo-router";
+import ListChecks from "lucide-react-native/icons/list-checks";
+import Share from "lucide-react-native/icons/share";
+
+import { useRecords } from "@/records/hooks";
+import { routeStore, trackStore, waypointStore } from "@/records/stores";
+import { RowGroup } from "@/ui/Card";
+import { Row } from "@/ui/Row";
+
+import { countItems, describeCollection } from "../collection";
+import { ProgressCard } from "./ProgressCard";
+import { useExport } from "./useExport";
+
+export function ExportSection() {
+  const records = {
+    waypoints: useRecords(waypointStore),
+    routes: useRecords(routeStore),
+    tracks: useRecords(trackStore).filter(({ state }) => state === "saved"),
+  };
+  const { progress, startExport, cancelExport } = useExport();
+  if (progress !== null) return <ProgressCard label="Exporting…" fraction={progress} onCancel={cancelExport} />;
+  const isEmpty = countItems(records) === 0;
+  return (
+    <RowGroup title="Export" footnote="Keep a backup, send spots to a friend, or copy them to a plotter’s memory card.">
+      <Row
+        icon={Share}
+        title="Export everything"
+        subtitle={isEmpty ? "Nothing saved yet" : describeCollection(records)}
+        isDisabled={isEmpty}
+        onPress={() => startExport(records)}
+      />
+      <Row
+        icon={ListChecks}
+        title="Choose what to export"
+        subtitle=""
+        hasChevron
+        isDisabled={isEmpty}
+        onPress={() => router.push("/export")}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,102 @@
+import { FlashList } from "@shopify/flash-list";
+import Circle from "lucide-react-native/icons/circle";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import MapPin from "lucide-react-native/icons/map-pin";
+import RouteGlyph from "lucide-react-native/icons/route";
+import Spline from "lucide-react-native/icons/spline";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { toText } from "@/geo/units";
+import { useFormatters, type Formatters } from "@/settings/formatters";
+import { Button } from "@/ui/Button";
+import { Icon } from "@/ui/Icon";
+import { Row } from "@/ui/Row";
+import { Text } from "@/ui/Text";
+import { GUTTER } from "@/ui/theme";
+import { formatDate } from "@/ui/time";
+import { Touchable } from "@/ui/Touchable";
+
+import { formatCount } from "../text";
+import type { GpxRoute, GpxTrack, GpxWaypoint } from "../types";
+import { CollectionCounts } from "./CollectionCounts";
+import { ListCell } from "./ListCell";
+import type { Selection } from "./useSelection";
+
+export const KIND_GLYPHS = { waypoint: MapPin, route: RouteGlyph, track: Spline };
+
+type ListedTrack = Pick<GpxTrack, "name" | "distanceM" | "startedAt">;
+
+function describeItem(
+  item: GpxWaypoint | GpxRoute | ListedTrack,
+  { formatDepth, formatDistance, formatPosition }: Formatters,
+) {
+  if ("lat" in item) {
+    const depth = item.depthM === undefined ? "" : ` · ${toText(formatDepth(item.depthM))}`;
+    return { icon: KIND_GLYPHS.waypoint, subtitle: formatPosition(item) + depth };
+  }
+  if ("lengthM" in item) {
+    const subtitle = `Route · ${toText(formatDistance(item.lengthM))} · ${formatCount(item.points.length, "point")}`;
+    return { icon: KIND_GLYPHS.route, subtitle };
+  }
+  const date = item.startedAt ? ` · ${formatDate(Date.parse(item.startedAt))}` : "";
+  return { icon: KIND_GLYPHS.track, subtitle: `Track · ${toText(formatDistance(item.distanceM))}${date}` };
+}
+
+type Props<W, R, T> = { title: string; subtitle: string; selection: Selection<W, R, T>; children?: ReactNode };
+
+/** A title, the selected counts, `children`, and a checkbox row for each item. */
+export function SelectionList<W extends GpxWaypoint, R extends GpxRoute, T extends ListedTrack>({
+  title,
+  subtitle,
+  selection,
+  children,
+}: Props<W, R, T>) {
+  const formatters = useFormatters();
+  const { allItems } = selection;
+  const header = (
+    <View style={styles.header}>
+      <View>
+        <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        <Text variant="secondary">{subtitle}</Text>
+      </View>
+      {allItems.length > 0 && <CollectionCounts items={selection.selectedItems} />}
+      {children}
+    </View>
+  );
+  return (
+    <FlashList
+      data={allItems}
+      extraData={selection.selectedItems}
+      ListHeaderComponent={header}
+      renderItem={({ item, index }) => {
+        const isSelected = selection.isSelected(item);
+        const checkmark = (
+          <Icon glyph={isSelected ? CircleCheck : Circle} color={isSelected ? "accent" : "secondaryText"} size={24} />
+        );
+        return (
+          <ListCell index={index} count={allItems.length}>
+            <Touchable role="checkbox" aria-checked={isSelected} onPress={() => selection.toggleItem(item)}>
+              <Row
+                title={item.name}
+                {...describeItem(item, formatters)}
+                trailing={<View style={styles.checkmark}>{checkmark}</View>}
+              />
+            </Touchable>
+          </ListCell>
+        );
+      }}
+    />
+  );
+}
+
+export function SelectAllButton({ isAllSelected, toggleAll }: { isAllSelected: boolean; toggleAll(): void }) {
+  return <Button variant="plain" label={isAllSelected ? "Select none" : "Select all"} onPress={toggleAll} />;
+}
+
+const styles = StyleSheet.create({
+  header: { gap: GUTTER.small, paddingBottom: GUTTER.small },
+  checkmark: { paddingRight: 6 },
+});

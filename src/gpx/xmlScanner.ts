@@ -1,0 +1,317 @@
+import { GpxError, INVALID_FILE_TITLE } from "./errors";
+import type { Task } from "./task";
+
+export const MAX_NESTING_DEPTH = 64;
+const MAX_ATTRIBUTE_COUNT = 100;
+const TOKENS_PER_STEP = 400;
+
+/** Names and values in turn: `["lat", "42.3", "lon", "-70.9"]`. */
+export type XmlAttributes = readonly string[];
+
+/** The root has depth 0. An element with neither a container nor a field is checked but not reported. */
+export type XmlHandler<Container, Field> = {
+  /** Says how elements with this name are reported. The answer is cached, and the root is asked about first. */
+  classifyName(localName: string, namespace: string): { container?: Container; field?: Field };
+  openContainer(container: Container, attributes: XmlAttributes, depth: number): void;
+  closeContainer(depth: number): void;
+  /** `text` is all text in the element; markup inside it, such as HTML in a description, is dropped. */
+  setField(field: Field, text: string, depth: number): void;
+};
+
+type XmlName<Container, Field> = {
+  qualified: string;
+  /** The end tag without its angle brackets. */
+  endTag: string;
+  container: Container | undefined;
+  field: Field | undefined;
+  /** The name that followed this one last time. Comparing with it is cheaper than hashing a tag. */
+  successor: XmlName<Container, Field> | undefined;
+};
+
+const NAME = "[A-Za-z_:\\u00C0-\\uFFFD][\\w.:\\u00B7-\\uFFFD-]*";
+const ELEMENT_NAME = new RegExp(NAME, "y");
+const ATTRIBUTE = new RegExp(`\\s+(${NAME})\\s*=\\s*(?:"([^"<]*)"|'([^'<]*)')`, "y");
+const TAG_END = /\s*\/?>/y;
+/** The usual form of a point's tag, matched in one step. */
+const POSITION_TAG = /^([a-z]+) (lat|lon)="([^"<&]*)" (?!\2)(lat|lon)="([^"<&]*)" ?\/?$/;
+const REFERENCE = /&(?:#(\d{1,8})|#x([\da-fA-F]{1,8})|(amp|lt|gt|quot|apos));/y;
+// Memory cards pad files with NUL, and DOS tools end them with Ctrl-Z.
+const PADDING = /[\s\0\x1a]*/y;
+const PREDEFINED_ENTITIES: Record<string, string> = { amp: "&", lt: "<", gt: ">", quot: '"', apos: "'" };
+const NO_ATTRIBUTES: XmlAttributes = [];
+const TRUNCATED = "the file is cut short. Copy or export it again.";
+
+/** Checks that `source` is well-formed XML and reports its elements to `handler`. Entity declarations are rejected. */
+export function* scanXml<Container, Field>(source: string, handler: XmlHandler<Container, Field>): Task<void> {
+  const scanner = new XmlScanner(source, handler);
+  while (scanner.scanTokens(TOKENS_PER_STEP)) yield scanner.index / source.length;
+}
+
+export function getAttribute(attributes: XmlAttributes, name: string): string | undefined {
+  for (let index = 0; index < attributes.length; index += 2) {
+    if (attributes[index] === name) return attributes[index + 1];
+  }
+  return undefined;
+}
+
+class XmlScanner<Container, Field> {
+  index = 0;
+  private readonly openNames: XmlName<Container, Field>[] = [];
+  private readonly namesByText = new Map<string, XmlName<Container, Field>>();
+  private readonly namespaces = new Map<string, string>();
+  /** The declarations that open elements hide, innermost last. */
+  private readonly hiddenNamespaces: { depth: number; prefix: string; namespace: string }[] = [];
+  private hasRoot = false;
+  /** The text so far of the open field at `textDepth`; undefined outside a field. */
+  private text: string | undefined;
+  private textDepth = -1;
+  private nextTagIndex = -1;
+  private nextReferenceIndex = -1;
+
+  constructor(
+    private readonly source: string,
+    private readonly handler: XmlHandler<Container, Field>,
+  ) {}
+
+  /** Scans up to `tokenCount` tags and references. Returns false at the end of the document. */
+  scanTokens(tokenCount: number): boolean {
+    for (let count = 0; count < tokenCount; count++) {
+      if (this.openNames.length === 0) {
+        if (!this.skipPadding()) return false;
+      } else if (this.text === undefined && this.hiddenNamespaces.length === 0) {
+        count += this.scanPlainTags(tokenCount);
+      }
+      this.scanToken();
+    }
+    return true;
+  }
+
+  /**
+   * Scans a run of the tags that make up nearly all of a file, and returns their count. It stops before anything
+   * else, which is left to `scanToken`. A phone interprets this loop, so it uses local variables and few calls.
+   */
+  private scanPlainTags(maxCount: number): number {
+    const { source, openNames, namesByText, handler, nextReferenceIndex } = this;
+    let { index } = this;
+    let depth = openNames.length;
+    let count = 0;
+    let previousName: XmlName<Container, Field> | undefined;
+    // The last token stopped at a reference; searching for the next tag after each one would take quadratic time.
+    if (this.nextTagIndex > index) return 0;
+    for (; count < maxCount && depth < MAX_NESTING_DEPTH; count++) {
+      const tagIndex = source.indexOf("<", index);
+      const closeIndex = source.indexOf(">", tagIndex);
+      if (tagIndex < 0 || closeIndex < 0 || closeIndex > nextReferenceIndex) break;
+      const tag = source.slice(tagIndex + 1, closeIndex);
+      const parent = openNames[depth - 1] as XmlName<Container, Field>;
+      if (tag === parent.endTag) {
+        if (depth === 1) break;
+        openNames.pop();
+        depth--;
+        if (parent.container !== undefined) handler.closeContainer(depth);
+        index = closeIndex + 1;
+        continue;
+      }
+
+      const lastCharacter = source[closeIndex - 1];
+      const match = lastCharacter === '"' || lastCharacter === "/" ? POSITION_TAG.exec(tag) : null;
+      const qualified = match ? (match[1] as string) : tag;
+      let name: XmlName<Container, Field> | undefined = previousName?.successor;
+      if (name?.qualified !== qualified) {
+        name = namesByText.get(qualified);
+        if (name === undefined) break;
+        if (previousName) previousName.successor = name;
+      }
+      previousName = name;
+
+      if (match) {
+        if (name.container === undefined) break;
+        handler.openContainer(name.container, match.slice(2), depth);
+        if (lastCharacter === "/") handler.closeContainer(depth);
+        else depth = openNames.push(name);
+        index = closeIndex + 1;
+      } else if (name.field === undefined) {
+        if (name.container !== undefined) handler.openContainer(name.container, NO_ATTRIBUTES, depth);
+        depth = openNames.push(name);
+        index = closeIndex + 1;
+      } else {
+        const textEndIndex = source.indexOf("<", closeIndex);
+        const endIndex = textEndIndex + name.endTag.length + 1;
+        const isPlainText = textEndIndex < nextReferenceIndex && source[endIndex] === ">";
+        if (!isPlainText || source.slice(textEndIndex + 1, endIndex) !== name.endTag) break;
+        handler.setField(name.field, source.slice(closeIndex + 1, textEndIndex), depth);
+        index = endIndex + 1;
+      }
+    }
+    this.index = index;
+    return count;
+  }
+
+  private scanToken(): void {
+    const { source, index } = this;
+    if (this.nextTagIndex < index) this.nextTagIndex = source.indexOf("<", index);
+    const tagIndex = this.nextTagIndex;
+    if (tagIndex < 0) this.fail(source.length, TRUNCATED);
+    if (this.nextReferenceIndex < index) {
+      const referenceIndex = source.indexOf("&", index);
+      this.nextReferenceIndex = referenceIndex < 0 ? source.length : referenceIndex;
+    }
+    if (this.nextReferenceIndex < tagIndex) return this.scanTextReference(this.nextReferenceIndex);
+    if (this.text !== undefined) this.text += source.slice(index, tagIndex);
+    const marker = source[tagIndex + 1];
+    if (marker === "/") this.scanEndTag(tagIndex);
+    else if (marker === "!") this.scanDeclaration(tagIndex);
+    else if (marker === "?") this.index = this.findDelimiter("?>", tagIndex + 2) + 2;
+    else this.scanStartTag(tagIndex);
+  }
+
+  /** Moves to the next tag outside the root element. Returns false when there is none. */
+  private skipPadding(): boolean {
+    PADDING.lastIndex = this.index;
+    PADDING.test(this.source);
+    this.index = PADDING.lastIndex;
+    if (this.index < this.source.length) {
+      return this.source[this.index] === "<" || this.fail(this.index, "there is text outside <gpx>.");
+    }
+    return this.hasRoot ? false : this.fail(this.index, "there is no <gpx> element.");
+  }
+
+  private scanStartTag(tagIndex: number): void {
+    const { source, openNames } = this;
+    const depth = openNames.length;
+    if (depth >= MAX_NESTING_DEPTH) this.fail(tagIndex, `elements are nested more than ${MAX_NESTING_DEPTH} deep.`);
+    if (depth === 0) {
+      if (this.hasRoot) this.fail(tagIndex, "a second document follows the first. Import each as its own file.");
+      this.hasRoot = true;
+    }
+
+    this.findDelimiter(">", tagIndex);
+    ELEMENT_NAME.lastIndex = tagIndex + 1;
+    const qualified = ELEMENT_NAME.exec(source)?.[0] ?? this.fail(tagIndex, 'a "<" in text must be written as "&lt;".');
+    const attributes = this.scanAttributes(qualified, ELEMENT_NAME.lastIndex);
+    const name = this.getName(qualified);
+    openNames.push(name);
+    if (this.text === undefined && name.field !== undefined) {
+      this.text = "";
+      this.textDepth = depth;
+    } else if (this.text === undefined && name.container !== undefined) {
+      this.handler.openContainer(name.container, attributes, depth);
+    }
+    if (source[this.index - 2] === "/") this.closeElement(name);
+  }
+
+  private getName(qualified: string): XmlName<Container, Field> {
+    let name = this.namesByText.get(qualified);
+    if (!name) {
+      const colonIndex = qualified.indexOf(":");
+      const prefix = qualified.slice(0, Math.max(colonIndex, 0));
+      const namespace = this.namespaces.get(prefix) ?? prefix;
+      const { container, field } = this.handler.classifyName(qualified.slice(colonIndex + 1), namespace);
+      name = { qualified, endTag: `/${qualified}`, container, field, successor: undefined };
+      this.namesByText.set(qualified, name);
+    }
+    return name;
+  }
+
+  /** Scans from `index` to the end of the start tag, and notes its namespace declarations. */
+  private scanAttributes(elementName: string, index: number): XmlAttributes {
+    const attributes: string[] = [];
+    ATTRIBUTE.lastIndex = index;
+    for (let match = ATTRIBUTE.exec(this.source); match; match = ATTRIBUTE.exec(this.source)) {
+      const name = match[1] as string;
+      const rawValue = match[2] ?? (match[3] as string);
+      if (getAttribute(attributes, name) !== undefined) this.fail(index, `<${elementName}> has "${name}" twice.`);
+      index = ATTRIBUTE.lastIndex;
+      const value = this.nextReferenceIndex < index ? this.resolveValue(rawValue, index) : rawValue;
+      if (attributes.push(name, value) > 2 * MAX_ATTRIBUTE_COUNT) this.fail(index, "a tag has too many attributes.");
+      if (name.startsWith("xmlns")) this.declareNamespace(name.slice("xmlns:".length), value);
+    }
+    TAG_END.lastIndex = index;
+    if (!TAG_END.test(this.source)) this.fail(index, `the tag <${elementName}> is damaged.`);
+    this.index = TAG_END.lastIndex;
+    return attributes;
+  }
+
+  private declareNamespace(prefix: string, namespace: string): void {
+    const previous = this.namespaces.get(prefix);
+    if (previous === namespace) return;
+    const depth = this.openNames.length;
+    // An undeclared prefix is no error here, so only the default namespace needs its absence restored.
+    if (depth > 0 && (previous || !prefix)) this.hiddenNamespaces.push({ depth, prefix, namespace: previous ?? "" });
+    this.namespaces.set(prefix, namespace);
+    this.namesByText.clear();
+  }
+
+  private scanEndTag(tagIndex: number): void {
+    this.index = this.findDelimiter(">", tagIndex) + 1;
+    const name = this.openNames.at(-1) ?? this.fail(tagIndex, "there is a closing tag outside <gpx>.");
+    const endTag = this.source.slice(tagIndex + 1, this.index - 1).trimEnd();
+    if (endTag !== name.endTag) this.fail(tagIndex, `<${name.qualified}> is never closed.`);
+    this.closeElement(name);
+  }
+
+  private closeElement({ container, field }: XmlName<Container, Field>): void {
+    this.openNames.pop();
+    const depth = this.openNames.length;
+    const { text, hiddenNamespaces } = this;
+    for (let hidden = hiddenNamespaces.at(-1); hidden?.depth === depth; hidden = hiddenNamespaces.at(-1)) {
+      hiddenNamespaces.pop();
+      this.namespaces.set(hidden.prefix, hidden.namespace);
+      this.namesByText.clear();
+    }
+    if (text === undefined) {
+      if (container !== undefined) this.handler.closeContainer(depth);
+    } else if (depth === this.textDepth && field !== undefined) {
+      this.text = undefined;
+      this.handler.setField(field, text, depth);
+    }
+  }
+
+  private scanDeclaration(tagIndex: number): void {
+    const { source } = this;
+    if (source.startsWith("<!--", tagIndex)) {
+      this.index = this.findDelimiter("-->", tagIndex + 4) + 3;
+    } else if (source.startsWith("<![CDATA[", tagIndex) && this.openNames.length > 0) {
+      const endIndex = this.findDelimiter("]]>", tagIndex);
+      if (this.text !== undefined) this.text += source.slice(tagIndex + 9, endIndex);
+      this.index = endIndex + 3;
+    } else if (source.startsWith("<!DOCTYPE", tagIndex) && !this.hasRoot) {
+      this.index = this.findDelimiter(">", tagIndex) + 1;
+      if (source.slice(tagIndex, this.index).includes("[")) this.fail(tagIndex, "entity declarations are not allowed.");
+    } else {
+      this.fail(tagIndex, 'the text after "<!" is damaged.');
+    }
+  }
+
+  private scanTextReference(referenceIndex: number): void {
+    const character = this.resolveReference(this.source, referenceIndex, referenceIndex);
+    if (this.text !== undefined) this.text += this.source.slice(this.index, referenceIndex) + character;
+    this.index = REFERENCE.lastIndex;
+  }
+
+  private resolveValue(value: string, sourceIndex: number): string {
+    return value.replace(/&[^;&]*;?/g, (reference) => this.resolveReference(reference, 0, sourceIndex));
+  }
+
+  /** Returns the character of the reference at `index` of `text`. `sourceIndex` locates an error. */
+  private resolveReference(text: string, index: number, sourceIndex: number): string {
+    REFERENCE.lastIndex = index;
+    const match = REFERENCE.exec(text) ?? this.fail(sourceIndex, 'an "&" in text must be written as "&amp;".');
+    const [, decimal, hexadecimal = "", entityName] = match;
+    if (entityName) return PREDEFINED_ENTITIES[entityName] as string;
+    const codePoint = decimal ? Number(decimal) : parseInt(hexadecimal, 16);
+    if (codePoint > 0x10ffff) this.fail(sourceIndex, `"${match[0]}" is not a character.`);
+    return String.fromCodePoint(codePoint);
+  }
+
+  private findDelimiter(delimiter: string, startIndex: number): number {
+    const index = this.source.indexOf(delimiter, startIndex);
+    return index >= 0 ? index : this.fail(this.source.length, TRUNCATED);
+  }
+
+  private fail(index: number, reason: string): never {
+    const lineBreak = this.source.includes("\n") ? "\n" : "\r";
+    const lineNumber = this.source.slice(0, index).split(lineBreak).length;
+    throw new GpxError(INVALID_FILE_TITLE, `Line ${lineNumber}: ${reason}`);
+  }
+}
