@@ -2,4 +2,6 @@ package main
 
 import "leadline/server/internal/app"
 
-func (d *devServer) newBillingStandIns() (app.BillingDependencies, error) { return app.BillingDependencies{}, nil }
+func (d *devServer) newBillingStandIns() (app.BillingDependencies, error) {
+	return app.BillingDependencies{}, nil
+}

@@ -1,6 +1,7 @@
 package main
 
 import (
+	"cmp"
 	"context"
 	"crypto/sha256"
 	"encoding/hex"
@@ -11,6 +12,7 @@ import (
 	"runtime"
 	"strings"
 
+	"leadline/server/dev/samplebay"
 	"leadline/server/internal/chart"
 	"leadline/server/internal/chart/pack"
 )
@@ -18,33 +20,57 @@ import (
 // compilerPackages lists the directories below server/ whose code decides the content of a pack.
 var compilerPackages = []string{"internal/enc", "internal/chart", "internal/routing", "internal/relief", "internal/structure"}
 
+// sampleChartSetting is the value of ENC_DIR that selects the sample bay.
+const sampleChartSetting = "sample"
+
 // prepareCharts imports the cells of ENC_DIR, unless the current pack was compiled from the same files by the same code.
-// A pack from `leadline chart import` is replaced only when ENC_DIR is set.
 func (d *devServer) prepareCharts(ctx context.Context) error {
 	current, err := pack.NewStore(d.config.DataDirectory, 0).GetCurrent()
-	hasPack := err == nil && current.ID != ""
-	cellPath := os.Getenv("ENC_DIR")
-	if cellPath == "" {
-		cellPath = resolveRepositoryPath("../shared/data/enc/boston_harbor")
-		_, statErr := os.Stat(cellPath)
-		if statErr != nil || hasPack && current.SourceFingerprint == "" {
-			return nil
-		}
+	if err != nil {
+		fmt.Println("Replacing the chart pack:", err)
+		current = &pack.Pack{}
 	}
-	options := chart.ImportOptions{DataDirectory: d.config.DataDirectory, Progress: os.Stdout}
-	cellPath = resolveRepositoryPath(cellPath)
-	if options.Sources, err = chart.FindSources(cellPath); err != nil {
-		return fmt.Errorf("ENC_DIR: %w", err)
-	}
-	if options.SourceFingerprint, err = computeFingerprint(cellPath); err != nil {
-		return err
-	}
-	if hasPack && current.SourceFingerprint == options.SourceFingerprint {
+	setting := cmp.Or(os.Getenv("ENC_DIR"), getDefaultCellSetting(current))
+	if setting == "" {
 		return nil
 	}
-	fmt.Println("Importing charts from", cellPath)
+	sourcePath := resolveRepositoryPath(setting)
+	if setting == sampleChartSetting {
+		sourcePath = resolveRepositoryPath("server/dev/samplebay")
+	}
+	options := chart.ImportOptions{DataDirectory: d.config.DataDirectory, Progress: os.Stdout}
+	if options.SourceFingerprint, err = computeFingerprint(sourcePath); err != nil {
+		return fmt.Errorf("ENC_DIR=%s: %w", setting, err)
+	}
+	if options.SourceFingerprint == current.SourceFingerprint {
+		return nil
+	}
+	fmt.Println("Importing charts from", sourcePath)
+	if setting == sampleChartSetting {
+		return samplebay.Import(ctx, options)
+	}
+	if options.Sources, err = chart.FindSources(sourcePath); err != nil {
+		return err
+	}
 	_, err = chart.Import(ctx, options)
 	return err
+}
+
+// getDefaultCellSetting returns the value for an unset ENC_DIR, or "" to keep the current pack.
+// It never replaces a pack from `leadline chart import`, nor real charts with the sample bay.
+func getDefaultCellSetting(current *pack.Pack) string {
+	const bostonHarbor = "../shared/data/enc/boston_harbor"
+	hasRealCharts := current.ID != "" && !current.IsSample
+	if hasRealCharts && current.SourceFingerprint == "" {
+		return ""
+	}
+	if _, err := os.Stat(resolveRepositoryPath(bostonHarbor)); err == nil {
+		return bostonHarbor
+	}
+	if hasRealCharts {
+		return ""
+	}
+	return sampleChartSetting
 }
 
 // resolveRepositoryPath takes a relative path to start at the root of the repository, where npm scripts are run.
