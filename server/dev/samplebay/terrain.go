@@ -61,11 +61,11 @@ type seabedForm struct {
 
 var seabedForms = []seabedForm{
 	{ellipse{orb.Point{-1150, 1400}, 900, 650, 20}, 1, "Clam Cove"},
-	{ellipse{orb.Point{-1600, 100}, 600, 600, 0}, 1.5, ""},
+	{ellipse{orb.Point{-1350, 50}, 800, 750, 0}, 1.6, ""},
 	{ellipse{orb.Point{-100, 650}, 300, 160, 60}, 0.6, "Halfway Shoal"},
-	{ellipse{orb.Point{350, -1850}, 380, 170, 25}, 2.2, "Striper Ledge"},
-	{ellipse{orb.Point{2800, 450}, 480, 200, 70}, 4.2, "Cod Ledge"},
-	{ellipse{orb.Point{300, -3000}, 950, 260, 10}, 6.5, "Bluefish Bank"},
+	{ellipse{orb.Point{350, -1850}, 460, 220, 25}, 1.6, "Striper Ledge"},
+	{ellipse{orb.Point{2800, 450}, 560, 280, 70}, 3.2, "Cod Ledge"},
+	{ellipse{orb.Point{300, -3000}, 950, 320, 10}, 4.8, "Bluefish Bank"},
 	{ellipse{orb.Point{3200, -2500}, 300, 260, 0}, 11, ""},
 	{ellipse{orb.Point{-100, -700}, 260, 220, 0}, 21, ""},
 }
@@ -78,7 +78,7 @@ type channel struct {
 }
 
 var (
-	dredgedChannel = channel{start: orb.Point{-1760, 100}, end: orb.Point{-650, -50}, halfWidthM: 55, depthM: 4.5}
+	dredgedChannel = channel{start: orb.Point{-1760, 100}, end: orb.Point{-700, -50}, halfWidthM: 55, depthM: 4.5}
 	bridgeChannel  = channel{start: orb.Point{-1400, -950}, end: orb.Point{-1480, -2050}, halfWidthM: 45, depthM: 4.2}
 )
 
@@ -88,11 +88,13 @@ func computeDepthM(position orb.Point) float64 {
 		position[0] + 150*computeNoise(position, 900, 0),
 		position[1] + 150*computeNoise(position, 900, 50),
 	}
-	openDepthM := min(34, max(9, 16+0.003*(position[0]-position[1]))) * (1 + 0.2*computeNoise(position, 1100, 100))
-	shoreDropM := math.Inf(1)
+	openDepthM := min(34, max(8, 12.5+0.003*(position[0]-position[1]))) * (1 + 0.3*computeNoise(position, 700, 100))
+	// A soft minimum rounds the corners where two landforms meet.
+	weightSum := 0.0
 	for _, land := range landforms {
-		shoreDropM = min(shoreDropM, land.slope*land.getDistanceM(warped))
+		weightSum += math.Exp(-land.slope * land.getDistanceM(warped))
 	}
+	shoreDropM := -math.Log(weightSum) + 1.7*computeNoise(position, 380, 150)
 	depthM := shoreDepthM + openDepthM*math.Tanh(shoreDropM/openDepthM)
 	for _, form := range seabedForms {
 		radius := form.getRelativeRadius(warped)
@@ -116,7 +118,7 @@ func computeNoise(position orb.Point, wavelengthM, phase float64) float64 {
 		phase += goldenAngle
 		sine, cosine := math.Sincos(phase)
 		sum += amplitude * math.Sin(waveNumber*(position[0]*cosine+position[1]*sine)+7*phase)
-		amplitude, waveNumber = amplitude*0.77, waveNumber*1.36
+		amplitude, waveNumber = amplitude*0.8, waveNumber*1.3
 	}
 	return sum
 }

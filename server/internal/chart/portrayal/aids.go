@@ -50,7 +50,7 @@ func isMooringBuoy(feature enc.Feature) bool {
 
 func (p *cellPortrayal) addAids() {
 	for _, current := range p.groupAids() {
-		properties, minZoom := current.describe(), p.detailZoom-2
+		properties, minZoom := current.describe(), p.detailZoom-1
 		if rangeNm, _ := properties["lightRangeNm"].(float64); rangeNm >= majorLightRangeNm {
 			minZoom = min(minZoom, majorLightZoom)
 		} else if properties["kind"] == "mooring" || properties["purpose"] == "special" {

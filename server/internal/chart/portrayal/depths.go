@@ -20,7 +20,7 @@ const (
 	// noShallowerContourM is below every safety depth.
 	noShallowerContourM = -1000.0
 	minSoundingZoom     = 9
-	soundingSpacingPx   = 36
+	soundingSpacingPx   = 26
 )
 
 var depthAreaKinds = map[string]string{"DEPARE": "depth", "DRGARE": "dredged", "UNSARE": "unsurveyed"}

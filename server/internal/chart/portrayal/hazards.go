@@ -3,6 +3,8 @@ package portrayal
 import (
 	"cmp"
 
+	"github.com/paulmach/orb"
+
 	"leadline/server/internal/chart/overlay"
 	"leadline/server/internal/chart/vectortile"
 	"leadline/server/internal/enc"
@@ -20,6 +22,7 @@ var (
 )
 
 func (p *cellPortrayal) addHazards() {
+	dryingArea := p.buildDryingArea()
 	for _, feature := range p.selectFeatures("WRECKS", "OBSTRN", "UWTROC", "FSHFAC", "MARCUL") {
 		attributes := feature.Attributes
 		properties := vectortile.Properties{
@@ -27,15 +30,26 @@ func (p *cellPortrayal) addHazards() {
 			"depthM": getNumber(attributes, "VALSOU"), "waterLevel": getWaterLevel(attributes), "isDangerous": isDangerous(feature),
 			"name": attributes["OBJNAM"], "info": attributes["INFORM"],
 		}
-		minZoom := p.detailZoom - 1
-		if feature.Class == "WRECKS" {
-			minZoom--
+		position, minZoom := overlay.FindLabelPoint(feature.Geometry), p.detailZoom-1
+		// A hazard on ground that dries adds no danger to it, and hundreds of them hide the shore.
+		if dryingArea.Contains(position) {
+			minZoom = p.detailZoom + 1
 		}
-		p.addFeature("hazards", minZoom, overlay.FindLabelPoint(feature.Geometry), properties)
+		p.addFeature("hazards", minZoom, position, properties)
 		if !isPoint(feature) {
 			p.addFeature("hazard_areas", p.detailZoom-2, feature.Geometry, properties)
 		}
 	}
+}
+
+func (p *cellPortrayal) buildDryingArea() *overlay.Area {
+	var polygons orb.MultiPolygon
+	for _, feature := range p.byClass["DEPARE"] {
+		if maxDepthM, isKnown := feature.Attributes.GetFloat("DRVAL2"); isKnown && maxDepthM <= 0 {
+			polygons = append(polygons, overlay.GetPolygons(feature.Geometry)...)
+		}
+	}
+	return overlay.NewArea(polygons)
 }
 
 func isDangerous(feature enc.Feature) bool {
