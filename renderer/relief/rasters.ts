@@ -11,13 +11,13 @@ export const DEM_ENCODING = { redFactor: 655.36, greenFactor: 2.56, blueFactor: 
 
 const EARTH_CIRCUMFERENCE_M = 40_075_017;
 /** The vertical exaggeration at zoom 13. It grows when zoomed out, where slopes are averaged. */
-const EXAGGERATION = 20;
-const EXAGGERATION_PER_ZOOM = 1.3;
+const EXAGGERATION = 22;
+const EXAGGERATION_PER_ZOOM = 1.15;
 /** A unit vector to the light: from the north-west, 45 degrees above the horizon. */
 const LIGHT = { west: 0.5, north: 0.5, up: Math.SQRT1_2 };
 /** The colours of a slope that is fully in shadow and of one that faces the light. */
 const LIGHTING: Record<ThemeName, { shadow: Rgba; highlight: Rgba }> = {
-  day: { shadow: [8, 30, 74, 150], highlight: [240, 255, 250, 85] },
+  day: { shadow: [6, 32, 78, 165], highlight: [170, 240, 255, 80] },
   night: { shadow: [0, 0, 0, 215], highlight: [150, 66, 28, 70] },
 };
 
