@@ -1,7 +1,6 @@
 package relief
 
 import (
-	"cmp"
 	"math"
 	"slices"
 
@@ -13,6 +12,9 @@ import (
 	"leadline/server/internal/enc"
 	"leadline/server/internal/relief/surface"
 )
+
+// drawingOrder decides between areas that overlap: a later cover wins.
+var drawingOrder = []surface.Cover{surface.Water, surface.Dredged, surface.Uncharted, surface.Land}
 
 // getMaxZoom returns the zoom whose pixels are about 1 mm wide on a chart of the scale 1:scale.
 func getMaxZoom(scale int) maptile.Zoom {
@@ -56,7 +58,9 @@ func readChart(coverage orb.MultiPolygon, features []enc.Feature) *surface.Chart
 			}
 		}
 	}
-	slices.SortStableFunc(chart.Areas, func(a, b surface.Area) int { return cmp.Compare(a.Cover, b.Cover) })
+	slices.SortStableFunc(chart.Areas, func(a, b surface.Area) int {
+		return slices.Index(drawingOrder, a.Cover) - slices.Index(drawingOrder, b.Cover)
+	})
 	return chart
 }
 
