@@ -1,6 +1,6 @@
 /** The `color-relief-color` expressions. Their input, `elevation`, is the depth in metres. */
 import type { ChartAppearance } from "@/chart/messages";
-import { getShadingColors, listSafeBands, type ShadingBand } from "@/layers/shading";
+import { getShadingColors, listSafeBands, RELIEF_COLORS, RELIEF_DEPTHS_M, type ShadingBand } from "@/layers/shading";
 import type { ThemeName } from "@/ui/palette";
 import type { ExpressionSpecification } from "maplibre-gl";
 
@@ -13,12 +13,6 @@ const MIN_DEPTH_M = -15;
 const STEP_M = 0.01;
 /** The alpha of the highlighted range, as two hexadecimal digits. The bands under it stay visible. */
 const HIGHLIGHT_ALPHA = "A8";
-
-const RELIEF_DEPTHS_M = [0, 3, 7, 12, 20, 35, 120, 1000];
-const RELIEF_COLORS: Record<ThemeName, readonly string[]> = {
-  day: ["#A8DECD", "#68C8D0", "#3AA5CD", "#2A7CBE", "#21549C", "#1F4384", "#1A3470", "#141F4D"],
-  night: ["#44220F", "#381A0D", "#2D140B", "#23100A", "#1A0C08", "#130907", "#0D0605", "#070403"],
-};
 
 function createRamp(stops: readonly Stop[]): ExpressionSpecification {
   return ["interpolate", ["linear"], ["elevation"], MIN_DEPTH_M - STEP_M, TRANSPARENT, ...stops.flat()];

@@ -1,5 +1,7 @@
-/** The colours of custom depth shading, shared by the renderer and the legend. */
+/** The colours of the relief and of custom depth shading, shared by the renderer and the legend. */
 import type { ChartAppearance } from "@/chart/messages";
+import { METERS_PER_DEPTH_UNIT } from "@/geo/units";
+import type { ThemeName } from "@/ui/palette";
 
 type ShadingColors = {
   /** Shallower than the shallow limit. */
@@ -51,7 +53,10 @@ const NIGHT: ShadingColors = {
   highlight: "#6B5210",
 };
 
-const BAND_LIMITS_M = { m: [4, 6, 10, 15, 25], ft: [12, 20, 30, 50, 80].map((feet) => feet * 0.3048) };
+const BAND_LIMITS_M = {
+  m: [4, 6, 10, 15, 25],
+  ft: [12, 20, 30, 50, 80].map((feet) => feet * METERS_PER_DEPTH_UNIT.ft),
+};
 
 type ShadingSettings = Pick<ChartAppearance, "theme" | "palette" | "depthUnit" | "safetyM">;
 
@@ -74,3 +79,10 @@ export function listSafeBands(settings: ShadingSettings): ShadingBand[] {
     })
     .map((band, index) => (index === 0 ? { ...band, fromM: settings.safetyM } : band));
 }
+
+/** The relief's colour at each depth; it blends between them. */
+export const RELIEF_DEPTHS_M = [0, 3, 7, 12, 20, 35, 120, 1000];
+export const RELIEF_COLORS: Record<ThemeName, readonly string[]> = {
+  day: ["#A8DECD", "#68C8D0", "#3AA5CD", "#2A7CBE", "#21549C", "#1F4384", "#1A3470", "#141F4D"],
+  night: ["#44220F", "#381A0D", "#2D140B", "#23100A", "#1A0C08", "#130907", "#0D0605", "#070403"],
+};
