@@ -112,17 +112,9 @@ components:
         lat: { type: number, format: double }
         lon: { type: number, format: double }
         bbox: { type: array, minItems: 4, maxItems: 4, items: { type: number, format: double } }
-        ramps: { type: array, items: { $ref: "#/components/schemas/WaterRamp" } }
+        ramps: { type: array, items: { $ref: "#/components/schemas/Place" } }
         structureCount: { type: integer }
         structures:
           type: array
           description: The best five.
           items: { $ref: "#/components/schemas/Structure" }
-    WaterRamp:
-      type: object
-      required: [id, name, lat, lon]
-      properties:
-        id: { type: string }
-        name: { type: string }
-        lat: { type: number, format: double }
-        lon: { type: number, format: double }

@@ -2,11 +2,13 @@ package api
 
 import (
 	"context"
+	"slices"
 
 	"github.com/paulmach/orb"
 
 	"leadline/server/internal/apperror"
 	"leadline/server/internal/chart/pack"
+	"leadline/server/internal/chart/place"
 	"leadline/server/internal/structure"
 )
 
@@ -19,6 +21,7 @@ const (
 // DiscoverHandlers serves fishing structure and named waters.
 type DiscoverHandlers struct {
 	Catalog *pack.Derived[*structure.Catalog]
+	Places  PlaceHandlers
 }
 
 // ListStructures implements GET /structures.
@@ -52,7 +55,7 @@ func (h DiscoverHandlers) ListStructures(_ context.Context, request ListStructur
 }
 
 // ListWaters implements GET /waters.
-func (h DiscoverHandlers) ListWaters(_ context.Context, request ListWatersRequestObject) (ListWatersResponseObject, error) {
+func (h DiscoverHandlers) ListWaters(ctx context.Context, request ListWatersRequestObject) (ListWatersResponseObject, error) {
 	catalog, err := h.Catalog.Get()
 	if err != nil {
 		return nil, err
@@ -64,9 +67,22 @@ func (h DiscoverHandlers) ListWaters(_ context.Context, request ListWatersReques
 	response := ListWaters200JSONResponse{Waters: []Water{}}
 	for _, water := range catalog.ListWaters(orb.Point{request.Params.Lon, request.Params.Lat}, limit) {
 		bounds, centre := pack.NewBounds(water.Bound), water.Bound.Center()
-		item := Water{Name: water.Name, Lat: centre.Lat(), Lon: centre.Lon(), Bbox: bounds[:], Ramps: []WaterRamp{}}
+		item := Water{Name: water.Name, Lat: centre.Lat(), Lon: centre.Lon(), Bbox: bounds[:]}
+		if item.Ramps, err = h.findRamps(ctx, item.Bbox); err != nil {
+			return nil, err
+		}
 		item.Structures, item.StructureCount = catalog.ListStructures(structure.Query{Bound: water.Bound, Limit: structuresPerWater})
 		response.Waters = append(response.Waters, item)
 	}
 	return response, nil
+}
+
+// findRamps returns the ramps in bbox, nearest to its centre first.
+func (h DiscoverHandlers) findRamps(ctx context.Context, bbox []float64) ([]Place, error) {
+	response, err := h.Places.FindPlaces(ctx, FindPlacesRequestObject{Params: FindPlacesParams{Bbox: &bbox}})
+	if err != nil {
+		return nil, err
+	}
+	places := response.(FindPlaces200JSONResponse).Places
+	return slices.DeleteFunc(places, func(found Place) bool { return found.Kind != string(place.Ramp) }), nil
 }

@@ -8,6 +8,9 @@ import (
 
 func (a *App) setUpRelief() error {
 	a.handlers.ReliefHandlers = api.ReliefHandlers{DepthTiles: a.charts}
-	a.handlers.DiscoverHandlers = api.DiscoverHandlers{Catalog: pack.NewDerived(a.charts, structure.LoadCatalog)}
+	a.handlers.DiscoverHandlers = api.DiscoverHandlers{
+		Catalog: pack.NewDerived(a.charts, structure.LoadCatalog),
+		Places:  a.handlers.PlaceHandlers,
+	}
 	return nil
 }
