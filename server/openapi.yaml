@@ -1004,7 +1004,7 @@ components:
           type: string
         ramps:
           items:
-            $ref: '#/components/schemas/WaterRamp'
+            $ref: '#/components/schemas/Place'
           type: array
         structureCount:
           type: integer
@@ -1021,24 +1021,6 @@ components:
       - ramps
       - structureCount
       - structures
-      type: object
-    WaterRamp:
-      properties:
-        id:
-          type: string
-        lat:
-          format: double
-          type: number
-        lon:
-          format: double
-          type: number
-        name:
-          type: string
-      required:
-      - id
-      - name
-      - lat
-      - lon
       type: object
     WeatherLayer:
       enum:
