@@ -50,3 +50,18 @@ export function getMidpoint(from: Position, to: Position): Position {
 export function getTravelTimeS(lengthM: number, speedKn: number): number {
   return lengthM / (speedKn * METERS_PER_SECOND_PER_KNOT);
 }
+
+/**
+ * Returns a function that gives the flat-earth distance from `origin`.
+ * It is many times cheaper than getDistanceM, and is for ordering thousands of positions, never for display.
+ */
+export function createDistanceEstimator(origin: Position): (position: Position) => number {
+  const metersPerDegree = (EARTH_RADIUS_M * Math.PI) / 180;
+  const lonScale = Math.cos((origin.lat * Math.PI) / 180);
+  return ({ lat, lon }) => {
+    const lonDelta = lon > origin.lon ? lon - origin.lon : origin.lon - lon;
+    const east = (lonDelta > 180 ? 360 - lonDelta : lonDelta) * lonScale;
+    const north = lat - origin.lat;
+    return Math.sqrt(east * east + north * north) * metersPerDegree;
+  };
+}

@@ -111,6 +111,13 @@ export class RecordStore<T extends SyncedRecord> {
     });
   }
 
+  /** Saves a form. Creates the record when `id` is undefined or sync has removed it meanwhile. Returns its id. */
+  async save(id: string | undefined, fields: RecordFields<T>): Promise<string> {
+    if (id === undefined || !this.records.has(id)) return (await this.create(fields)).id;
+    await this.update(id, fields);
+    return id;
+  }
+
   /** Soft-deletes or restores records and queues them for sync. Unknown ids are ignored. */
   setDeleted(ids: readonly string[], deleted: boolean): Promise<void> {
     return this.commit(() => ({

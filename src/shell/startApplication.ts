@@ -12,6 +12,7 @@ import { startBilling } from "@/premium/startBilling";
 import { persistState } from "@/records/persistState";
 import { loadRecords } from "@/records/stores";
 import { loadNavigation } from "@/routes/navigation";
+import { startPlaceCache } from "@/search/placeCache";
 import { loadSettings } from "@/settings/state";
 import { startThemeSchedule } from "@/settings/themeSchedule";
 import { startSync } from "@/sync/start";
@@ -34,7 +35,14 @@ export async function startApplication(services: Services): Promise<void> {
   startNetworkMonitor();
   await Promise.all([loadSettings(), loadRecords(), persistState("notice", noticeState)]);
   await startFeatures([startAccount, startGpx, startChart]);
-  await startFeatures([startLocationFeatures, loadNavigation, startOfflineRegions, startDevices, startWeather]);
+  await startFeatures([
+    startLocationFeatures,
+    loadNavigation,
+    startOfflineRegions,
+    startDevices,
+    startWeather,
+    startPlaceCache,
+  ]);
   await startFeatures([startSync, startBilling]);
   startThemeSchedule();
 }

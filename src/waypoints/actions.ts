@@ -35,3 +35,16 @@ export async function saveWaypoint({
     return null;
   }
 }
+
+/** Moves a waypoint and offers Undo. */
+export async function moveWaypoint({ id, name, lat, lon }: Waypoint, position: Position): Promise<void> {
+  try {
+    await waypointStore.update(id, { lat: position.lat, lon: position.lon });
+    showToast(`Moved “${name}”`, {
+      label: "Undo",
+      onPress: () => void waypointStore.update(id, { lat, lon }).catch(showSaveError),
+    });
+  } catch (error) {
+    showSaveError(error);
+  }
+}

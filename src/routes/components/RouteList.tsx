@@ -1,0 +1,3 @@
+export function RouteList() {
+  return null;
+}

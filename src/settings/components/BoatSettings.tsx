@@ -1,0 +1,55 @@
+import { convertKnots, METERS_PER_DEPTH_UNIT, toText } from "@/geo/units";
+import { useFormatters } from "@/settings/formatters";
+import { updateSettings, useSettings } from "@/settings/state";
+import { RowGroup } from "@/ui/Card";
+import { StepperRow } from "@/ui/StepperRow";
+
+const MAX_SPEED_KN = 80;
+const MAX_SAFETY_M = 100;
+const MAX_AIR_DRAFT_M = 60;
+
+/** Steps grow with the value, so that both 5 ft and 50 m are a few presses away. */
+function getStepFactor(lengthM: number): number {
+  return lengthM < 5.99 ? 1 : lengthM < 19.9 ? 2 : 10;
+}
+
+export function BoatSettings() {
+  const { units, depthUnit, cruiseSpeedKn, safetyM, airDraftM } = useSettings();
+  const { formatSpeed, formatLength } = useFormatters();
+  const speedStepKn = 1 / convertKnots(1, units);
+  const lengthStepM = depthUnit === "ft" ? METERS_PER_DEPTH_UNIT.ft : 0.5;
+  return (
+    <RowGroup
+      title="Your boat"
+      footnote="Safety depth is your draft plus a margin, at low water. Air draft is your height above the water."
+    >
+      <StepperRow
+        title="Speed"
+        value={cruiseSpeedKn}
+        valueText={toText(formatSpeed(cruiseSpeedKn, 0))}
+        step={speedStepKn}
+        min={speedStepKn}
+        max={MAX_SPEED_KN}
+        onChange={(value) => updateSettings({ cruiseSpeedKn: value })}
+      />
+      <StepperRow
+        title="Safety depth"
+        value={safetyM}
+        valueText={toText(formatLength(safetyM))}
+        step={lengthStepM * getStepFactor(safetyM)}
+        min={lengthStepM}
+        max={MAX_SAFETY_M}
+        onChange={(value) => updateSettings({ safetyM: value })}
+      />
+      <StepperRow
+        title="Air draft"
+        value={airDraftM ?? 0}
+        valueText={airDraftM ? toText(formatLength(airDraftM)) : "Not set"}
+        step={lengthStepM}
+        min={0}
+        max={MAX_AIR_DRAFT_M}
+        onChange={(value) => updateSettings({ airDraftM: value || null })}
+      />
+    </RowGroup>
+  );
+}
