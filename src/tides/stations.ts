@@ -22,7 +22,7 @@ export type NearestStation = { station: TideStation; distanceM: number };
 const stationsByIndex = new Map<number, TideStation>();
 
 function loadStationFile(): StationFile {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Evaluated on first use, not at launch.
+  // Evaluated on first use, not at launch.
   return require("./stations.generated.json");
 }
 

@@ -1,6 +1,6 @@
 import Slider from "@react-native-community/slider";
 import X from "lucide-react-native/icons/x";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useSettledViewport } from "@/chart/camera";
@@ -39,10 +39,7 @@ function WeatherOverlay({ layer, viewport }: { layer: WeatherLayerName; viewport
   const [chosenMs, setChosenMs] = useState(0);
   const frames = forecast?.frames.filter(({ time }) => Date.parse(time) + HALF_FRAME_INTERVAL_MS > status.nowMs) ?? [];
   const frame = frames.find(({ time }) => Date.parse(time) + HALF_FRAME_INTERVAL_MS > chosenMs) ?? frames.at(-1);
-  const shapes = useMemo(
-    () => (forecast && frame ? buildOverlayShapes(forecast, frame, viewport, theme) : []),
-    [forecast, frame, viewport, theme],
-  );
+  const shapes = forecast && frame ? buildOverlayShapes(forecast, frame, viewport, theme) : [];
   useChartOverlay("weather", shapes, { zIndex: Z_INDEX.weather });
 
   const formatValue = { wind: formatWind, waves: formatWave, rain: formatRain }[layer];

@@ -53,7 +53,7 @@ export function WeatherSheet({ position, title }: Partial<Place>) {
     const initial = position ?? getChartCenter();
     return initial && { position: { lat: initial.lat, lon: initial.lon }, title };
   });
-  useChartGestures({ onTap: (inspection) => setPlace({ position: inspection.position }) });
+  useChartGestures((press) => setPlace({ position: press.position }));
   if (place) return <PlaceWeatherSheet {...place} />;
   return (
     <Sheet title="Weather">

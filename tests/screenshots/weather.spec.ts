@@ -1,0 +1,47 @@
+import { capture } from "@tests/support/capture";
+import { expect, test } from "@tests/support/phone";
+import { BOSTON_HARBOR, refuseForecasts } from "@tests/support/weather";
+import { HOUR_MS } from "@/ui/time";
+
+test("weather sheet", async ({ phone, page }) => {
+  await phone.open();
+  await phone.showChartAt(BOSTON_HARBOR, 11);
+  await phone.press("Weather");
+  await expect(page.getByText(/^Updated/)).toBeVisible();
+  await capture(phone, "weather");
+  await page.getByRole("radiogroup", { name: "Day" }).getByRole("radio").nth(2).tap();
+  await page.getByText(/% lit$/).scrollIntoViewIfNeeded();
+  await capture(phone, "weather-tide");
+  await phone.press("Choose a date");
+  await capture(phone, "weather-calendar");
+  await phone.choose("Today");
+  await page.setViewportSize({ width: 320, height: 640 });
+  await phone.setAirplaneMode(true);
+  await phone.advanceClock(4 * HOUR_MS);
+  await capture(phone, "weather-stale-narrow");
+  await phone.press("Close");
+  await capture(phone, "weather-chip-stale-narrow");
+});
+
+test("weather sheet without a forecast or a tide station", async ({ phone, page }) => {
+  await refuseForecasts(page);
+  await phone.open();
+  await phone.showChartAt({ lat: 43, lon: -87 }, 8);
+  await phone.press("Weather");
+  await expect(page.getByText("No forecast here")).toBeVisible();
+  await capture(phone, "weather-none");
+});
+
+test("weather overlay", async ({ phone, page }) => {
+  await phone.open();
+  const layers = { poi: true, weather: true, relief: false, bathy: false, traffic: false, shading: false };
+  await phone.updateSettings({ layers });
+  await expect(page.getByRole("slider")).toBeVisible();
+  await capture(phone, "weather-overlay-harbor");
+  await phone.showChartAt(BOSTON_HARBOR, 5);
+  for (const weatherLayer of ["wind", "waves", "rain"] as const) {
+    await phone.updateSettings({ weatherLayer });
+    await expect(page.getByRole("slider")).toBeVisible();
+    await capture(phone, `weather-overlay-${weatherLayer}`);
+  }
+});
