@@ -8,7 +8,7 @@ import { BASE_SOURCE_ID } from "./tiles/baseSource";
 
 type DepthRange = ChartInspection["depthRangeM"];
 
-const SYMBOL_LAYER_IDS = ["pois", "aids", "hazards", "deep_hazards", "bridge_labels"];
+const SYMBOL_LAYER_IDS = ["pois", "aids", "hazards", "drying_rocks", "deep_hazards", "bridge_labels"];
 const SYMBOL_HIT_RADIUS_PT = 22;
 const BRIDGE_LAYER_IDS = ["bridge_areas", "bridge_lines", "overhead_lines"];
 const BRIDGE_HIT_RADIUS_PT = 10;

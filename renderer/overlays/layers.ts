@@ -85,7 +85,7 @@ function createPointLayers(source: string, theme: ThemeName): SymbolLayerSpecifi
         "icon-rotate": ["get", "headingDeg"],
         "icon-rotation-alignment": "map",
         "icon-allow-overlap": true,
-        "icon-padding": 0,
+        "icon-ignore-placement": true,
       },
       paint: { "icon-opacity": OPACITY },
     },

@@ -62,7 +62,8 @@ export function createWaterLayers({ theme, safetyM, layers }: ChartAppearance): 
   const bandColor: ExpressionSpecification = [
     "step",
     LEAST_DEPTH_M,
-    colors.waterShallowest,
+    // A small-scale chart has one area from the shore to 18 m or more.
+    ["case", [">", ["coalesce", ["get", "maxM"], 0], deepLimitM], colors.waterShallow, colors.waterShallowest],
     BAND_LIMITS_M.shallowest,
     colors.waterShallow,
     shallowLimitM,

@@ -6,7 +6,7 @@ const DAY = {
   halo: "#FFFFFF",
   landName: "#5E4B25",
   waterName: "#3F6B88",
-  builtUp: "#EADDBE",
+  builtUp: "#EEE3C8",
   marsh: "#DCE3BD",
   structure: "#B4A98C",
   zone: "#B8569F",

@@ -5,7 +5,7 @@ import { BASE_SOURCE_ID } from "../tiles/baseSource";
 const METERS_PER_FOOT = 0.3048;
 /** Keeps a value such as 2.3 m, which a float stores slightly low, from rounding down a whole step. */
 const ROUNDING_TOLERANCE = 1e-3;
-const MAX_DECIMAL_DEPTH_M = 21;
+const MAX_DECIMAL_DEPTH_M = 31;
 
 export const IS_POINT: ExpressionSpecification = ["==", ["geometry-type"], "Point"];
 export const IS_POLYGON: ExpressionSpecification = ["==", ["geometry-type"], "Polygon"];

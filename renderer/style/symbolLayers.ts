@@ -10,6 +10,7 @@ type Layout = SymbolLayerSpecification["layout"];
 type Paint = SymbolLayerSpecification["paint"];
 
 const IS_DANGEROUS: ExpressionSpecification = ["to-boolean", ["get", "isDangerous"]];
+const IS_DRYING_ROCK: ExpressionSpecification = ["all", matchKind("rock"), ["in", ["get", "waterLevel"], ["literal", ["covers", "dry"]]]];
 const BESIDE_SYMBOL: Layout = {
   "text-variable-anchor": ["left", "right", "top", "bottom"],
   "text-justify": "auto",
@@ -33,7 +34,7 @@ export function createSoundingLayers(appearance: ChartAppearance): LayerSpecific
   const layout: Layout = {
     "text-field": formatRoundedDown("depthM", appearance.depthUnit),
     "text-size": interpolateByZoom(10, 10.5, 13, 11.5, 16, 14),
-    "text-padding": interpolateByZoom(10, 16, 13, 12, 15, 6),
+    "text-padding": interpolateByZoom(10, 8, 13, 6, 15, 4),
     "symbol-sort-key": ["get", "depthM"],
   };
   const isUnsafe: ExpressionSpecification = ["<", ["get", "depthM"], appearance.safetyM];
@@ -67,13 +68,13 @@ export function createNameLayers(appearance: ChartAppearance): LayerSpecificatio
   const { landName, waterName, land } = CHART_COLORS[appearance.theme];
   const layout: Layout = {
     "text-field": ["get", "name"],
-    "text-max-width": 6,
+    "text-max-width": 5,
     "text-line-height": 1.15,
-    "text-padding": 4,
+    "text-padding": interpolateByZoom(9, 10, 12, 0),
     "symbol-sort-key": ["get", "rank"],
     // A name moves aside for a rock rather than disappear.
-    "text-variable-anchor": ["center", "top", "bottom", "left", "right"],
-    "text-radial-offset": 0.6,
+    "text-variable-anchor": ["center", "top", "bottom", "left", "right", "top-left", "top-right", "bottom-left", "bottom-right"],
+    "text-radial-offset": ["case", matchKind("island"), 1.6, 0.9],
   };
   const landLayout: Layout = {
     ...layout,
@@ -191,13 +192,14 @@ export function createMarkLayers({ theme }: ChartAppearance): LayerSpecification
     "icon-padding": -1,
   };
   const aidLayout: Layout = {
-    "icon-size": interpolateByZoom(8, 0.45, 11, 0.65, 13, 1, 17, 1.4),
+    "icon-size": interpolateByZoom(8, 0.45, 11, 0.6, 13, 0.92, 17, 1.4),
     "icon-allow-overlap": true,
   };
   return [
     {
       ...bindLayer("deep_hazards", "hazards"),
       type: "symbol",
+      minzoom: 10,
       filter: ["!", IS_DANGEROUS],
       layout: hazardLayout,
       paint: { "icon-opacity": 0.75 },
@@ -205,7 +207,7 @@ export function createMarkLayers({ theme }: ChartAppearance): LayerSpecification
     {
       ...bindLayer("light_flares", "aids"),
       type: "symbol",
-      minzoom: 12,
+      minzoom: 13,
       filter: ["has", "light"],
       layout: {
         ...aidLayout,
@@ -214,11 +216,14 @@ export function createMarkLayers({ theme }: ChartAppearance): LayerSpecification
       },
     },
     {
-      ...bindLayer("hazards"),
+      ...bindLayer("drying_rocks", "hazards"),
       type: "symbol",
-      filter: IS_DANGEROUS,
-      layout: { ...hazardLayout, "icon-allow-overlap": true },
+      filter: ["all", IS_DANGEROUS, IS_DRYING_ROCK],
+      // Hundreds line a rocky shore. Zoomed out, one stands for the rocks that touch it; no label displaces one.
+      layout: { ...hazardLayout, "icon-allow-overlap": ["step", ["zoom"], false, 14, true], "icon-padding": ["step", ["zoom"], 2, 14, -2] },
+      paint: { "icon-opacity": interpolateByZoom(12, 0.75, 14, 1) },
     },
+    { ...bindLayer("hazards"), type: "symbol", minzoom: 7, filter: ["all", IS_DANGEROUS, ["!", IS_DRYING_ROCK]], layout: { ...hazardLayout, "icon-allow-overlap": true } },
     {
       ...bindLayer("aids"),
       type: "symbol",

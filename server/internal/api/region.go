@@ -1,4 +1,110 @@
 package api
 
-// RegionHandlers serves the region operations.
-type RegionHandlers struct{}
+import (
+	"context"
+	"encoding/json"
+	"errors"
+	"io/fs"
+	"math"
+	"net/http"
+	"os"
+
+	"leadline/server/internal/apperror"
+	"leadline/server/internal/chart/pack"
+	"leadline/server/internal/region"
+	"leadline/server/internal/structure"
+)
+
+// RegionHandlers serves the files of offline regions.
+type RegionHandlers struct {
+	RegionPacks      *pack.Store
+	RegionPlaces     PlaceHandlers
+	RegionStructures *pack.Derived[*structure.Catalog]
+}
+
+// GetRegionManifest implements GET /regions/manifest.
+func (h RegionHandlers) GetRegionManifest(ctx context.Context, request GetRegionManifestRequestObject) (GetRegionManifestResponseObject, error) {
+	manifest, _, err := h.buildRegion(ctx, request.Params.Bbox)
+	if err != nil {
+		return nil, err
+	}
+	forbidCaching(ctx)
+	return GetRegionManifest200JSONResponse(manifest), nil
+}
+
+// GetRegionCatalog implements GET /regions/catalog.
+func (h RegionHandlers) GetRegionCatalog(ctx context.Context, request GetRegionCatalogRequestObject) (GetRegionCatalogResponseObject, error) {
+	_, catalog, err := h.buildRegion(ctx, request.Params.Bbox)
+	if err != nil {
+		return nil, err
+	}
+	forbidCaching(ctx)
+	return encodedCatalog(catalog), nil
+}
+
+// GetRegionBlock implements GET /regions/blocks/{sha256}. The contract's pattern keeps the hash from being a path.
+func (h RegionHandlers) GetRegionBlock(ctx context.Context, request GetRegionBlockRequestObject) (GetRegionBlockResponseObject, error) {
+	current, err := h.RegionPacks.GetCurrent()
+	if err != nil {
+		return nil, err
+	}
+	file, err := os.Open(current.GetObjectPath(pack.Object{SHA256: request.Sha256}))
+	if errors.Is(err, fs.ErrNotExist) {
+		return nil, apperror.New(apperror.NotFound, "block_not_found", "block %s is not in the chart pack", request.Sha256)
+	}
+	if err != nil {
+		return nil, err
+	}
+	info, err := file.Stat()
+	if err != nil {
+		return nil, errors.Join(err, file.Close())
+	}
+	forbidCaching(ctx)
+	// The response closes its body.
+	return GetRegionBlock200ApplicationOctetStreamResponse{Body: file, ContentLength: info.Size()}, nil
+}
+
+func (h RegionHandlers) buildRegion(ctx context.Context, bbox RegionBounds) (manifest region.Manifest, catalog []byte, err error) {
+	current, err := h.RegionPacks.GetCurrent()
+	if err != nil {
+		return manifest, nil, err
+	}
+	if manifest, err = region.NewManifest(current, pack.Bounds(bbox).ToBound()); err != nil {
+		return manifest, nil, err
+	}
+	if catalog, err = h.encodeCatalog(ctx, bbox); err != nil {
+		return manifest, nil, err
+	}
+	manifest.AddCatalog(catalog)
+	return manifest, catalog, nil
+}
+
+// encodeCatalog returns the same bytes for the same pack and bbox. The place search also validates bbox.
+func (h RegionHandlers) encodeCatalog(ctx context.Context, bbox RegionBounds) ([]byte, error) {
+	noLimit := math.MaxInt
+	found, err := h.RegionPlaces.FindPlaces(ctx, FindPlacesRequestObject{Params: FindPlacesParams{Bbox: &bbox, Limit: &noLimit}})
+	if err != nil {
+		return nil, err
+	}
+	allStructures, err := h.RegionStructures.Get()
+	if err != nil {
+		return nil, err
+	}
+	structures, _ := allStructures.ListStructures(structure.Query{Bound: pack.Bounds(bbox).ToBound(), Limit: noLimit})
+	return json.Marshal(RegionCatalog{Places: found.(FindPlaces200JSONResponse).Places, Structures: structures})
+}
+
+// encodedCatalog is sent byte for byte, because the client checks it against the manifest's hash.
+type encodedCatalog []byte
+
+// VisitGetRegionCatalogResponse implements GetRegionCatalogResponseObject.
+func (c encodedCatalog) VisitGetRegionCatalogResponse(writer http.ResponseWriter) error {
+	writer.Header().Set("Content-Type", "application/json")
+	_, err := writer.Write(c)
+	return err
+}
+
+// forbidCaching keeps Premium data out of shared caches, and a second copy out of the phone's HTTP cache.
+func forbidCaching(ctx context.Context) {
+	getEchoContext(ctx).Response().Header().Set("Cache-Control", "no-store")
+}

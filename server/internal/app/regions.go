@@ -1,3 +1,13 @@
 package app
 
-func (a *App) setUpRegions() error { return nil }
+import "leadline/server/internal/api"
+
+// setUpRegions shares the indexes that setUpCharts and setUpRelief have created.
+func (a *App) setUpRegions() error {
+	a.handlers.RegionHandlers = api.RegionHandlers{
+		RegionPacks:      a.charts,
+		RegionPlaces:     a.handlers.PlaceHandlers,
+		RegionStructures: a.handlers.Catalog,
+	}
+	return nil
+}

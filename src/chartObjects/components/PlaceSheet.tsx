@@ -1,6 +1,14 @@
 import type { Schemas } from "@/api/client";
-import { Sheet } from "@/ui/Sheet";
+import { PositionSheet } from "@/chart/components/PositionSheet";
+import { DescriptionCards } from "@/chartObjects/components/DescriptionCards";
+import { describePoi } from "@/chartObjects/pois";
 
-export function PlaceSheet(_props: { place: Schemas["Place"] }) {
-  return <Sheet title="Place" />;
+/** The detail sheet of a search result. */
+export function PlaceSheet({ place }: { place: Schemas["Place"] }) {
+  const description = describePoi(place);
+  return (
+    <PositionSheet isCentered title={description.title} position={place} waypointFields={{ icon: description.waypointIcon }}>
+      <DescriptionCards description={description} />
+    </PositionSheet>
+  );
 }

@@ -1,0 +1,53 @@
+import { createFact, createHeading, type Description, getText, type Properties } from "@/chartObjects/description";
+import type { WaypointIconName } from "@/records/types";
+
+const OTHER = { category: "Point of interest", icon: "pin" } as const;
+const KINDS: Record<string, { category: string; icon: WaypointIconName }> = {
+  ramp: { category: "Boat ramp", icon: "ramp" },
+  fuel: { category: "Fuel dock", icon: "fuel" },
+  marina: { category: "Marina", icon: "anchor" },
+  harbour: { category: "Harbour", icon: "anchor" },
+  beach: { category: "Beach", icon: "pin" },
+  water: { category: "Water", icon: "fish" },
+  island: { category: "Island", icon: "pin" },
+  land: { category: "Place on land", icon: "pin" },
+  town: { category: "Town", icon: "pin" },
+  port: { category: "Port", icon: "anchor" },
+  shop: { category: "Shop", icon: "pin" },
+};
+
+const DAY_NAMES: Record<string, string> = { Mo: "Mon", Tu: "Tue", We: "Wed", Th: "Thu", Fr: "Fri", Sa: "Sat", Su: "Sun", PH: "Holidays" };
+
+/** Makes OpenStreetMap's `opening_hours` readable, with one rule a line. */
+export function formatHours(hours: string): string {
+  if (hours === "24/7") return "Always open";
+  return hours
+    .replace(/\b(Mo|Tu|We|Th|Fr|Sa|Su|PH)\b/g, (day) => DAY_NAMES[day] ?? day)
+    .replace(/\boff\b/g, "closed")
+    .replaceAll("-", "–")
+    .replace(/\s*;\s*/g, "\n")
+    .trim();
+}
+
+/** Dials the first number of a list, without its extension. */
+function getPhoneUrl(phone: string): string | undefined {
+  const number = /\+?[\d(][\d\s().\-/]{4,}/.exec(phone)?.[0];
+  return number && `tel:${number.replace(/[^\d+]/g, "")}`;
+}
+
+/** Describes a POI, or a place name from Search. */
+export function describePoi(properties: Properties): Description {
+  const { category, icon } = KINDS[getText(properties, "kind") ?? ""] ?? OTHER;
+  const [phone, hours, website] = ["phone", "hours", "website"].map((name) => getText(properties, name));
+  // Anyone can edit the source of this address, so no other scheme is opened.
+  const websiteUrl = website && /^https?:\/\//i.test(website) ? website : undefined;
+  return {
+    ...createHeading(properties, category),
+    waypointIcon: icon,
+    facts: [
+      ...createFact("Hours", hours && formatHours(hours)),
+      ...createFact("Phone", phone, phone && getPhoneUrl(phone)),
+      ...createFact("Website", website?.replace(/^https?:\/\/(www\.)?|\/$/gi, ""), websiteUrl),
+    ],
+  };
+}
