@@ -530,6 +530,88 @@ components:
       - lat
       - lon
       type: object
+    RegionBounds:
+      description: West, south, east, north in degrees. West exceeds east when the
+        box crosses longitude 180.
+      items:
+        format: double
+        maximum: 180
+        minimum: -180
+        type: number
+      maxItems: 4
+      minItems: 4
+      type: array
+    RegionCatalog:
+      properties:
+        places:
+          items:
+            $ref: '#/components/schemas/Place'
+          type: array
+        structures:
+          items:
+            $ref: '#/components/schemas/Structure'
+          type: array
+      required:
+      - places
+      - structures
+      type: object
+    RegionManifest:
+      properties:
+        blocks:
+          items:
+            properties:
+              maxZoom:
+                type: integer
+              sha256:
+                type: string
+              sizeBytes:
+                format: int64
+                type: integer
+              tileSet:
+                type: string
+              x:
+                type: integer
+              'y':
+                type: integer
+              z:
+                type: integer
+            required:
+            - tileSet
+            - z
+            - x
+            - 'y'
+            - maxZoom
+            - sha256
+            - sizeBytes
+            type: object
+          type: array
+        catalog:
+          properties:
+            sha256:
+              type: string
+            sizeBytes:
+              format: int64
+              type: integer
+          required:
+          - sha256
+          - sizeBytes
+          type: object
+        hasDetailedChart:
+          description: A cell of scale 1:150,000 or larger touches the region.
+          type: boolean
+        sizeBytes:
+          description: The blocks and the catalog together.
+          format: int64
+          type: integer
+      required:
+      - sizeBytes
+      - hasDetailedChart
+      - blocks
+      - catalog
+      type: object
+      x-go-type: region.Manifest
+      x-go-type-import:
+        path: leadline/server/internal/region
     RouteCheck:
       properties:
         coarseChartLengthM:
@@ -1530,6 +1612,78 @@ paths:
           $ref: '#/components/responses/Error'
       summary: Finds POIs and place names by text, by area, or both. One of `q` and
         `bbox` is required.
+  /regions/blocks/{sha256}:
+    get:
+      operationId: getRegionBlock
+      parameters:
+      - in: path
+        name: sha256
+        required: true
+        schema:
+          pattern: ^[0-9a-f]{64}$
+          type: string
+      responses:
+        '200':
+          content:
+            application/octet-stream:
+              schema:
+                format: binary
+                type: string
+          description: A PMTiles archive.
+        default:
+          $ref: '#/components/responses/Error'
+      security:
+      - sessionToken: []
+      summary: Returns one block of the current chart pack, or of the pack before
+        it.
+      x-premium: true
+  /regions/catalog:
+    get:
+      operationId: getRegionCatalog
+      parameters:
+      - explode: false
+        in: query
+        name: bbox
+        required: true
+        schema:
+          $ref: '#/components/schemas/RegionBounds'
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RegionCatalog'
+          description: The bytes that `catalog` of the region's manifest describes.
+        default:
+          $ref: '#/components/responses/Error'
+      security:
+      - sessionToken: []
+      summary: Returns the places and the fishing structure of an offline region.
+      x-premium: true
+  /regions/manifest:
+    get:
+      description: A region of more than 2 GB is refused with 422 `region_too_large`.
+      operationId: getRegionManifest
+      parameters:
+      - explode: false
+        in: query
+        name: bbox
+        required: true
+        schema:
+          $ref: '#/components/schemas/RegionBounds'
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RegionManifest'
+          description: The region in the current chart pack.
+        default:
+          $ref: '#/components/responses/Error'
+      security:
+      - sessionToken: []
+      summary: Lists the files of an offline region, with their exact sizes.
+      x-premium: true
   /route:
     post:
       operationId: findRoute
