@@ -8,7 +8,11 @@ export function RegionSection({ standIns: { regionFiles } }: { standIns: StandIn
   const { isFull } = useSnapshot(regionFiles.state);
   return (
     <RowGroup title="Offline charts">
-      <SwitchRow title="No space for downloads" isOn={isFull} onChange={(isOn) => Object.assign(regionFiles.state, { isFull: isOn })} />
+      <SwitchRow
+        title="No space for downloads"
+        isOn={isFull}
+        onChange={(isOn) => Object.assign(regionFiles.state, { isFull: isOn })}
+      />
     </RowGroup>
   );
 }

@@ -39,12 +39,17 @@ export function createRegionFilesStandIn({ storage }: StandInContext): RegionFil
   const state = proxy({ isFull: false });
   return {
     state,
-    listNames: async () => (await listKeys(KEY_PREFIX)).filter((key) => key.endsWith(":0")).map((key) => key.slice(KEY_PREFIX.length, -":0".length)),
+    listNames: async () =>
+      (await listKeys(KEY_PREFIX))
+        .filter((key) => key.endsWith(":0"))
+        .map((key) => key.slice(KEY_PREFIX.length, -":0".length)),
     read: (name) => readRange(name, 0, Infinity),
     readRange,
     async write(name, content) {
       if (state.isFull) throw new Error(`No space for ${content.length} bytes of ${name}`);
-      const chunks = Array.from({ length: Math.floor(content.length / CHUNK_BYTES) + 1 }, (_, index) => content.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES));
+      const chunks = Array.from({ length: Math.floor(content.length / CHUNK_BYTES) + 1 }, (_, index) =>
+        content.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES),
+      );
       await storage.setMany(chunks.map((chunk, index) => [getChunkKey(name, index), toBase64(chunk)]));
     },
     remove: async (name) => storage.removeMany(await listKeys(`${KEY_PREFIX}${name}:`)),

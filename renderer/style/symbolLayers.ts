@@ -10,7 +10,11 @@ type Layout = SymbolLayerSpecification["layout"];
 type Paint = SymbolLayerSpecification["paint"];
 
 const IS_DANGEROUS: ExpressionSpecification = ["to-boolean", ["get", "isDangerous"]];
-const IS_DRYING_ROCK: ExpressionSpecification = ["all", matchKind("rock"), ["in", ["get", "waterLevel"], ["literal", ["covers", "dry"]]]];
+const IS_DRYING_ROCK: ExpressionSpecification = [
+  "all",
+  matchKind("rock"),
+  ["in", ["get", "waterLevel"], ["literal", ["covers", "dry"]]],
+];
 const BESIDE_SYMBOL: Layout = {
   "text-variable-anchor": ["left", "right", "top", "bottom"],
   "text-justify": "auto",
@@ -73,7 +77,17 @@ export function createNameLayers(appearance: ChartAppearance): LayerSpecificatio
     "text-padding": interpolateByZoom(9, 10, 12, 0),
     "symbol-sort-key": ["get", "rank"],
     // A name moves aside for a rock rather than disappear.
-    "text-variable-anchor": ["center", "top", "bottom", "left", "right", "top-left", "top-right", "bottom-left", "bottom-right"],
+    "text-variable-anchor": [
+      "center",
+      "top",
+      "bottom",
+      "left",
+      "right",
+      "top-left",
+      "top-right",
+      "bottom-left",
+      "bottom-right",
+    ],
     "text-radial-offset": ["case", matchKind("island"), 1.6, 0.9],
   };
   const landLayout: Layout = {
@@ -220,10 +234,20 @@ export function createMarkLayers({ theme }: ChartAppearance): LayerSpecification
       type: "symbol",
       filter: ["all", IS_DANGEROUS, IS_DRYING_ROCK],
       // Hundreds line a rocky shore. Zoomed out, one stands for the rocks that touch it; no label displaces one.
-      layout: { ...hazardLayout, "icon-allow-overlap": ["step", ["zoom"], false, 14, true], "icon-padding": ["step", ["zoom"], 2, 14, -2] },
+      layout: {
+        ...hazardLayout,
+        "icon-allow-overlap": ["step", ["zoom"], false, 14, true],
+        "icon-padding": ["step", ["zoom"], 2, 14, -2],
+      },
       paint: { "icon-opacity": interpolateByZoom(12, 0.75, 14, 1) },
     },
-    { ...bindLayer("hazards"), type: "symbol", minzoom: 7, filter: ["all", IS_DANGEROUS, ["!", IS_DRYING_ROCK]], layout: { ...hazardLayout, "icon-allow-overlap": true } },
+    {
+      ...bindLayer("hazards"),
+      type: "symbol",
+      minzoom: 7,
+      filter: ["all", IS_DANGEROUS, ["!", IS_DRYING_ROCK]],
+      layout: { ...hazardLayout, "icon-allow-overlap": true },
+    },
     {
       ...bindLayer("aids"),
       type: "symbol",

@@ -1,9 +1,27 @@
-import { capitalize, createFact, createHeading, type Description, getNumber, getText, type Properties } from "@/chartObjects/description";
+import {
+  capitalize,
+  createFact,
+  createHeading,
+  type Description,
+  getNumber,
+  getText,
+  type Properties,
+} from "@/chartObjects/description";
 import { describeLight } from "@/chartObjects/lights";
 import { toText } from "@/geo/units";
 import type { Formatters } from "@/settings/formatters";
 
-const SHAPE_NAMES: Record<string, string> = { cone: "nun", can: "can", sphere: "round", pillar: "pillar", spar: "spar", barrel: "barrel", triangle: "triangle", square: "square", tower: "tower" };
+const SHAPE_NAMES: Record<string, string> = {
+  cone: "nun",
+  can: "can",
+  sphere: "round",
+  pillar: "pillar",
+  spar: "spar",
+  barrel: "barrel",
+  triangle: "triangle",
+  square: "square",
+  tower: "tower",
+};
 
 const MEANINGS: Record<string, string> = {
   port: "Keep it on your left (port) when coming in from sea",

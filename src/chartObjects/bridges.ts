@@ -1,10 +1,25 @@
-import { createFact, createHeading, type Description, getNumber, getText, type Properties } from "@/chartObjects/description";
+import {
+  createFact,
+  createHeading,
+  type Description,
+  getNumber,
+  getText,
+  type Properties,
+} from "@/chartObjects/description";
 import { toText } from "@/geo/units";
 import type { Formatters } from "@/settings/formatters";
 
-const OVERHEAD_CATEGORIES: Record<string, string> = { cable: "Overhead cable", pipe: "Overhead pipe", conveyor: "Overhead conveyor" };
+const OVERHEAD_CATEGORIES: Record<string, string> = {
+  cable: "Overhead cable",
+  pipe: "Overhead pipe",
+  conveyor: "Overhead conveyor",
+};
 
-export function describeBridge(properties: Properties, { formatDepth }: Formatters, airDraftM: number | null): Description {
+export function describeBridge(
+  properties: Properties,
+  { formatDepth }: Formatters,
+  airDraftM: number | null,
+): Description {
   const isOpening = properties.isOpening === true;
   const category = OVERHEAD_CATEGORIES[getText(properties, "kind") ?? ""] ?? (isOpening ? "Opening bridge" : "Bridge");
   const formatClearance = (name: string) => {

@@ -38,7 +38,10 @@ export function createFact(label: string, text: string | undefined, url?: string
 }
 
 /** A named object is titled by its name, and any other by its category. */
-export function createHeading(properties: Properties, category: string): Pick<Description, "title" | "category" | "note"> {
+export function createHeading(
+  properties: Properties,
+  category: string,
+): Pick<Description, "title" | "category" | "note"> {
   const name = getText(properties, "name");
   return { title: name ?? category, category: name && category, note: getText(properties, "info") };
 }

@@ -1,4 +1,11 @@
-import { createFact, createHeading, type Description, getNumber, getText, type Properties } from "@/chartObjects/description";
+import {
+  createFact,
+  createHeading,
+  type Description,
+  getNumber,
+  getText,
+  type Properties,
+} from "@/chartObjects/description";
 import { toText } from "@/geo/units";
 import type { WaypointIconName } from "@/records/types";
 import type { Formatters } from "@/settings/formatters";

@@ -19,26 +19,45 @@ function formatDepthRange([minM, maxM]: readonly [number, number | null], { form
   return `${formatDepth(minM).value} to ${toText(formatDepth(maxM))}`;
 }
 
-function describeSurface({ surface, depthRangeM, nearestSoundingM, interpolatedDepthM }: ChartInspection, formatters: Formatters, safetyM: number): Description {
+function describeSurface(
+  { surface, depthRangeM, nearestSoundingM, interpolatedDepthM }: ChartInspection,
+  formatters: Formatters,
+  safetyM: number,
+): Description {
   if (surface === "land") return { title: "Land", facts: [], waypointIcon: "pin" };
   if (surface === "uncharted") {
-    return { title: "Uncharted", warning: "There is no chart here, so depths and dangers are unknown.", facts: [], waypointIcon: "pin" };
+    return {
+      title: "Uncharted",
+      warning: "There is no chart here, so depths and dangers are unknown.",
+      facts: [],
+      waypointIcon: "pin",
+    };
   }
-  if (!depthRangeM) return { title: "Water", warning: "The depth here is not charted.", facts: [], waypointIcon: "fish" };
+  if (!depthRangeM)
+    return { title: "Water", warning: "The depth here is not charted.", facts: [], waypointIcon: "fish" };
   const isInterpolated = interpolatedDepthM !== null;
   return {
     title: depthRangeM[0] < 0 ? "Drying area" : "Open water",
     warning: depthRangeM[0] < safetyM ? "May be shallower than your safety depth." : undefined,
     facts: [
       ...createFact("Charted depth at low water", formatDepthRange(depthRangeM, formatters)),
-      ...createFact("Nearest sounding", isInterpolated && nearestSoundingM !== null ? toText(formatters.formatDepth(nearestSoundingM)) : undefined),
+      ...createFact(
+        "Nearest sounding",
+        isInterpolated && nearestSoundingM !== null ? toText(formatters.formatDepth(nearestSoundingM)) : undefined,
+      ),
     ],
-    note: isInterpolated ? "The interpolated depth is an estimate between soundings. Steer by the charted depth." : undefined,
+    note: isInterpolated
+      ? "The interpolated depth is an estimate between soundings. Steer by the charted depth."
+      : undefined,
     waypointIcon: "fish",
   };
 }
 
-function describeObject({ layer, properties }: ChartObject, formatters: Formatters, limits: Limits): Description | null {
+function describeObject(
+  { layer, properties }: ChartObject,
+  formatters: Formatters,
+  limits: Limits,
+): Description | null {
   switch (layer) {
     case "pois":
       return describePoi(properties);
@@ -59,11 +78,18 @@ export function describeInspection(inspection: ChartInspection, formatters: Form
 }
 
 /** An object shows only its own depth: the water under the finger can be much deeper than a rock beside it. */
-export function getHeadlineDepth({ object, interpolatedDepthM, nearestSoundingM }: ChartInspection): HeadlineDepth | null {
+export function getHeadlineDepth({
+  object,
+  interpolatedDepthM,
+  nearestSoundingM,
+}: ChartInspection): HeadlineDepth | null {
   if (object) {
     const depthM = getNumber(object.properties, "depthM");
     return depthM === undefined || depthM < 0 ? null : { label: "Depth over it", depthM, isMeasuredHere: true };
   }
-  if (interpolatedDepthM !== null) return { label: "Interpolated depth", depthM: interpolatedDepthM, isMeasuredHere: false };
-  return nearestSoundingM === null ? null : { label: "Nearest sounding", depthM: nearestSoundingM, isMeasuredHere: false };
+  if (interpolatedDepthM !== null)
+    return { label: "Interpolated depth", depthM: interpolatedDepthM, isMeasuredHere: false };
+  return nearestSoundingM === null
+    ? null
+    : { label: "Nearest sounding", depthM: nearestSoundingM, isMeasuredHere: false };
 }

@@ -1,6 +1,15 @@
 /** Turns a chart's light characteristic, such as `Fl(2) G 6s`, into plain words. */
 
-const COLOR_NAMES: Record<string, string> = { W: "white", R: "red", G: "green", Y: "yellow", Bu: "blue", Vi: "violet", Am: "amber", Or: "orange" };
+const COLOR_NAMES: Record<string, string> = {
+  W: "white",
+  R: "red",
+  G: "green",
+  Y: "yellow",
+  Bu: "blue",
+  Vi: "violet",
+  Am: "amber",
+  Or: "orange",
+};
 const COLOR_CODES = Object.keys(COLOR_NAMES).join("|");
 const CHARACTERISTIC_PATTERN = new RegExp(
   `^(?<rhythm>[A-Za-z.]+?) ?(?:\\((?<group>[\\w+]*)\\))?(?<longFlash>\\+LFl)?(?: (?<colors>(?:${COLOR_CODES})+))?(?: (?<periodS>[\\d.]+)s)?$`,
@@ -51,5 +60,7 @@ export function describeLight(characteristic: string): string | null {
   const color = colorCodes.map((code) => COLOR_NAMES[code]).join(" and ");
   const rhythm = describeRhythm(parts.rhythm.replaceAll(".", ""), color, parts.group ?? "");
   if (rhythm === null) return null;
-  return rhythm + (parts.longFlash ? ", then one long flash," : "") + (parts.periodS ? ` every ${parts.periodS} s` : "");
+  return (
+    rhythm + (parts.longFlash ? ", then one long flash," : "") + (parts.periodS ? ` every ${parts.periodS} s` : "")
+  );
 }

@@ -16,7 +16,16 @@ const KINDS: Record<string, { category: string; icon: WaypointIconName }> = {
   shop: { category: "Shop", icon: "pin" },
 };
 
-const DAY_NAMES: Record<string, string> = { Mo: "Mon", Tu: "Tue", We: "Wed", Th: "Thu", Fr: "Fri", Sa: "Sat", Su: "Sun", PH: "Holidays" };
+const DAY_NAMES: Record<string, string> = {
+  Mo: "Mon",
+  Tu: "Tue",
+  We: "Wed",
+  Th: "Thu",
+  Fr: "Fri",
+  Sa: "Sat",
+  Su: "Sun",
+  PH: "Holidays",
+};
 
 /** Makes OpenStreetMap's `opening_hours` readable, with one rule a line. */
 export function formatHours(hours: string): string {

@@ -1,5 +1,13 @@
 import type { Bounds } from "@/geo/position";
-import { findExceededLimit, getLatestManifest, type Manifest, MAX_REGION_COUNT, MAX_TOTAL_BYTES, formatBytes, type Region } from "@/offline/region";
+import {
+  findExceededLimit,
+  getLatestManifest,
+  type Manifest,
+  MAX_REGION_COUNT,
+  MAX_TOTAL_BYTES,
+  formatBytes,
+  type Region,
+} from "@/offline/region";
 import { addRegion, releaseRegions, removeRegion, removeUnusedFiles, updateRegion } from "@/offline/regionStore";
 import { offlinePreferences, offlineState } from "@/offline/state";
 import { getServices } from "@/platform/services";
@@ -45,7 +53,8 @@ export function createRegion(name: string, bbox: Bounds, manifest: Manifest): Pr
 /** Queues an update of a ready region, or another try of a failed download. */
 export async function queueDownload(region: Region): Promise<void> {
   const manifest = getLatestManifest(region);
-  if (manifest) await updateRegion(region.id, { download: { manifest, resumeCount: 0, failure: null } }).catch(showSaveError);
+  if (manifest)
+    await updateRegion(region.id, { download: { manifest, resumeCount: 0, failure: null } }).catch(showSaveError);
 }
 
 /** Gives up an update and keeps the region's copy. */

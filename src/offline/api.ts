@@ -27,7 +27,11 @@ export function getCatalogPath(bbox: Bounds): string {
   return `/regions/catalog?bbox=${encodeURIComponent(bbox.join(","))}`;
 }
 
-export async function fetchObject(path: string, signal: AbortSignal, onProgress: (loadedBytes: number) => void): Promise<Bytes> {
+export async function fetchObject(
+  path: string,
+  signal: AbortSignal,
+  onProgress: (loadedBytes: number) => void,
+): Promise<Bytes> {
   const response = await apiClient.get<ArrayBuffer>(path, {
     responseType: "arraybuffer",
     timeout: OBJECT_TIMEOUT_MS,

@@ -1,4 +1,6 @@
 /** Offline regions and their rules; pure. */
+import type { Snapshot } from "valtio";
+
 import type { Schemas } from "@/api/client";
 import type { Bounds } from "@/geo/position";
 import { type Quantity, toText } from "@/geo/units";
@@ -8,7 +10,7 @@ export const MAX_TOTAL_BYTES = 2e9;
 export const MAX_RESUME_COUNT = 3;
 export const REGION_LIFETIME_MS = 90 * 24 * 3600 * 1000;
 
-export type Manifest = Schemas["RegionManifest"];
+export type Manifest = Snapshot<Schemas["RegionManifest"]>;
 
 /** A block or a catalog. Its file is named by its hash, so regions and versions share it. */
 export type RegionObject = Manifest["catalog"];

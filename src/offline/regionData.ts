@@ -34,7 +34,9 @@ async function loadCatalogs(key: string): Promise<void> {
     const contents = await Promise.all(key.split(",").map((sha256) => getServices().regionFiles.read(sha256)));
     const catalogs = contents.map((content): Catalog => JSON.parse(new TextDecoder().decode(content)));
     const places = removeDuplicates(catalogs.flatMap((catalog) => catalog.places));
-    const structures = removeDuplicates(catalogs.flatMap((catalog) => catalog.structures)).sort((a, b) => b.score - a.score);
+    const structures = removeDuplicates(catalogs.flatMap((catalog) => catalog.structures)).sort(
+      (a, b) => b.score - a.score,
+    );
     if (key === requestedKey) catalogState.merged = ref({ key, catalog: { places, structures } });
   } catch (error) {
     requestedKey = "";
@@ -44,7 +46,9 @@ async function loadCatalogs(key: string): Promise<void> {
 
 /** Reads the catalogs on first use, so that they do not delay the launch. */
 function useRegionCatalog(): Catalog {
-  const key = useUsableCopies().map(({ manifest }) => manifest.catalog.sha256).join(",");
+  const key = useUsableCopies()
+    .map(({ manifest }) => manifest.catalog.sha256)
+    .join(",");
   const { merged } = useSnapshot(catalogState);
   useEffect(() => void loadCatalogs(key), [key]);
   return merged.key === key ? merged.catalog : EMPTY_CATALOG;

@@ -102,7 +102,9 @@ export function removeUnusedFiles(): Promise<void> {
     if (!areAllRecordsLoaded) return;
     const { regionFiles } = getServices();
     const versions = [...offlineState.regions, ...retainedRegions].flatMap(({ copy, download }) => [copy, download]);
-    const usedNames = new Set(versions.flatMap((version) => (version ? listObjects(version.manifest) : [])).map(({ sha256 }) => sha256));
+    const usedNames = new Set(
+      versions.flatMap((version) => (version ? listObjects(version.manifest) : [])).map(({ sha256 }) => sha256),
+    );
     for (const name of await regionFiles.listNames()) {
       if (!usedNames.has(name) && !name.endsWith(RECORD_SUFFIX)) await regionFiles.remove(name);
     }

@@ -18,7 +18,11 @@ export function sendRegionsToRenderer(): void {
   sendToRenderer({ type: "setRegions", regions });
 }
 
-async function readBlockRange({ sha256, offset, length }: Extract<RendererMessage, { type: "readBlock" }>): Promise<string | null> {
+async function readBlockRange({
+  sha256,
+  offset,
+  length,
+}: Extract<RendererMessage, { type: "readBlock" }>): Promise<string | null> {
   if (!readableHashes.has(sha256)) return null;
   try {
     return toBase64(await getServices().regionFiles.readRange(sha256, offset, length));

@@ -12,7 +12,12 @@ const METERS_PER_DEGREE = 111_195;
 const COORDINATE_DECIMAL_COUNT = 5;
 
 /** For each handle, the corner that gives its latitude and the corner that gives its longitude. */
-const HANDLES = [[0, 0], [0, 1], [1, 0], [1, 1]] as const;
+const HANDLES = [
+  [0, 0],
+  [0, 1],
+  [1, 0],
+  [1, 1],
+] as const;
 
 function createSelectionAround({ lat, lon }: Position, halfLatDeg: number, halfLonDeg: number): Selection {
   return [
@@ -25,11 +30,19 @@ function createSelectionAround({ lat, lon }: Position, halfLatDeg: number, halfL
 export function createSelection({ center, metersPerPoint }: Pick<Viewport, "center" | "metersPerPoint">): Selection {
   const halfLatDeg = (INITIAL_HALF_SIZE_PT * metersPerPoint) / METERS_PER_DEGREE;
   const halfLonDeg = halfLatDeg / Math.cos((center.lat * Math.PI) / 180);
-  return createSelectionAround(center, Math.min(halfLatDeg, MAX_HALF_SIZE_DEG), Math.min(halfLonDeg, MAX_HALF_SIZE_DEG));
+  return createSelectionAround(
+    center,
+    Math.min(halfLatDeg, MAX_HALF_SIZE_DEG),
+    Math.min(halfLonDeg, MAX_HALF_SIZE_DEG),
+  );
 }
 
 export function centerSelection([first, second]: Selection, center: Position): Selection {
-  return createSelectionAround(center, Math.abs(first.lat - second.lat) / 2, Math.abs(wrapLongitude(first.lon - second.lon)) / 2);
+  return createSelectionAround(
+    center,
+    Math.abs(first.lat - second.lat) / 2,
+    Math.abs(wrapLongitude(first.lon - second.lon)) / 2,
+  );
 }
 
 export function moveHandle(selection: Selection, handleId: string, { lat, lon }: Position): Selection {

@@ -1,5 +1,12 @@
 import { LIMIT_MESSAGES } from "@/offline/actions";
-import { type DownloadFailure, formatBytes, getExpiryMs, getLatestManifest, type Region, type RegionStatus } from "@/offline/region";
+import {
+  type DownloadFailure,
+  formatBytes,
+  getExpiryMs,
+  getLatestManifest,
+  type Region,
+  type RegionStatus,
+} from "@/offline/region";
 import type { NetworkStatus } from "@/platform/network";
 import { formatDate } from "@/ui/time";
 
@@ -12,7 +19,13 @@ export const FAILURE_MESSAGES: Record<DownloadFailure, string> = {
   premiumRequired: "Your Premium plan couldn’t be confirmed. Sign in and try again.",
 };
 
-export type StatusContext = { status: RegionStatus; progress: number; nowMs: number; network: NetworkStatus; allowsMobileData: boolean };
+export type StatusContext = {
+  status: RegionStatus;
+  progress: number;
+  nowMs: number;
+  network: NetworkStatus;
+  allowsMobileData: boolean;
+};
 
 function getQueueText({ network, allowsMobileData }: StatusContext): string {
   if (!network.isOnline) return "Waiting for a connection";

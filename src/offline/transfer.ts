@@ -3,7 +3,15 @@ import { isAxiosError } from "axios";
 
 import { getApiFailure } from "@/api/client";
 import { classifyApiFailure, fetchManifest, fetchObject, getBlockPath, getCatalogPath } from "@/offline/api";
-import { type Download, type DownloadFailure, findExceededLimit, listObjects, type Manifest, type Region, sumDistinctBytes } from "@/offline/region";
+import {
+  type Download,
+  type DownloadFailure,
+  findExceededLimit,
+  listObjects,
+  type Manifest,
+  type Region,
+  sumDistinctBytes,
+} from "@/offline/region";
 import { updateRegion, writeObject } from "@/offline/regionStore";
 import { offlineState } from "@/offline/state";
 import { getServices } from "@/platform/services";
@@ -26,7 +34,12 @@ export function getDownloadFailure(error: unknown): DownloadFailure {
   return isAxiosError(error) ? classifyApiFailure(getApiFailure(error)) : "diskFull";
 }
 
-async function transferMissingObjects(region: Region, manifest: Manifest, signal: AbortSignal, onProgress: (progress: number) => void): Promise<void> {
+async function transferMissingObjects(
+  region: Region,
+  manifest: Manifest,
+  signal: AbortSignal,
+  onProgress: (progress: number) => void,
+): Promise<void> {
   const { regionFiles } = getServices();
   const storedNames = new Set(await regionFiles.listNames());
   const missingObjects = listObjects(manifest).filter(({ sha256 }) => !storedNames.has(sha256));
@@ -36,20 +49,27 @@ async function transferMissingObjects(region: Region, manifest: Manifest, signal
     throw new TransferError("diskFull", `${missingBytes} bytes are needed and ${freeBytes} are free`);
   }
 
-  const reportProgress = (loadedBytes: number) => onProgress(Math.min(1, 1 - (missingBytes - loadedBytes) / manifest.sizeBytes));
+  const reportProgress = (loadedBytes: number) =>
+    onProgress(Math.min(1, 1 - (missingBytes - loadedBytes) / manifest.sizeBytes));
   for (const object of missingObjects) {
     reportProgress(0);
     const path = object === manifest.catalog ? getCatalogPath(region.bbox) : getBlockPath(object.sha256);
     const content = await fetchObject(path, signal, reportProgress);
     const sha256 = await regionFiles.computeSha256(content);
-    if (sha256 !== object.sha256) throw new TransferError("checksum", `${path} has SHA-256 ${sha256}, expected ${object.sha256}`);
+    if (sha256 !== object.sha256)
+      throw new TransferError("checksum", `${path} has SHA-256 ${sha256}, expected ${object.sha256}`);
     await writeObject(sha256, content);
     missingBytes -= object.sizeBytes;
   }
 }
 
 /** Fetches the current manifest and the objects that the phone lacks, then makes them the region's copy. */
-export async function transferRegion(region: Region, download: Download, signal: AbortSignal, onProgress: (progress: number) => void): Promise<void> {
+export async function transferRegion(
+  region: Region,
+  download: Download,
+  signal: AbortSignal,
+  onProgress: (progress: number) => void,
+): Promise<void> {
   const manifest = await fetchManifest(region.bbox, signal);
   const otherRegions = offlineState.regions.filter(({ id }) => id !== region.id);
   if (findExceededLimit(otherRegions, manifest)) {

@@ -18,8 +18,16 @@ function FactRow({ label, text, url }: Fact) {
       <Text color={url ? "accent" : "text"}>{text}</Text>
     </View>
   );
-  if (!url) return <View accessible style={styles.row}>{texts}</View>;
-  const openUrl = () => getServices().system.openUrl(url).catch((error: unknown) => showError(`Couldn’t open ${text}.`, error));
+  if (!url)
+    return (
+      <View accessible style={styles.row}>
+        {texts}
+      </View>
+    );
+  const openUrl = () =>
+    getServices()
+      .system.openUrl(url)
+      .catch((error: unknown) => showError(`Couldn’t open ${text}.`, error));
   return (
     <Touchable role="link" aria-label={`${label} ${text}`} onPress={openUrl} style={styles.row}>
       {texts}
@@ -29,16 +37,32 @@ function FactRow({ label, text, url }: Fact) {
 }
 
 export function DescriptionCards({ description: { category, warning, facts, note } }: { description: Description }) {
-  const rows: Fact[] = [...(category ? [{ label: "What it is", text: category }] : []), ...facts, ...(note ? [{ label: "Note", text: note }] : [])];
+  const rows: Fact[] = [
+    ...(category ? [{ label: "What it is", text: category }] : []),
+    ...facts,
+    ...(note ? [{ label: "Note", text: note }] : []),
+  ];
   return (
     <>
       {!!warning && <Notice tone="warning" title={warning} />}
-      {rows.length > 0 && <RowGroup>{rows.map((fact) => <FactRow key={fact.label} {...fact} />)}</RowGroup>}
+      {rows.length > 0 && (
+        <RowGroup>
+          {rows.map((fact) => (
+            <FactRow key={fact.label} {...fact} />
+          ))}
+        </RowGroup>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: GUTTER.small, paddingHorizontal: GUTTER.large - 2, paddingVertical: 9 },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: GUTTER.small,
+    paddingHorizontal: GUTTER.large - 2,
+    paddingVertical: 9,
+  },
   texts: { flex: 1, gap: 2 },
 });

@@ -7,7 +7,12 @@ import { describePoi } from "@/chartObjects/pois";
 export function PlaceSheet({ place }: { place: Schemas["Place"] }) {
   const description = describePoi(place);
   return (
-    <PositionSheet isCentered title={description.title} position={place} waypointFields={{ icon: description.waypointIcon }}>
+    <PositionSheet
+      isCentered
+      title={description.title}
+      position={place}
+      waypointFields={{ icon: description.waypointIcon }}
+    >
       <DescriptionCards description={description} />
     </PositionSheet>
   );

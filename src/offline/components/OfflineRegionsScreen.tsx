@@ -25,13 +25,19 @@ const TITLE = "Offline charts";
 function LockedScreen({ regions }: { regions: readonly Region[] }) {
   const size = formatBytes(getTotalBytes(regions));
   const hasRegions = regions.length > 0;
-  const deleteButton = <Button variant="plain" label={`Delete my downloads (${size})`} onPress={() => deleteRegions(regions)} />;
+  const deleteButton = (
+    <Button variant="plain" label={`Delete my downloads (${size})`} onPress={() => deleteRegions(regions)} />
+  );
   return (
     <Screen title={TITLE} backLabel="Chart" footer={hasRegions && deleteButton}>
       <EmptyState
         icon={Lock}
         title="Offline charts are part of Premium"
-        detail={hasRegions ? "Your downloads are still on this phone. They come back as soon as you subscribe." : "Take the chart, the bottom detail and every ramp and fuel dock where there is no signal."}
+        detail={
+          hasRegions
+            ? "Your downloads are still on this phone. They come back as soon as you subscribe."
+            : "Take the chart, the bottom detail and every ramp and fuel dock where there is no signal."
+        }
         action={{ label: "See Premium", onPress: () => router.push("/paywall") }}
       />
     </Screen>
@@ -44,20 +50,38 @@ export function OfflineRegionsScreen() {
   if (!useHasPremium()) return <LockedScreen regions={regions} />;
 
   const isFull = regions.length >= MAX_REGION_COUNT;
-  const addButton = <Button icon={Plus} label="Add a region" isDisabled={isFull} onPress={() => openSheetOnChart(<RegionPickerSheet />)} />;
+  const addButton = (
+    <Button
+      icon={Plus}
+      label="Add a region"
+      isDisabled={isFull}
+      onPress={() => openSheetOnChart(<RegionPickerSheet />)}
+    />
+  );
   return (
     <Screen title={TITLE} backLabel="Chart" footer={addButton}>
       {regions.length === 0 ? (
-        <EmptyState icon={Download} title="No regions yet" detail="Download your waters before you leave the dock. The chart, relief, search and Discover then work with no signal." />
+        <EmptyState
+          icon={Download}
+          title="No regions yet"
+          detail="Download your waters before you leave the dock. The chart, relief, search and Discover then work with no signal."
+        />
       ) : (
         <Text variant="secondary">
           {`${formatBytes(getTotalBytes(regions))} of ${formatBytes(MAX_TOTAL_BYTES)} · ${regions.length} of ${MAX_REGION_COUNT} regions`}
         </Text>
       )}
       {isFull && <Notice title={LIMIT_MESSAGES.count} />}
-      {[...regions].reverse().map((region) => <RegionCard key={region.id} region={region} />)}
+      {[...regions].reverse().map((region) => (
+        <RegionCard key={region.id} region={region} />
+      ))}
       <RowGroup footnote="Keep Leadline open while a region downloads. If you leave, it carries on when you come back.">
-        <SwitchRow icon={Signal} title="Download on mobile data" isOn={allowsMobileData} onChange={setMobileDataAllowed} />
+        <SwitchRow
+          icon={Signal}
+          title="Download on mobile data"
+          isOn={allowsMobileData}
+          onChange={setMobileDataAllowed}
+        />
       </RowGroup>
     </Screen>
   );

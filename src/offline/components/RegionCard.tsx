@@ -48,21 +48,54 @@ export function RegionCard({ region }: { region: Region }) {
         <Icon {...STATUS_ICONS[status]} />
         <View style={styles.texts}>
           <Text variant="headline">{region.name}</Text>
-          <Text variant="secondary">{getStatusText(region, { status, progress, nowMs, network, allowsMobileData })}</Text>
+          <Text variant="secondary">
+            {getStatusText(region, { status, progress, nowMs, network, allowsMobileData })}
+          </Text>
         </View>
-        <IconButton icon={Trash} color="secondaryText" label={`Delete ${region.name}`} onPress={() => deleteRegions([region])} />
+        <IconButton
+          icon={Trash}
+          color="secondaryText"
+          label={`Delete ${region.name}`}
+          onPress={() => deleteRegions([region])}
+        />
       </View>
       {status === "downloading" && (
-        <View accessible role="progressbar" aria-label={`Downloading ${region.name}`} aria-valuenow={Math.floor(progress * 100)}>
-          <ProgressBar progress={progress} width={null} height={8} borderWidth={0} color={colors.accent} unfilledColor={colors.separator} />
+        <View
+          accessible
+          role="progressbar"
+          aria-label={`Downloading ${region.name}`}
+          aria-valuenow={Math.floor(progress * 100)}
+        >
+          <ProgressBar
+            progress={progress}
+            width={null}
+            height={8}
+            borderWidth={0}
+            color={colors.accent}
+            unfilledColor={colors.separator}
+          />
         </View>
       )}
       {failure && <Notice tone="danger" title="The download stopped" detail={FAILURE_MESSAGES[failure]} />}
-      {status === "expired" && <Notice tone="warning" title="Time to update this chart" detail="It still works, but buoys and depths may have changed." />}
+      {status === "expired" && (
+        <Notice
+          tone="warning"
+          title="Time to update this chart"
+          detail="It still works, but buoys and depths may have changed."
+        />
+      )}
       <View style={styles.actions}>
-        <Button variant="plain" label="Show on chart" onPress={() => openSheetOnChart(<RegionOutlineSheet region={region} />)} />
-        {region.download && region.copy && <Button variant="plain" label="Cancel update" onPress={() => cancelUpdate(region)} />}
-        {(failure || !region.download) && <Button variant="plain" label={failure ? "Try again" : "Update"} onPress={() => queueDownload(region)} />}
+        <Button
+          variant="plain"
+          label="Show on chart"
+          onPress={() => openSheetOnChart(<RegionOutlineSheet region={region} />)}
+        />
+        {region.download && region.copy && (
+          <Button variant="plain" label="Cancel update" onPress={() => cancelUpdate(region)} />
+        )}
+        {(failure || !region.download) && (
+          <Button variant="plain" label={failure ? "Try again" : "Update"} onPress={() => queueDownload(region)} />
+        )}
       </View>
     </Card>
   );
@@ -71,5 +104,11 @@ export function RegionCard({ region }: { region: Region }) {
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: GUTTER.small, marginRight: -10 },
   texts: { flex: 1, gap: 1 },
-  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", marginHorizontal: -8, marginVertical: -6 },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    marginHorizontal: -8,
+    marginVertical: -6,
+  },
 });

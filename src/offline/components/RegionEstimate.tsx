@@ -13,7 +13,11 @@ import { Card } from "@/ui/Card";
 import { Notice } from "@/ui/Notice";
 import { Stat, StatRow } from "@/ui/Stat";
 
-type Props = { bbox: Bounds; request: RequestResult<Manifest> & { retry(): void }; exceededLimit: "count" | "size" | null };
+type Props = {
+  bbox: Bounds;
+  request: RequestResult<Manifest> & { retry(): void };
+  exceededLimit: "count" | "size" | null;
+};
 
 function FailureNotice({ failure, onRetry }: { failure: ApiFailure; onRetry(): void }) {
   const retryAction = { label: "Try again", onPress: onRetry };
@@ -23,7 +27,13 @@ function FailureNotice({ failure, onRetry }: { failure: ApiFailure; onRetry(): v
     case "sizeLimit":
       return <Notice tone="warning" title={LIMIT_MESSAGES.size} />;
     case "premiumRequired":
-      return <Notice tone="warning" title="Your Premium plan couldn’t be confirmed" action={{ label: "Open Account", onPress: () => router.push("/account") }} />;
+      return (
+        <Notice
+          tone="warning"
+          title="Your Premium plan couldn’t be confirmed"
+          action={{ label: "Open Account", onPress: () => router.push("/account") }}
+        />
+      );
     default:
       return <Notice tone="danger" title="The chart server had a problem" action={retryAction} />;
   }
@@ -31,7 +41,13 @@ function FailureNotice({ failure, onRetry }: { failure: ApiFailure; onRetry(): v
 
 function CoverageNotice({ manifest }: { manifest: Manifest }) {
   if (manifest.hasDetailedChart) return null;
-  return <Notice tone="warning" title="No detailed chart here" detail="Move the rectangle to water that shows depths and buoys." />;
+  return (
+    <Notice
+      tone="warning"
+      title="No detailed chart here"
+      detail="Move the rectangle to water that shows depths and buoys."
+    />
+  );
 }
 
 export function RegionEstimate({ bbox: [west, south, east, north], request, exceededLimit }: Props) {
@@ -43,7 +59,10 @@ export function RegionEstimate({ bbox: [west, south, east, north], request, exce
       <Card>
         <StatRow>
           <Stat label="Width" quantity={formatDistance(getDistanceM({ lat, lon: west }, { lat, lon: east }))} />
-          <Stat label="Height" quantity={formatDistance(getDistanceM({ lat: south, lon: west }, { lat: north, lon: west }))} />
+          <Stat
+            label="Height"
+            quantity={formatDistance(getDistanceM({ lat: south, lon: west }, { lat: north, lon: west }))}
+          />
           <Stat label="Size" quantity={manifest && getSizeQuantity(manifest.sizeBytes)} />
         </StatRow>
       </Card>

@@ -15,6 +15,17 @@ export function returnToRegionList(): void {
 export function RegionOutlineSheet({ region: { id, name, bbox } }: { region: Region }) {
   const [west, south, east, north] = bbox;
   useChartOverlay("region-outline", [{ id, kind: "box", bounds: bbox, color: "accent" }], { zIndex: Z_INDEX.tool });
-  useSheetFraming(id, () => fitPositions([{ lat: south, lon: west }, { lat: north, lon: east }]));
-  return <Sheet title={name} subtitle="Offline region" footer={<Button variant="secondary" label="All offline charts" onPress={returnToRegionList} />} />;
+  useSheetFraming(id, () =>
+    fitPositions([
+      { lat: south, lon: west },
+      { lat: north, lon: east },
+    ]),
+  );
+  return (
+    <Sheet
+      title={name}
+      subtitle="Offline region"
+      footer={<Button variant="secondary" label="All offline charts" onPress={returnToRegionList} />}
+    />
+  );
 }

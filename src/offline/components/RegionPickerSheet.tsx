@@ -10,7 +10,13 @@ import { fetchManifest } from "@/offline/api";
 import { RegionEstimate } from "@/offline/components/RegionEstimate";
 import { returnToRegionList } from "@/offline/components/RegionOutlineSheet";
 import { findExceededLimit } from "@/offline/region";
-import { centerSelection, createSelection, createSelectionShapes, getSelectionBounds, moveHandle } from "@/offline/selection";
+import {
+  centerSelection,
+  createSelection,
+  createSelectionShapes,
+  getSelectionBounds,
+  moveHandle,
+} from "@/offline/selection";
 import { useOfflineState } from "@/offline/state";
 import { createNumberedName, getNameError } from "@/records/names";
 import { Button } from "@/ui/Button";
@@ -37,8 +43,8 @@ export function RegionPickerSheet() {
   useChartGestures(({ position }) => setSelection((previous) => centerSelection(previous, position)));
   // Once the user has changed the rectangle, the chart stays where it is.
   useSheetFraming(null, () => {
- if (selection === initialSelection) fitPositions(selection);
-});
+    if (selection === initialSelection) fitPositions(selection);
+  });
 
   const manifest = request.status === "success" ? request.data : null;
   const exceededLimit = manifest && findExceededLimit(regions, manifest);
@@ -55,10 +61,19 @@ export function RegionPickerSheet() {
     <Sheet
       title="Choose a region"
       subtitle="Drag the corners, or tap to move it"
-      footer={<Button icon={Download} label="Download" isDisabled={!canDownload} isBusy={isSaving} onPress={startDownload} />}
+      footer={
+        <Button icon={Download} label="Download" isDisabled={!canDownload} isBusy={isSaving} onPress={startDownload} />
+      }
     >
       <RegionEstimate bbox={bbox} request={request} exceededLimit={exceededLimit} />
-      <TextField label="Name" value={name} onChangeText={setName} error={nameError} selectTextOnFocus returnKeyType="done" />
+      <TextField
+        label="Name"
+        value={name}
+        onChangeText={setName}
+        error={nameError}
+        selectTextOnFocus
+        returnKeyType="done"
+      />
     </Sheet>
   );
 }
