@@ -9,6 +9,7 @@ export type FollowMode = "off" | "northUp" | "courseUp";
 
 type LocationState = {
   access: LocationAccess;
+  isForeground: boolean;
   /** True when the system refused to start the location task. */
   hasStartFailed: boolean;
   /** The latest fix of the location task, on every tier and at any accuracy. */
@@ -22,6 +23,7 @@ type LocationState = {
 export function createLocationState(): LocationState {
   return {
     access: "undetermined",
+    isForeground: true,
     hasStartFailed: false,
     latestFix: null,
     isLatestFixFresh: false,

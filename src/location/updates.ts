@@ -9,11 +9,10 @@ export type LocationNeed = "recording" | "anchorWatch" | "anchorSetup" | "livePo
 
 const needs = new Set<LocationNeed>();
 const enqueue = createSerialQueue();
-let isForeground = true;
 let isRunning = false;
 
 function isNeeded(): boolean {
-  return needs.has("recording") || needs.has("anchorWatch") || (isForeground && needs.size > 0);
+  return needs.has("recording") || needs.has("anchorWatch") || (locationState.isForeground && needs.size > 0);
 }
 
 async function applyNeeds(): Promise<void> {
@@ -54,9 +53,9 @@ export function setLocationNeed(need: LocationNeed, isSet: boolean): Promise<voi
   });
 }
 
-export function setIsForeground(value: boolean): Promise<void> {
-  isForeground = value;
-  return value || !isNeeded() ? refreshLocationUpdates() : Promise.resolve();
+export function setIsForeground(isForeground: boolean): Promise<void> {
+  locationState.isForeground = isForeground;
+  return isForeground || !isNeeded() ? refreshLocationUpdates() : Promise.resolve();
 }
 
 export function useLocationNeed(need: LocationNeed, isSet: boolean): void {

@@ -9,7 +9,7 @@ import { simplifyPath } from "@/tracks/simplify";
 /** About the accuracy of a phone's GPS, so that the route stays in the water that the boat passed through. */
 const ROUTE_TOLERANCE_M = 5;
 
-async function copyPoints(sourceId: string, targetId: string): Promise<void> {
+export async function copyPoints(sourceId: string, targetId: string): Promise<void> {
   await trackGeometryStore.write(targetId, await trackGeometryStore.read(sourceId));
 }
 

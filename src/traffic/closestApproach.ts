@@ -46,3 +46,11 @@ export function getClosestApproach(own: Motion, other: Motion, nowMs: number): C
   const distanceM = Math.hypot(offset.east + velocity.east * timeS, offset.north + velocity.north * timeS);
   return { kind: "closing", distanceM, timeS };
 }
+
+const CLOSE_DISTANCE_M = 185;
+const CLOSE_TIME_S = 600;
+
+/** True when the vessel will pass within 0.1 NM in the next ten minutes. */
+export function isClosePass(approach: ClosestApproach): boolean {
+  return approach.kind === "closing" && approach.distanceM <= CLOSE_DISTANCE_M && approach.timeS <= CLOSE_TIME_S;
+}

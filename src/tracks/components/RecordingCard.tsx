@@ -7,11 +7,9 @@ import { RecordingStats } from "@/tracks/components/RecordingStats";
 import { pauseRecording, useRecorder } from "@/tracks/recorder";
 import { FloatingCard } from "@/ui/Card";
 import { IconButton } from "@/ui/IconButton";
-import { useIsSheetOpen } from "@/ui/sheets";
 
 export function RecordingCard() {
   const { recording } = useRecorder();
-  const isSheetOpen = useIsSheetOpen();
   if (!recording) return null;
   const isPaused = recording.state === "paused";
   return (
@@ -27,8 +25,8 @@ export function RecordingCard() {
           />
         )}
       </View>
-      {!isSheetOpen && <RecordingNotices recording={recording} />}
-      {!isSheetOpen && isPaused && <RecorderButtons />}
+      <RecordingNotices recording={recording} />
+      {isPaused && <RecorderButtons />}
     </FloatingCard>
   );
 }
