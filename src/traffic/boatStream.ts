@@ -40,7 +40,17 @@ export function openBoatStream(baseUrl: string, token: string | null): () => voi
     }
     const { lat, lon, timeMs } = fields;
     if (lat === undefined || lon === undefined || timeMs === undefined) return;
-    reports.boat.set(mmsi, { speedKn: null, courseDeg: null, headingDeg: null, ...fields, lat, lon, timeMs, mmsi, source: "boat" });
+    reports.boat.set(mmsi, {
+      speedKn: null,
+      courseDeg: null,
+      headingDeg: null,
+      ...fields,
+      lat,
+      lon,
+      timeMs,
+      mmsi,
+      source: "boat",
+    });
     publishVessels();
   }
 
@@ -48,7 +58,8 @@ export function openBoatStream(baseUrl: string, token: string | null): () => voi
   const socket = openReconnectingSocket({
     url: `${baseUrl}/signalk/v1/stream?subscribe=none${tokenParameter}`,
     silenceTimeoutMs: SILENCE_TIMEOUT_MS,
-    onOpen: () => socket.send({ context: "vessels.*", subscribe: SUBSCRIBED_PATHS.map((path) => ({ path, policy: "instant" })) }),
+    onOpen: () =>
+      socket.send({ context: "vessels.*", subscribe: SUBSCRIBED_PATHS.map((path) => ({ path, policy: "instant" })) }),
     onMessage(text) {
       const message: Message = JSON.parse(text);
       if (message.updates) applyDelta(message);

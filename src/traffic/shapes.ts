@@ -21,5 +21,7 @@ export function createVesselShapes(vessel: Vessel, { isStale, isClose, isDetaile
     opacity: isStale ? STALE_OPACITY : 1,
   };
   const positions = isDetailed && !isStale && getCourseLine(vessel);
-  return positions ? [symbol, { id: `${vessel.mmsi}-course`, kind: "line", color, positions, widthPt: 1.5, isDashed: true }] : [symbol];
+  return positions
+    ? [symbol, { id: `${vessel.mmsi}-course`, kind: "line", color, positions, widthPt: 1.5, isDashed: true }]
+    : [symbol];
 }

@@ -27,7 +27,10 @@ function readPositive(field: "shipType" | "lengthM", value: unknown): VesselFiel
 
 const READERS: Record<string, (value: unknown, timeMs: number) => VesselFields> = {
   "navigation.position": (value, timeMs) => {
-    const [lat, lon] = [readNumber(getProperty(value, "latitude"), 90), readNumber(getProperty(value, "longitude"), 180)];
+    const [lat, lon] = [
+      readNumber(getProperty(value, "latitude"), 90),
+      readNumber(getProperty(value, "longitude"), 180),
+    ];
     return lat === null || lon === null ? {} : { lat, lon, timeMs };
   },
   "navigation.speedOverGround": (value) => {

@@ -16,7 +16,13 @@ export function useTrafficStreams(): void {
   const sessionToken = useSessionToken();
   const { baseUrl, token = null } = usePairedSignalKServer() ?? {};
 
-  useEffect(() => (isForeground && isOnline && sessionToken ? openServerStream(sessionToken) : undefined), [isForeground, isOnline, sessionToken]);
-  useEffect(() => (isForeground && baseUrl ? openBoatStream(baseUrl, token) : undefined), [isForeground, baseUrl, token]);
+  useEffect(
+    () => (isForeground && isOnline && sessionToken ? openServerStream(sessionToken) : undefined),
+    [isForeground, isOnline, sessionToken],
+  );
+  useEffect(
+    () => (isForeground && baseUrl ? openBoatStream(baseUrl, token) : undefined),
+    [isForeground, baseUrl, token],
+  );
   useEffect(() => clearTraffic, []);
 }

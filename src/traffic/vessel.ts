@@ -5,7 +5,13 @@ import { MINUTE_MS } from "@/ui/time";
 export const STALE_AGE_MS = 3.5 * MINUTE_MS;
 export const MAX_AGE_MS = 10 * MINUTE_MS;
 
-export type VesselIdentity = { name?: string; callSign?: string; destination?: string; shipType?: number; lengthM?: number };
+export type VesselIdentity = {
+  name?: string;
+  callSign?: string;
+  destination?: string;
+  shipType?: number;
+  lengthM?: number;
+};
 
 /** `timeMs` is the time of the position, on the phone's clock. */
 export type Vessel = Motion & VesselIdentity & { mmsi: number; headingDeg: number | null; source: "server" | "boat" };
@@ -38,9 +44,18 @@ const TYPE_NAMES: Record<number, string> = {
   55: "Law enforcement",
   58: "Medical transport",
 };
-const TYPE_NAMES_BY_FIRST_DIGIT: Record<number, string> = { 4: "High-speed craft", 6: "Passenger vessel", 7: "Cargo ship", 8: "Tanker" };
+const TYPE_NAMES_BY_FIRST_DIGIT: Record<number, string> = {
+  4: "High-speed craft",
+  6: "Passenger vessel",
+  7: "Cargo ship",
+  8: "Tanker",
+};
 /** These transmitters send position reports with an MMSI that starts with a reserved prefix. */
-const BEACON_NAMES_BY_PREFIX: Record<number, string> = { 970: "Distress beacon (SART)", 972: "Man overboard beacon", 974: "Distress beacon (EPIRB)" };
+const BEACON_NAMES_BY_PREFIX: Record<number, string> = {
+  970: "Distress beacon (SART)",
+  972: "Man overboard beacon",
+  974: "Distress beacon (EPIRB)",
+};
 
 export function getBeaconName({ mmsi }: Vessel): string | undefined {
   return BEACON_NAMES_BY_PREFIX[Math.floor(mmsi / 1_000_000)];
@@ -49,7 +64,9 @@ export function getBeaconName({ mmsi }: Vessel): string | undefined {
 /** Names the ITU-R M.1371 type of ship. */
 export function getTypeName(vessel: Vessel): string {
   const { shipType = 0 } = vessel;
-  return getBeaconName(vessel) ?? TYPE_NAMES[shipType] ?? TYPE_NAMES_BY_FIRST_DIGIT[Math.floor(shipType / 10)] ?? "Vessel";
+  return (
+    getBeaconName(vessel) ?? TYPE_NAMES[shipType] ?? TYPE_NAMES_BY_FIRST_DIGIT[Math.floor(shipType / 10)] ?? "Vessel"
+  );
 }
 
 export function formatMmsi(mmsi: number): string {

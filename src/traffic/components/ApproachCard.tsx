@@ -22,7 +22,12 @@ export function ApproachCard({ vessel, nowMs }: { vessel: Vessel; nowMs: number 
   if (!boat) {
     return (
       <RowGroup>
-        <Row icon={LocateFixed} title="Show closest approach" subtitle="It needs your GPS position" onPress={() => void requestPosition()} />
+        <Row
+          icon={LocateFixed}
+          title="Show closest approach"
+          subtitle="It needs your GPS position"
+          onPress={() => void requestPosition()}
+        />
       </RowGroup>
     );
   }
@@ -33,7 +38,11 @@ export function ApproachCard({ vessel, nowMs }: { vessel: Vessel; nowMs: number 
       <StatRow>
         <Stat label="Distance" quantity={formatDistance(getDistanceM(boat, vessel))} />
         <Stat label="Bearing" quantity={formatBearing(getBearingDeg(boat, vessel))} />
-        <Stat label="Closest" quantity={approach.kind === "closing" ? formatDistance(approach.distanceM) : null} color={color} />
+        <Stat
+          label="Closest"
+          quantity={approach.kind === "closing" ? formatDistance(approach.distanceM) : null}
+          color={color}
+        />
       </StatRow>
       <Text variant="secondary" color={color === "danger" ? color : undefined}>
         {approach.kind === "closing"

@@ -39,6 +39,13 @@ function StatusPill({ text }: { text: string }) {
 }
 
 const styles = StyleSheet.create({
-  pill: { alignSelf: "flex-start", maxWidth: "100%", flexDirection: "row", alignItems: "center", paddingVertical: 8, paddingHorizontal: 12 },
+  pill: {
+    alignSelf: "flex-start",
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    paddingVertical: 8,
+    paddingHorizontal: 12,
+  },
   text: { flexShrink: 1 },
 });

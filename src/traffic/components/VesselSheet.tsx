@@ -14,7 +14,10 @@ import { Stat, StatRow } from "@/ui/Stat";
 import { MINUTE_MS, useNow } from "@/ui/time";
 
 function formatAge(ageMs: number): Quantity {
-  const { value, unit } = ageMs < MINUTE_MS ? { value: String(Math.max(0, Math.floor(ageMs / 1000))), unit: "s" } : formatDuration(ageMs / 1000);
+  const { value, unit } =
+    ageMs < MINUTE_MS
+      ? { value: String(Math.max(0, Math.floor(ageMs / 1000))), unit: "s" }
+      : formatDuration(ageMs / 1000);
   return { value, unit: `${unit} ago` };
 }
 
