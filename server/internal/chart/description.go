@@ -19,6 +19,9 @@ func describePack(cells *quilt.Quilt, options ImportOptions) (pack.Description, 
 	if options.IsSample {
 		description.Attribution = "Sample data, not a real chart"
 	}
+	if options.OSMPath != "" {
+		description.Attribution += ", © OpenStreetMap contributors"
+	}
 	for _, cell := range cells.GetCells() {
 		description.Cells = append(description.Cells, pack.CellSummary{
 			Name: cell.Name, Scale: cell.Scale, Edition: cell.Edition, Update: cell.Update, IssuedAt: cell.IssuedAt,

@@ -26,6 +26,8 @@ type ImportOptions struct {
 	Sources []quilt.Source
 	// SurveyPaths lists GeoTIFF survey grids for the depth surface.
 	SurveyPaths []string
+	// OSMPath is an OpenStreetMap extract with more POIs, if it is set.
+	OSMPath string
 	// IsSample marks the pack as generated data.
 	IsSample bool
 	// SourceFingerprint is stored in the manifest.
@@ -41,7 +43,7 @@ func Import(ctx context.Context, options ImportOptions) (_ *pack.Manifest, err e
 	if err != nil {
 		return nil, err
 	}
-	places, err := place.Extract(ctx, cells, nil, nil)
+	places, err := extractPlaces(ctx, cells, options.OSMPath, progress)
 	if err != nil {
 		return nil, err
 	}

@@ -10,51 +10,6 @@ import (
 	"strings"
 )
 
-// CellFiles locates the base file of one cell and its update files.
-type CellFiles struct {
-	// Name is the base file's name without its extension.
-	Name       string
-	FileSystem fs.FS
-	BasePath   string
-	// UpdatePaths is ordered by update number.
-	UpdatePaths []string
-}
-
-// FindCells lists the cells below the root of fileSystem, ordered by path. Hidden files are ignored.
-func FindCells(fileSystem fs.FS) ([]CellFiles, error) {
-	pathsByStem := map[string][]string{}
-	err := fs.WalkDir(fileSystem, ".", func(filePath string, entry fs.DirEntry, err error) error {
-		if err != nil || entry.IsDir() || strings.HasPrefix(entry.Name(), ".") || strings.EqualFold(entry.Name(), "CATALOG.031") {
-			return err
-		}
-		if getUpdateNumber(filePath) >= 0 {
-			stem := strings.TrimSuffix(filePath, path.Ext(filePath))
-			pathsByStem[stem] = append(pathsByStem[stem], filePath)
-		}
-		return nil
-	})
-	if err != nil {
-		return nil, err
-	}
-	var cells []CellFiles
-	for _, stem := range slices.Sorted(maps.Keys(pathsByStem)) {
-		paths := pathsByStem[stem]
-		if getUpdateNumber(paths[0]) != 0 {
-			return nil, fmt.Errorf("%s.000: base file is missing, but %s is present", stem, path.Base(paths[0]))
-		}
-		cells = append(cells, CellFiles{Name: path.Base(stem), FileSystem: fileSystem, BasePath: paths[0], UpdatePaths: paths[1:]})
-	}
-	return cells, nil
-}
-
-// getUpdateNumber returns the value of a three-digit extension, or -1.
-func getUpdateNumber(filePath string) int {
-	if extension := path.Ext(filePath); len(extension) == len(".000") {
-		return parseDigits([]byte(extension[1:]))
-	}
-	return -1
-}
-
 // Read parses the base file and applies the update files. An error names the file at fault.
 // A cell that an update cancels has edition 0 and no features.
 func (f CellFiles) Read() (*Cell, error) {

@@ -81,7 +81,7 @@ func (c *compiler) spoolFeatures(ctx context.Context, sourceIndex int, features 
 			toleranceUnits = lastZoomToleranceUnits
 		}
 		content, err := vectortile.Encode(tile, clipped, toleranceUnits)
-		if err := errors.Join(err, ctx.Err()); err != nil || len(content) == 0 {
+		if err := errors.Join(err, ctx.Err()); err != nil {
 			return err
 		}
 		return c.chunks.Append(tile, append(binary.BigEndian.AppendUint32(nil, uint32(sourceIndex)), content...))

@@ -1,6 +1,8 @@
 package basemap
 
 import (
+	"slices"
+
 	"github.com/paulmach/orb/maptile"
 
 	"leadline/server/internal/chart/cache"
@@ -39,7 +41,7 @@ func (t *Tiles) ReadTile(source *pack.Pack, tile maptile.Tile) ([]byte, error) {
 		if err != nil {
 			return nil, err
 		}
-		return completeTile(tile, vectortile.Clip(features, tile))
+		return completeTile(tile, vectortile.Clip(slices.DeleteFunc(features, isOverviewFeature), tile))
 	})
 }
 

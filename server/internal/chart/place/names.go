@@ -17,14 +17,18 @@ import (
 )
 
 const (
-	minNameZoom = 5
+	minNameZoom = 6
 	maxNameZoom = 14
-	// minTownZoom leaves the lower zooms to the towns of the world overview.
-	minTownZoom = 9
-	// minLabeledSizePx is the size from which an area is labelled.
-	minLabeledSizePx = 22
+	// MinTownZoom leaves the lower zooms to the towns of the world overview.
+	MinTownZoom = 9
+	// The sizes from which an area is labelled.
+	minLandSizePx  = 26
+	minWaterSizePx = 60
 	// maxLabelLength sets apart the descriptions that some cells hold in place of a name.
 	maxLabelLength = 36
+	// minHiddenSizeM is the size from which a name is kept although only hidden cells hold it.
+	// They may place a smaller feature kilometres away from where the visible cell shows it.
+	minHiddenSizeM = 5000
 	// Two occurrences of a name are one place within the larger of these distances: on the ground, and on the chart.
 	minSameNameDistanceM   = 1000
 	sameNameChartDistanceM = 0.01
@@ -44,6 +48,12 @@ type nameOccurrence struct {
 	scale     int
 }
 
+func (o nameOccurrence) getSizeM() float64 { return getDistanceM(o.bounds.Min, o.bounds.Max) }
+
+func (o nameOccurrence) isReliable() bool {
+	return o.isVisible || o.Kind == Town || o.getSizeM() >= minHiddenSizeM
+}
+
 // findNames includes the features that a more detailed cell hides: a name on a small-scale chart is an important one.
 func findNames(cell *quilt.Cell, features []enc.Feature) []nameOccurrence {
 	var occurrences []nameOccurrence
@@ -57,10 +67,13 @@ func findNames(cell *quilt.Cell, features []enc.Feature) []nameOccurrence {
 			continue
 		}
 		zoom := min(vectortile.GetScaleZoom(cell.Scale, position.Lat()), maxNameZoom-1)
-		if kind == Town {
-			zoom = max(minTownZoom, zoom-1)
-		} else {
-			zoom = min(zoom+0.5, vectortile.GetSizeZoom(bounds, minLabeledSizePx))
+		switch kind {
+		case Town:
+			zoom = max(MinTownZoom, zoom-1)
+		case Water:
+			zoom = min(zoom+0.5, vectortile.GetSizeZoom(bounds, minWaterSizePx))
+		default:
+			zoom = min(zoom+0.5, vectortile.GetSizeZoom(bounds, minLandSizePx))
 		}
 		if len(name) > maxLabelLength {
 			zoom = maxNameZoom
@@ -95,7 +108,9 @@ func mergeNames(occurrences []nameOccurrence) []Place {
 	var places []Place
 	for _, key := range slices.Sorted(maps.Keys(groupsByName)) {
 		for _, group := range groupsByName[key] {
-			places = append(places, classifyName(chooseOccurrence(group), key))
+			if slices.ContainsFunc(group, nameOccurrence.isReliable) {
+				places = append(places, classifyName(chooseOccurrence(group), key))
+			}
 		}
 	}
 	return places
@@ -107,7 +122,7 @@ func chooseOccurrence(group []nameOccurrence) Place {
 		if !occurrence.isVisible {
 			return -1
 		}
-		return getDistanceM(occurrence.bounds.Min, occurrence.bounds.Max)
+		return occurrence.getSizeM()
 	}
 	chosen := slices.MaxFunc(group, func(a, b nameOccurrence) int {
 		return cmp.Or(cmp.Compare(getVisibleSize(a), getVisibleSize(b)), cmp.Compare(b.scale, a.scale))

@@ -16,6 +16,9 @@ import (
 // CoverageLayer is the layer that holds the visible area of each cell.
 const CoverageLayer = "coverage"
 
+// minChartZoom is the first zoom that shows cells. Below it the world overview is as exact, and has no seams.
+const minChartZoom = 6
+
 // maxDetailZoom is the zoom from which every symbol of a harbour chart is shown.
 const maxDetailZoom = 13
 
@@ -58,7 +61,7 @@ func PortrayCell(cell *quilt.Cell, lastZoom int) ([]vectortile.Feature, error) {
 }
 
 func (p *cellPortrayal) addFeature(layer string, minZoom int, geometry orb.Geometry, properties vectortile.Properties) {
-	p.output = append(p.output, buildFeatures(layer, min(minZoom, p.lastZoom), geometry, properties)...)
+	p.output = append(p.output, buildFeatures(layer, min(max(minZoom, minChartZoom), p.lastZoom), geometry, properties)...)
 }
 
 // buildFeatures drops the properties whose value is nil or "".

@@ -8,10 +8,7 @@ import (
 	"leadline/server/internal/enc"
 )
 
-const (
-	minCoastlineZoom = 5
-	minLandCoverZoom = 9
-)
+const minLandCoverZoom = 9
 
 func (p *cellPortrayal) addLand() {
 	const marsh, swamp = 2, 12
@@ -22,7 +19,7 @@ func (p *cellPortrayal) addLand() {
 			p.addFeature("land", p.detailZoom-1, feature.Geometry, nil)
 		}
 	}
-	p.addFeature("coastline", minCoastlineZoom, p.traceOutline(p.byClass["LNDARE"]), nil)
+	p.addFeature("coastline", 0, p.traceOutline(p.byClass["LNDARE"]), nil)
 	for _, feature := range p.selectFeatures("BUAARE", "LNDRGN", "LAKARE", "RIVERS", "CANALS", "DOCARE", "LOKBSN") {
 		kind := "inland_water"
 		switch {

@@ -60,7 +60,7 @@ func New(ctx context.Context, sources []Source) (*Quilt, error) {
 	if err != nil {
 		return nil, err
 	}
-	q.cells = slices.Concat(cellsBySource...)
+	q.cells = removeSuperseded(slices.Concat(cellsBySource...))
 	slices.SortStableFunc(q.cells, func(a, b *Cell) int {
 		return cmp.Or(cmp.Compare(a.Scale, b.Scale), b.IssuedAt.Compare(a.IssuedAt), cmp.Compare(a.Name, b.Name))
 	})
@@ -117,6 +117,20 @@ func (q *Quilt) readCells(source Source) ([]*Cell, error) {
 		cells = append(cells, cell)
 	}
 	return cells, nil
+}
+
+// removeSuperseded removes each cell of which cells also holds a later edition or update.
+func removeSuperseded(cells []*Cell) []*Cell {
+	isOlder := func(a, b *Cell) bool {
+		return cmp.Or(cmp.Compare(a.Edition, b.Edition), cmp.Compare(a.Update, b.Update)) < 0
+	}
+	latestByName := map[string]*Cell{}
+	for _, cell := range cells {
+		if latest := latestByName[cell.Name]; latest == nil || isOlder(latest, cell) {
+			latestByName[cell.Name] = cell
+		}
+	}
+	return slices.DeleteFunc(cells, func(cell *Cell) bool { return isOlder(cell, latestByName[cell.Name]) })
 }
 
 func (q *Quilt) computeVisibleArea(index int) (err error) {
