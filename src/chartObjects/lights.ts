@@ -12,7 +12,7 @@ const COLOR_NAMES: Record<string, string> = {
 };
 const COLOR_CODES = Object.keys(COLOR_NAMES).join("|");
 const CHARACTERISTIC_PATTERN = new RegExp(
-  `^(?<rhythm>[A-Za-z.]+?) ?(?:\\((?<group>[\\w+]*)\\))?(?<longFlash>\\+LFl)?(?: (?<colors>(?:${COLOR_CODES})+))?(?: (?<periodS>[\\d.]+)s)?$`,
+  `^(?<rhythm>[A-Za-z]+)(?<longFlash>\\+LFl)?(?:\\((?<group>[\\w+]*)\\))?(?: (?<colors>(?:${COLOR_CODES})+))?(?: (?<periodS>[\\d.]+)s)?$`,
 );
 
 function formatCount(count: string): string {
@@ -58,7 +58,7 @@ export function describeLight(characteristic: string): string | null {
   // Charts omit the colour of a white light.
   const colorCodes = parts.colors?.match(new RegExp(COLOR_CODES, "g")) ?? ["W"];
   const color = colorCodes.map((code) => COLOR_NAMES[code]).join(" and ");
-  const rhythm = describeRhythm(parts.rhythm.replaceAll(".", ""), color, parts.group ?? "");
+  const rhythm = describeRhythm(parts.rhythm, color, parts.group ?? "");
   if (rhythm === null) return null;
   return (
     rhythm + (parts.longFlash ? ", then one long flash," : "") + (parts.periodS ? ` every ${parts.periodS} s` : "")

@@ -1,6 +1,5 @@
 import type { Bounds } from "@/geo/position";
 import {
-  findExceededLimit,
   getLatestManifest,
   type Manifest,
   MAX_REGION_COUNT,
@@ -9,7 +8,7 @@ import {
   type Region,
 } from "@/offline/region";
 import { addRegion, releaseRegions, removeRegion, removeUnusedFiles, updateRegion } from "@/offline/regionStore";
-import { offlinePreferences, offlineState } from "@/offline/state";
+import { offlinePreferences } from "@/offline/state";
 import { getServices } from "@/platform/services";
 import { showError, showSaveError, showToast } from "@/ui/toast";
 
@@ -23,14 +22,10 @@ export const LIMIT_MESSAGES = {
 
 /** Returns false, after telling the user why, if the region was not added. */
 async function addRegionWithinLimits(region: Region): Promise<boolean> {
-  const exceededLimit = findExceededLimit(offlineState.regions, getLatestManifest(region));
-  if (exceededLimit) {
-    showError(LIMIT_MESSAGES[exceededLimit]);
-    return false;
-  }
   try {
-    await addRegion(region);
-    return true;
+    const exceededLimit = await addRegion(region);
+    if (exceededLimit) showError(LIMIT_MESSAGES[exceededLimit]);
+    return !exceededLimit;
   } catch (error) {
     showSaveError(error);
     return false;

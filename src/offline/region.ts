@@ -34,6 +34,8 @@ export type Region = {
   download: Download | null;
 };
 
+export type RegionLimit = "count" | "size";
+
 export type RegionStatus = "queued" | "downloading" | "ready" | "failed" | "expired";
 
 export function listObjects(manifest: Manifest): RegionObject[] {
@@ -63,7 +65,7 @@ export function getTotalBytes(regions: readonly Region[], addedManifest?: Manife
 }
 
 /** Returns the limit that one more region with `manifest` would exceed. */
-export function findExceededLimit(regions: readonly Region[], manifest?: Manifest): "count" | "size" | null {
+export function findExceededLimit(regions: readonly Region[], manifest?: Manifest): RegionLimit | null {
   if (regions.length >= MAX_REGION_COUNT) return "count";
   return getTotalBytes(regions, manifest) > MAX_TOTAL_BYTES ? "size" : null;
 }

@@ -1,7 +1,7 @@
 /** Keeps each region as one JSON file beside the objects. Changes run one at a time, in the order of the calls. */
 import { ref } from "valtio";
 
-import { listObjects, type Region } from "@/offline/region";
+import { findExceededLimit, getLatestManifest, listObjects, type Region, type RegionLimit } from "@/offline/region";
 import { findRegion, offlineState } from "@/offline/state";
 import type { Bytes } from "@/platform/regionFiles";
 import { getServices } from "@/platform/services";
@@ -16,7 +16,7 @@ const retainedRegions = new Set<Region>();
 let areAllRecordsLoaded = false;
 let lastChange: Promise<unknown> = Promise.resolve();
 
-function enqueueChange(change: () => Promise<void>): Promise<void> {
+function enqueueChange<T>(change: () => Promise<T>): Promise<T> {
   const result = lastChange.then(change);
   lastChange = result.catch(() => undefined);
   return result;
@@ -61,8 +61,13 @@ export function loadRegions(): Promise<void> {
   });
 }
 
-export function addRegion(region: Region): Promise<void> {
-  return enqueueChange(() => writeRecord(region));
+/** Returns the limit that keeps `region` from being added, or null once it is added. */
+export function addRegion(region: Region): Promise<RegionLimit | null> {
+  return enqueueChange(async () => {
+    const exceededLimit = findExceededLimit(offlineState.regions, getLatestManifest(region));
+    if (!exceededLimit) await writeRecord(region);
+    return exceededLimit;
+  });
 }
 
 /** Does nothing if the region has been deleted. */

@@ -7,7 +7,7 @@ import { getDistanceM } from "@/geo/distance";
 import type { Bounds } from "@/geo/position";
 import { LIMIT_MESSAGES } from "@/offline/actions";
 import { classifyApiFailure } from "@/offline/api";
-import { getSizeQuantity, type Manifest } from "@/offline/region";
+import { getSizeQuantity, type Manifest, type RegionLimit } from "@/offline/region";
 import { useFormatters } from "@/settings/formatters";
 import { Card } from "@/ui/Card";
 import { Notice } from "@/ui/Notice";
@@ -16,7 +16,7 @@ import { Stat, StatRow } from "@/ui/Stat";
 type Props = {
   bbox: Bounds;
   request: RequestResult<Manifest> & { retry(): void };
-  exceededLimit: "count" | "size" | null;
+  exceededLimit: RegionLimit | null;
 };
 
 function FailureNotice({ failure, onRetry }: { failure: ApiFailure; onRetry(): void }) {
