@@ -5,10 +5,21 @@ import { getFormatters } from "@/settings/formatters";
 import { settingsState } from "@/settings/state";
 
 const POSITION = { lat: 42.3, lon: -70.9 };
-const WATER: ChartInspection = { position: POSITION, object: null, surface: "water", depthRangeM: [5.5, 9.2], nearestSoundingM: 7, interpolatedDepthM: null };
+const WATER: ChartInspection = {
+  position: POSITION,
+  object: null,
+  surface: "water",
+  depthRangeM: [5.5, 9.2],
+  nearestSoundingM: 7,
+  interpolatedDepthM: null,
+};
 
-const describeInFeet = (inspection: ChartInspection) => describeInspection(inspection, getFormatters(), { safetyM: 1.5, airDraftM: 4 });
-const inspectObject = (layer: string, properties: ChartObject["properties"]) => ({ ...WATER, object: { layer, position: POSITION, properties } });
+const describeInFeet = (inspection: ChartInspection) =>
+  describeInspection(inspection, getFormatters(), { safetyM: 1.5, airDraftM: 4 });
+const inspectObject = (layer: string, properties: ChartObject["properties"]) => ({
+  ...WATER,
+  object: { layer, position: POSITION, properties },
+});
 
 beforeAll(() => void (settingsState.depthUnit = "ft"));
 
@@ -30,7 +41,9 @@ test.each([
 });
 
 test("an unnamed buoy is titled by its look and says which side to keep it on", () => {
-  const { title, facts } = describeInFeet(inspectObject("aids", { kind: "buoy", shape: "can", colors: "green", purpose: "port" }));
+  const { title, facts } = describeInFeet(
+    inspectObject("aids", { kind: "buoy", shape: "can", colors: "green", purpose: "port" }),
+  );
   expect(title).toBe("Green can buoy");
   expect(facts).toEqual([{ label: "Meaning", text: expect.stringContaining("on your left") }]);
 });
@@ -45,7 +58,9 @@ test.each([
   [1.2, "Shallower than your safety depth. Keep clear."],
   [8.2, undefined],
 ])("a wreck at %s m has the warning %s", (depthM, expectedWarning) => {
-  expect(describeInFeet(inspectObject("hazards", { kind: "wreck", depthM, isDangerous: true })).warning).toBe(expectedWarning);
+  expect(describeInFeet(inspectObject("hazards", { kind: "wreck", depthM, isDangerous: true })).warning).toBe(
+    expectedWarning,
+  );
 });
 
 test("a bridge rounds its clearance down and warns a boat that is too tall", () => {
@@ -56,7 +71,13 @@ test("a bridge rounds its clearance down and warns a boat that is too tall", () 
 });
 
 test("a POI has readable hours, and links for its first phone number and its website", () => {
-  const properties = { kind: "fuel", name: "Dock", hours: "Mo-Fr 08:00-17:00; Su off", phone: "+1 (617) 555-0100; +1 617 555 0101", website: "https://www.example.com/" };
+  const properties = {
+    kind: "fuel",
+    name: "Dock",
+    hours: "Mo-Fr 08:00-17:00; Su off",
+    phone: "+1 (617) 555-0100; +1 617 555 0101",
+    website: "https://www.example.com/",
+  };
   expect(describeInFeet(inspectObject("pois", properties)).facts).toEqual([
     { label: "Hours", text: "Mon–Fri 08:00–17:00\nSun closed" },
     { label: "Phone", text: properties.phone, url: "tel:+16175550100" },
@@ -65,10 +86,15 @@ test("a POI has readable hours, and links for its first phone number and its web
 });
 
 test("a website that is not http or https is no link", () => {
-  expect(describeInFeet(inspectObject("pois", { kind: "shop", website: "ftp://example.com" })).facts[0]?.url).toBeUndefined();
+  expect(
+    describeInFeet(inspectObject("pois", { kind: "shop", website: "ftp://example.com" })).facts[0]?.url,
+  ).toBeUndefined();
 });
 
 test("open water gives the charted range, and labels an interpolated depth", () => {
   expect(describeInFeet(WATER).facts).toEqual([{ label: "Charted depth at low water", text: "18 to 30 ft" }]);
-  expect(getHeadlineDepth({ ...WATER, interpolatedDepthM: 6.4 })).toMatchObject({ label: "Interpolated depth", depthM: 6.4 });
+  expect(getHeadlineDepth({ ...WATER, interpolatedDepthM: 6.4 })).toMatchObject({
+    label: "Interpolated depth",
+    depthM: 6.4,
+  });
 });

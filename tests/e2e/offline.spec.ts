@@ -1,4 +1,4 @@
-import { callApi, openSignedIn, revokePhoneSessions } from "@tests/support/accounts";
+import { callApi, openSignedIn } from "@tests/support/accounts";
 import { API_URL } from "@tests/support/addresses";
 import { expect, type Phone, test } from "@tests/support/phone";
 import { downloadSampleRegion, getSamplePosition, listDrawnLayers, openRegionPicker } from "@tests/support/regions";
@@ -29,7 +29,9 @@ test("acceptance 11: after a cold start with no server, a region draws with no b
   await expectChartDrawn(phone);
 
   await test.step("the Premium depth surface answers a tap", async () => {
-    await phone.updateSettings({ layers: { poi: true, weather: false, relief: false, bathy: true, traffic: false, shading: false } });
+    await phone.updateSettings({
+      layers: { poi: true, weather: false, relief: false, bathy: true, traffic: false, shading: false },
+    });
     await phone.showChartAt(getSamplePosition(3000, -1300), 14);
     await phone.tapChart(getSamplePosition(3000, -1300));
     await expect(phone.page.getByRole("group", { name: /^Interpolated depth \d+ ft/ })).toBeVisible();
@@ -48,7 +50,9 @@ test("acceptance 11: after a cold start with no server, a region draws with no b
   await expect(phone.page.getByText(BANNER)).toBeVisible();
 });
 
-test("acceptance 6: 14 days and 1 minute into the trial, the tier is free and regions are unavailable", async ({ phone }) => {
+test("acceptance 6: 14 days and 1 minute into the trial, the tier is free and regions are unavailable", async ({
+  phone,
+}) => {
   const { email } = await openSignedIn(phone, "trial");
   await downloadSampleRegion(phone);
   await phone.showChartAt(getSamplePosition(1500, -300), 13);

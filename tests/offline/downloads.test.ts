@@ -8,7 +8,14 @@ import { setUpSession } from "@tests/support/session";
 import { networkState } from "@/api/networkState";
 import { receiveFromRenderer } from "@/chart/bridge";
 import type { AppMessage } from "@/chart/messages";
-import { cancelUpdate, createRegion, deleteRegions, queueDownload, setMobileDataAllowed, UNDO_WINDOW_MS } from "@/offline/actions";
+import {
+  cancelUpdate,
+  createRegion,
+  deleteRegions,
+  queueDownload,
+  setMobileDataAllowed,
+  UNDO_WINDOW_MS,
+} from "@/offline/actions";
 import { getRegionStatus, type Region } from "@/offline/region";
 import { useRegionPlaces } from "@/offline/regionData";
 import { loadRegions, removeUnusedFiles } from "@/offline/regionStore";
@@ -21,10 +28,15 @@ let services: StandIns;
 let server: RegionServer;
 
 const getRegion = () => offlineState.regions[0] as Region;
-const getStatus = () => getRegionStatus(getRegion(), offlineState.activeDownload?.regionId ?? null, services.clock.now());
+const getStatus = () =>
+  getRegionStatus(getRegion(), offlineState.activeDownload?.regionId ?? null, services.clock.now());
 const addRegion = (name = "Boston") => createRegion(name, BBOX, server.getManifest());
 const waitUntilIdle = () => waitUntil(() => !offlineState.activeDownload);
-const waitThroughResumes = () => waitUntil(() => !offlineState.activeDownload, () => services.clock.advance(1000));
+const waitThroughResumes = () =>
+  waitUntil(
+    () => !offlineState.activeDownload,
+    () => services.clock.advance(1000),
+  );
 const isStored = async (content: string) => (await services.regionFiles.listNames()).includes(computeHash(content));
 
 async function downloadRegion(): Promise<void> {
@@ -93,7 +105,11 @@ test.each([
   await addRegion();
   await waitThroughResumes();
   expect(server.requestedContents).toEqual(["first", "second", "second", "second", "second"]);
-  expect([getStatus(), getRegion().download?.failure, await isStored("second")]).toEqual(["failed", expectedFailure, false]);
+  expect([getStatus(), getRegion().download?.failure, await isStored("second")]).toEqual([
+    "failed",
+    expectedFailure,
+    false,
+  ]);
 });
 
 test("a refused plan fails without a resume", async () => {
@@ -149,7 +165,11 @@ test("the 21st region is refused", async () => {
 
 test("a region that would pass 2 GB in total is refused", async () => {
   networkState.isOnline = false;
-  const createManifest = (sha256: string, sizeBytes: number) => ({ ...server.getManifest(), blocks: [], catalog: { sha256, sizeBytes } });
+  const createManifest = (sha256: string, sizeBytes: number) => ({
+    ...server.getManifest(),
+    blocks: [],
+    catalog: { sha256, sizeBytes },
+  });
   expect(await createRegion("First", BBOX, createManifest("a", 1.5e9))).toBe(true);
   expect(await createRegion("Same files", BBOX, createManifest("a", 1.5e9))).toBe(true);
   expect(await createRegion("Too large", BBOX, createManifest("b", 0.5e9 + 1))).toBe(false);
@@ -198,7 +218,8 @@ test("after the trial, the renderer can read no block, and the files stay", asyn
   await setUpSession("trial");
   await downloadRegion();
   const replies: AppMessage[] = [];
-  const sendFromRenderer = (message: object) => receiveFromRenderer(JSON.stringify(message), (json) => replies.push(JSON.parse(json)));
+  const sendFromRenderer = (message: object) =>
+    receiveFromRenderer(JSON.stringify(message), (json) => replies.push(JSON.parse(json)));
   async function readBlock(requestId: number) {
     sendFromRenderer({ type: "readBlock", requestId, sha256: computeHash("second"), offset: 3, length: 100 });
     const findReply = () => replies.find((reply) => reply.type === "blockRead" && reply.requestId === requestId);

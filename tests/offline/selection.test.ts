@@ -1,6 +1,9 @@
 import { centerSelection, getSelectionBounds, moveHandle, type Selection } from "@/offline/selection";
 
-const SELECTION: Selection = [{ lat: 42, lon: -71 }, { lat: 43, lon: -70 }];
+const SELECTION: Selection = [
+  { lat: 42, lon: -71 },
+  { lat: 43, lon: -70 },
+];
 
 test("a handle moves its two edges and leaves the others", () => {
   expect(getSelectionBounds(moveHandle(SELECTION, "1", { lat: 41.5, lon: -69 }))).toEqual([-71, 41.5, -69, 43]);

@@ -8,7 +8,10 @@ import type { Bounds } from "@/geo/position";
 import type { Manifest } from "@/offline/region";
 
 export const BBOX: Bounds = [-71.08, 42.23, -70.83, 42.42];
-const CATALOG = JSON.stringify({ places: [{ id: "1", kind: "ramp", name: "Hull Ramp", lat: 42.3, lon: -70.9 }], structures: [] });
+const CATALOG = JSON.stringify({
+  places: [{ id: "1", kind: "ramp", name: "Hull Ramp", lat: 42.3, lon: -70.9 }],
+  structures: [],
+});
 
 export function computeHash(content: string): string {
   return createHash("sha256").update(content).digest("hex");
@@ -30,18 +33,32 @@ export class RegionServer {
 
   getManifest(): Manifest {
     const describeObject = (content: string) => ({ sha256: computeHash(content), sizeBytes: content.length });
-    const blocks = this.blockContents.map((content, x) => ({ ...describeObject(content), tileSet: "base", z: 11, x, y: 0, maxZoom: 14 }));
+    const blocks = this.blockContents.map((content, x) => ({
+      ...describeObject(content),
+      tileSet: "base",
+      z: 11,
+      x,
+      y: 0,
+      maxZoom: 14,
+    }));
     const sizeBytes = [...this.blockContents, CATALOG].join("").length;
     return { blocks, catalog: describeObject(CATALOG), sizeBytes, hasDetailedChart: true };
   }
 
   private async answerRequest(request: InternalAxiosRequestConfig): Promise<AxiosResponse> {
-    const createResponse = (data: unknown, status = 200) => ({ data, status, statusText: "", headers: {}, config: request });
+    const createResponse = (data: unknown, status = 200) => ({
+      data,
+      status,
+      statusText: "",
+      headers: {},
+      config: request,
+    });
     const encodeContent = (content: string) => createResponse(new Uint8Array(Buffer.from(content)).buffer);
     if (request.url === "/regions/manifest") return createResponse(this.getManifest());
     if (request.url?.startsWith("/regions/catalog")) return encodeContent(CATALOG);
 
-    const content = this.blockContents.find((candidate) => request.url === `/regions/blocks/${computeHash(candidate)}`) ?? "";
+    const content =
+      this.blockContents.find((candidate) => request.url === `/regions/blocks/${computeHash(candidate)}`) ?? "";
     this.requestedContents.push(content);
     const fault = this.faultsByContent.get(content);
     if (fault === "hang") {
