@@ -7,7 +7,7 @@ import type { AlarmNotification, NotificationAccess, Notifications } from "@/pla
 
 const MIN_REPEAT_INTERVAL_S = 60;
 
-type Schedule = { notification: AlarmNotification; dueMs: number };
+type Schedule = { notification: AlarmNotification; dueMs: number; intervalMs: number };
 
 /** The system's notification centre. It uses no timer, so it works while the app's timers are suspended. */
 export function createNotificationsStandIn({ clock, storage }: StandInContext) {
@@ -24,11 +24,17 @@ export function createNotificationsStandIn({ clock, storage }: StandInContext) {
     if (permission.access === "granted") shown.set(notification.id, notification);
   }
 
+  function showDueNotifications(): void {
+    for (const schedule of schedules.values()) {
+      if (clock.now() < schedule.dueMs) continue;
+      showNotification(schedule.notification);
+      schedule.dueMs = clock.now() + schedule.intervalMs;
+    }
+  }
+
   /** Returns the notifications that the phone has sounded and still lists. */
   function getShown(): AlarmNotification[] {
-    for (const { notification, dueMs } of schedules.values()) {
-      if (clock.now() >= dueMs) showNotification(notification);
-    }
+    showDueNotifications();
     return [...shown.values()];
   }
 
@@ -43,11 +49,13 @@ export function createNotificationsStandIn({ clock, storage }: StandInContext) {
     async scheduleRepeating(notification, intervalS) {
       if (intervalS < MIN_REPEAT_INTERVAL_S)
         throw new Error(`intervalS ${intervalS} is below ${MIN_REPEAT_INTERVAL_S}`);
-      getShown();
-      schedules.set(notification.id, { notification, dueMs: clock.now() + intervalS * 1000 });
+      showDueNotifications();
+      const intervalMs = intervalS * 1000;
+      schedules.set(notification.id, { notification, dueMs: clock.now() + intervalMs, intervalMs });
     },
-    async remove(id) {
-      schedules.delete(id);
+    cancelScheduled: async (id) => void schedules.delete(id),
+    async dismiss(id) {
+      showDueNotifications();
       shown.delete(id);
     },
     openExactAlarmSettings: null,

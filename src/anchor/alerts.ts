@@ -60,8 +60,10 @@ async function updateAlarmNotification(kind: AlertKind | null, nowMs: number): P
   if (isCurrent) return;
   shown = kind && { kind, timeMs: nowMs };
   await callNotifications(
-    (notifications) =>
-      kind ? notifications.show({ id: ALARM_ID, ...ALERT_TEXTS[kind] }) : notifications.remove(ALARM_ID),
+    async (notifications) => {
+      if (kind) await notifications.show({ id: ALARM_ID, ...ALERT_TEXTS[kind] });
+      else await Promise.all([notifications.dismiss(ALARM_ID), notifications.dismiss(WATCHDOG_ID)]);
+    },
     () => (shown = undefined),
   );
 }
@@ -72,7 +74,7 @@ async function updateWatchdog(watch: AnchorWatch | null, nowMs: number): Promise
   watchdogKey = key;
   await callNotifications(
     (notifications) => {
-      if (!watch) return notifications.remove(WATCHDOG_ID);
+      if (!watch) return notifications.cancelScheduled(WATCHDOG_ID);
       const delayMs = watch.alarmCause ? GPS_TIMEOUT_MS : Math.max(GPS_TIMEOUT_MS, watch.gpsDeadlineMs - nowMs);
       const notification = { id: WATCHDOG_ID, ...ALERT_TEXTS[watch.alarmCause ?? "gpsLost"] };
       return notifications.scheduleRepeating(notification, Math.round(delayMs / 1000));

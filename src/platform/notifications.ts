@@ -16,8 +16,9 @@ export type Notifications = {
   show(notification: AlarmNotification): Promise<void>;
   /** Has the system show it after each `intervalS` (at least 60), whether or not the app runs. */
   scheduleRepeating(notification: AlarmNotification, intervalS: number): Promise<void>;
-  /** Cancels the schedule of `id` and removes it from the notification list. */
-  remove(id: string): Promise<void>;
+  cancelScheduled(id: string): Promise<void>;
+  /** Removes it from the notification list. Its schedule continues. */
+  dismiss(id: string): Promise<void>;
   /** Opens the setting without which a scheduled notification can be late; null where there is none. */
   openExactAlarmSettings: (() => Promise<void>) | null;
 };
@@ -97,10 +98,8 @@ export function createNativeNotifications(): Notifications {
         repeats: true,
         channelId: CHANNEL_ID,
       }),
-    async remove(id) {
-      await Native.cancelScheduledNotificationAsync(id);
-      await Native.dismissNotificationAsync(id);
-    },
+    cancelScheduled: Native.cancelScheduledNotificationAsync,
+    dismiss: Native.dismissNotificationAsync,
     openExactAlarmSettings:
       Platform.OS === "android" && Platform.Version >= ANDROID_12_API_LEVEL
         ? () => Linking.sendIntent("android.settings.REQUEST_SCHEDULE_EXACT_ALARM")

@@ -60,11 +60,12 @@ export function getTrackStatistics(geometry: TrackGeometry): TrackStatistics {
 
 /** Averages `samples` into equal steps of `offset`. A step without a sample repeats the previous value. */
 function resampleSpeeds(samples: readonly SpeedSample[]): number[] {
-  const lastOffset = samples.at(-1)?.offset ?? 0;
-  if (samples.length < 2 || lastOffset === 0) return [];
+  const firstOffset = samples[0]?.offset ?? 0;
+  const offsetRange = (samples.at(-1)?.offset ?? 0) - firstOffset;
+  if (offsetRange === 0) return [];
   const steps = Array.from({ length: Math.min(GRAPH_SAMPLE_COUNT, samples.length) }, () => ({ sumKn: 0, count: 0 }));
   for (const { offset, speedKn } of samples) {
-    const step = steps[Math.round((offset / lastOffset) * (steps.length - 1))];
+    const step = steps[Math.round(((offset - firstOffset) / offsetRange) * (steps.length - 1))];
     if (!step) continue;
     step.sumKn += speedKn;
     step.count++;
