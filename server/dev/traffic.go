@@ -33,6 +33,7 @@ var sampleVoyages = []sampleVoyage{
 	{aistest.Vessel{MMSI: 999000007, Name: "Sample Freighter", ShipType: 70, LengthM: 140, SpeedKn: 12, Lat: 42.3750, Lon: -70.4600}, 42.4250, -70.4600},
 	{aistest.Vessel{MMSI: 999000008, Name: "Sample Trawler", ShipType: 30, LengthM: 22, SpeedKn: 4, Lat: 42.4000, Lon: -70.4950}, 42.3950, -70.4650},
 	{aistest.Vessel{MMSI: 999000009, Name: "Sample Cruiser", ShipType: 37, LengthM: 13, SpeedKn: 15, Lat: 42.3900, Lon: -70.5000}, 42.4100, -70.4700},
+	{aistest.Vessel{MMSI: 999000010, Name: "Sample Dredger", ShipType: 33, LengthM: 45, Lat: 42.3980, Lon: -70.4920}, 42.3980, -70.4920},
 }
 
 func (d *devServer) newTrafficStandIns() (app.TrafficDependencies, error) {

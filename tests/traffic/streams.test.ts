@@ -5,6 +5,7 @@ import { setUpServices, TEST_START_MS } from "@tests/support/services";
 
 import type { Schemas } from "@/api/client";
 import { viewportState } from "@/chart/camera";
+import type { Viewport } from "@/chart/messages";
 import { openBoatStream } from "@/traffic/boatStream";
 import { openServerStream } from "@/traffic/serverStream";
 import { clearTraffic, trafficState } from "@/traffic/state";
@@ -75,7 +76,7 @@ beforeEach(async () => {
   phone = await setUpServices({ apiUrl: "https://api.example.com" });
   Object.assign(globalThis, { WebSocket: FakeSocket });
   FakeSocket.instances = [];
-  viewportState.settledViewport = ref({
+  viewportState.settledViewport = ref<Viewport>({
     bounds: [-71, 42, -70, 43],
     center: { lat: 42.5, lon: -70.5 },
     zoom: 9,

@@ -10,7 +10,7 @@ import { Text } from "@/ui/Text";
 
 const MESSAGES: Record<Exclude<ServerStatus, "live"> | "offline" | "signedOut", string> = {
   connecting: "Looking for vessels…",
-  none: "No traffic feed – pair your boat’s AIS in Devices",
+  none: "No traffic feed – pair your boat’s AIS under Chartplotters",
   down: "The traffic feed is down – keep a good lookout",
   unreachable: "Can’t reach the traffic feed – trying again",
   overLimit: "Zoom in to see vessels",
