@@ -107,7 +107,13 @@ export class RecordStore<T extends SyncedRecord> {
     return this.commit(() => {
       const record = this.records.get(id);
       if (!record) throw new Error(`record ${this.keyPrefix}${id} does not exist`);
-      return { upserts: [this.markEdited({ ...record, ...changes, deleted: false })] };
+      // `changes` may be spread from an older copy of the record, whose sync metadata is out of date.
+      const { userId, revision, createdAt, updatedAt } = record;
+      return {
+        upserts: [
+          this.markEdited({ ...record, ...changes, id, userId, revision, createdAt, updatedAt, deleted: false }),
+        ],
+      };
     });
   }
 

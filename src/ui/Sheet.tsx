@@ -14,7 +14,7 @@ const SIDE_PANEL_WIDTH = 390;
 const MIN_SIDE_PANEL_WINDOW_WIDTH = 560;
 const HANDLE_HEIGHT = 14;
 /** The share of the window that a sheet takes at first; the user can drag a longer one higher. */
-const HEIGHT_SHARES = { half: 0.52, tall: 0.78, full: 1 };
+const HEIGHT_SHARES = { short: 0.36, half: 0.52, tall: 0.78, full: 1 };
 
 type Props = {
   title: string;

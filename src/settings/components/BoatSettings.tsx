@@ -13,25 +13,32 @@ function getStepFactor(lengthM: number): number {
   return lengthM < 5.99 ? 1 : lengthM < 19.9 ? 2 : 10;
 }
 
+export function SpeedRow({ speedKn, onChange }: { speedKn: number; onChange(speedKn: number): void }) {
+  const stepKn = 1 / convertKnots(1, useSettings().units);
+  const valueText = toText(useFormatters().formatSpeed(speedKn, 0));
+  return (
+    <StepperRow
+      title="Speed"
+      value={speedKn}
+      valueText={valueText}
+      step={stepKn}
+      min={stepKn}
+      max={MAX_SPEED_KN}
+      onChange={onChange}
+    />
+  );
+}
+
 export function BoatSettings() {
-  const { units, depthUnit, cruiseSpeedKn, safetyM, airDraftM } = useSettings();
-  const { formatSpeed, formatLength } = useFormatters();
-  const speedStepKn = 1 / convertKnots(1, units);
+  const { depthUnit, cruiseSpeedKn, safetyM, airDraftM } = useSettings();
+  const { formatLength } = useFormatters();
   const lengthStepM = depthUnit === "ft" ? METERS_PER_DEPTH_UNIT.ft : 0.5;
   return (
     <RowGroup
       title="Your boat"
       footnote="Safety depth is your draft plus a margin, at low water. Air draft is your height above the water."
     >
-      <StepperRow
-        title="Speed"
-        value={cruiseSpeedKn}
-        valueText={toText(formatSpeed(cruiseSpeedKn, 0))}
-        step={speedStepKn}
-        min={speedStepKn}
-        max={MAX_SPEED_KN}
-        onChange={(value) => updateSettings({ cruiseSpeedKn: value })}
-      />
+      <SpeedRow speedKn={cruiseSpeedKn} onChange={(speedKn) => updateSettings({ cruiseSpeedKn: speedKn })} />
       <StepperRow
         title="Safety depth"
         value={safetyM}
