@@ -25,11 +25,11 @@ function superviseChild(child: ChildProcess): ChildProcess {
 
 /** The server runs in server/, so a relative path from the user is resolved first. */
 function resolveDirectorySettings(): Record<string, string> {
-  const entries = ["DATA_DIR", "ENC_DIR"].flatMap((name) => {
-    const value = process.env[name];
-    return value && value !== "sample" ? [[name, resolve(value)]] : [];
-  });
-  return Object.fromEntries(entries);
+  const { DATA_DIR, ENC_DIR } = process.env;
+  return {
+    ...(DATA_DIR && { DATA_DIR: resolve(DATA_DIR) }),
+    ...(ENC_DIR && ENC_DIR !== "sample" && { ENC_DIR: resolve(ENC_DIR) }),
+  };
 }
 
 function startPreview(): ChildProcess {

@@ -22,7 +22,7 @@ export function PhoneSection({ standIns: { clock, network, storage } }: { standI
   }
 
   return (
-    <RowGroup title={`Phone · ${formatDate(nowMs, Date.now())} ${formatTime(nowMs)}`}>
+    <RowGroup title={`Phone · ${formatDate(nowMs, nowMs - clock.getOffsetMs())} ${formatTime(nowMs)}`}>
       <SwitchRow
         title="Airplane mode"
         isOn={!isOnline}
