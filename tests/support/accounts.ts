@@ -54,3 +54,18 @@ export async function openSignedIn(phone: Phone, tierOrAccount: Tier | TestAccou
 export async function revokePhoneSessions({ password, token }: TestAccount): Promise<void> {
   await callApi("PUT", "/account/password", { currentPassword: password, newPassword: password }, token);
 }
+
+/** The newest sign-in mail to `email`. `appPath` is the route that its link opens in the app. */
+export async function readSignInMail(email: string): Promise<{ code: string; appPath: string }> {
+  const [mail] = await callApi<{ code: string; link: string }[]>("GET", `/dev/mail?to=${encodeURIComponent(email)}`);
+  if (!mail) throw new Error(`no mail was sent to ${email}`);
+  return { code: mail.code, appPath: `/sign-in/link${new URL(mail.link).search}` };
+}
+
+/** Requests a link, starting on the Welcome screen, and returns its mail. */
+export async function requestSignInMail(phone: Phone, email: string) {
+  await phone.page.getByLabel("E-mail", { exact: true }).fill(email);
+  await phone.press("E-mail me a sign-in link");
+  await expect(phone.page.getByText("Check your e-mail")).toBeVisible();
+  return readSignInMail(email);
+}

@@ -1,7 +1,13 @@
 /** @jest-environment node */
 import { createMemoryStorage, createStorageStandIn } from "@dev/standIns/storage";
 import { type MemoryServer, SERVER_START_TIMEOUT_MS, startMemoryServer } from "@tests/sync/servers";
-import { createCloudAccount, createGeometry, createWaypointFields, losePushReplies, SimulatedPhone } from "@tests/sync/simulatedPhone";
+import {
+  createCloudAccount,
+  createGeometry,
+  createWaypointFields,
+  losePushReplies,
+  SimulatedPhone,
+} from "@tests/sync/simulatedPhone";
 import { eraseLocalData } from "@/sync/engine";
 import type { SyncClient } from "@/sync/types";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/ui/time";
@@ -66,7 +72,9 @@ test("copies a track of 43,200 points into storage that limits a value to 2 MB",
 });
 
 test("batches and pages a large library, and does not download its own push", async () => {
-  const upserts = Array.from({ length: 2500 }, (_, index) => phoneA.waypointStore.build(createWaypointFields(`${index}`)));
+  const upserts = Array.from({ length: 2500 }, (_, index) =>
+    phoneA.waypointStore.build(createWaypointFields(`${index}`)),
+  );
   await phoneA.waypointStore.commit(() => ({ upserts }));
   const pull = jest.fn(phoneA.account.client.pull);
 
@@ -163,7 +171,9 @@ test("syncs past an invalid item, and sends it once it is corrected", async () =
   await phoneA.sync();
 
   expect(phoneA.describeWaypoints()).toEqual(["Invalid: local", "Valid: synced"]);
-  expect(phoneA.localData.collections.waypoint.getRejected()).toMatchObject([{ record: { id }, code: "invalid_input" }]);
+  expect(phoneA.localData.collections.waypoint.getRejected()).toMatchObject([
+    { record: { id }, code: "invalid_input" },
+  ]);
   await phoneA.waypointStore.update(id, { lat: 45 });
   await phoneA.sync();
   expect(phoneA.describeWaypoints()).toEqual(["Invalid: synced", "Valid: synced"]);
@@ -214,7 +224,10 @@ test("does not give a deleted account's synced records to its successor", async 
 });
 
 describe("settings", () => {
-  const createSettings = (safetyM: number, time: string) => ({ content: { safetyM }, updatedAt: `2027-06-05T${time}:00.000Z` });
+  const createSettings = (safetyM: number, time: string) => ({
+    content: { safetyM },
+    updatedAt: `2027-06-05T${time}:00.000Z`,
+  });
 
   test("a new phone takes the account's settings, although its own are later", async () => {
     phoneA.settings = createSettings(3, "08:00");

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"math"
 	"regexp"
+	"slices"
 	"strings"
 	"unicode/utf8"
 
@@ -71,11 +72,20 @@ var rulesByKind = map[Kind][]fieldRule{
 	Track: {
 		{"name", true, checkName},
 		{"distanceM", true, checkNonNegative},
-		{"state", true, expectValue(`"saved"`, func(state string) bool { return state == "saved" })},
+		{"state", true, expectOneOf("saved")},
 		{"notes", false, checkNotes},
 		{"startedAt", false, checkTime},
 		{"endedAt", false, checkTime},
 		{"createdAt", false, checkTime},
+	},
+	// These are the settings whose invalid value would break the chart on every phone of the account.
+	Settings: {
+		{"units", false, expectOneOf("metric", "imperial", "nautical")},
+		{"depthUnit", false, expectOneOf("m", "ft")},
+		{"theme", false, expectOneOf("day", "night", "auto")},
+		{"layers", false, expectValue("an object of booleans", func(map[string]bool) bool { return true })},
+		{"shallowM", false, checkNonNegative},
+		{"safetyM", false, checkNonNegative},
 	},
 }
 
@@ -107,6 +117,10 @@ func expectValue[T any](expectation string, isValid func(T) bool) func(json.RawM
 		}
 		return ""
 	}
+}
+
+func expectOneOf(values ...string) func(json.RawMessage) string {
+	return expectValue(strings.Join(values, " or "), func(value string) bool { return slices.Contains(values, value) })
 }
 
 // point lists the optional fields too, so that decoding checks their types.

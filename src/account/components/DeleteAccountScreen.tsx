@@ -44,7 +44,6 @@ export function DeleteAccountScreen() {
       )}
       <TextField
         label="Type your e-mail to confirm"
-        placeholder={account?.email}
         value={typedEmail}
         error={error?.field === "email" ? error.message : undefined}
         inputMode="email"

@@ -1,4 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useEffect, useState } from "react";
+import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Circle, G, Path, Rect, Text as SvgText } from "react-native-svg";
 
 import { DEFAULT_WAYPOINT_COLOUR } from "@/records/types";
@@ -35,22 +36,34 @@ const AREAS: readonly { fill: ColorRole; stroke: ColorRole; path: string }[] = [
 
 const SOUNDINGS = [
   [104, 74, 9],
-  [36, 138, 12],
+  [44, 136, 12],
   [150, 78, 21],
-  [36, 214, 48],
+  [52, 218, 48],
   [142, 214, 52],
   [180, 112, 44],
   [246, 40, 39],
-  [326, 52, 46],
-  [328, 132, 24],
+  [304, 58, 46],
+  [310, 140, 24],
   [222, 216, 19],
 ] as const;
 
-/** A fictional chart with a route to a saved spot. A short window gives its space to the form. */
+function useIsKeyboardVisible(): boolean {
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener("keyboardDidShow", () => setIsVisible(true)),
+      Keyboard.addListener("keyboardDidHide", () => setIsVisible(false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return isVisible;
+}
+
+/** A fictional chart with a route to a saved spot. With the keyboard open or in a short window, it gives its space to the form. */
 export function WelcomeArtwork() {
   const { name, colors } = useTheme();
   const { height } = useWindowDimensions();
-  if (height < MIN_WINDOW_HEIGHT) return null;
+  if (useIsKeyboardVisible() || height < MIN_WINDOW_HEIGHT) return null;
   return (
     <View aria-hidden style={[styles.frame, { height: Math.min(280, height - 520) }]}>
       <Svg width="100%" height="100%" viewBox="0 0 360 240" preserveAspectRatio="xMidYMid slice">
