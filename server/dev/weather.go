@@ -34,6 +34,7 @@ func (sampleWeather) GetForecast(_ context.Context, positions []forecast.Positio
 
 func getSampleConditions(position forecast.Position, epochHours float64) forecast.Conditions {
 	afternoon := math.Cos(2 * math.Pi * (epochHours + position.Lon/15 - 15) / 24)
+	northernSummer := math.Cos(2 * math.Pi * (epochHours/24 - 205) / 365.25)
 	front := getSampleOscillation(position, epochHours, 83, 30)
 	windKn := getSampleWindKn(position, epochHours) + 2.5*afternoon
 	fromRad := (235 + 75*getSampleOscillation(position, epochHours-20, 83, 30) + 25*getSampleOscillation(position, epochHours, 19, 3)) * math.Pi / 180
@@ -45,7 +46,7 @@ func getSampleConditions(position forecast.Position, epochHours float64) forecas
 		GustKn:          1.3*windKn + 1.5,
 		WaveM:           0.2 + 0.003*seaWindKn*seaWindKn,
 		WavePeriodS:     4 + 0.18*seaWindKn,
-		TempC:           29 - 0.0065*position.Lat*position.Lat + 3*afternoon - 2*front,
+		TempC:           28 - 0.009*position.Lat*position.Lat + 0.24*position.Lat*northernSummer + 3*afternoon - 2*front,
 		PressureHpa:     1014 - 9*front,
 		PrecipitationMm: max(0, 6*front+3*getSampleOscillation(position, epochHours, 11, 2)-3.5),
 	}

@@ -1,3 +1,4 @@
+import { METERS_PER_DEPTH_UNIT } from "@/geo/units";
 import type { ThemeName } from "@/ui/palette";
 import type { WeatherLayerName } from "@/weather/gridForecast";
 
@@ -25,18 +26,18 @@ const NIGHT_COLORS: readonly Rgba[] = [
 /** The value of each colour: knots, metres, and millimetres an hour. */
 export const RAMP_STOPS: Record<WeatherLayerName, readonly number[]> = {
   wind: [0, 10, 15, 20, 30, 40],
-  waves: [0, 0.6, 1.2, 1.8, 3, 6.1],
+  waves: [0, 2, 4, 6, 10, 20].map((heightFt) => heightFt * METERS_PER_DEPTH_UNIT.ft),
   rain: [0, 0.5, 2, 5, 10, 25],
 };
 
-export function getRampColor(layer: WeatherLayerName, value: number, theme: ThemeName): string {
+export function getRampColor(layer: WeatherLayerName, value: number, theme: ThemeName, opacityScale = 1): string {
   const stops = RAMP_STOPS[layer];
   const colors = theme === "night" ? NIGHT_COLORS : layer === "rain" ? DAY_RAIN_COLORS : DAY_COLORS;
   const upperIndex = stops.findIndex((stop, index) => index > 0 && (value <= stop || index === stops.length - 1));
   const [lowerStop, upperStop] = [stops[upperIndex - 1]!, stops[upperIndex]!];
   const fraction = Math.max(0, Math.min(1, (value - lowerStop) / (upperStop - lowerStop)));
-  const channels = colors[upperIndex - 1]!.map((lower, index) =>
-    (lower + fraction * (colors[upperIndex]![index]! - lower)).toFixed(index < 3 ? 0 : 2),
+  const [red, green, blue, opacity] = colors[upperIndex - 1]!.map(
+    (lower, index) => lower + fraction * (colors[upperIndex]![index]! - lower),
   );
-  return `rgba(${channels.join(",")})`;
+  return `rgba(${[red, green, blue].map((channel) => channel!.toFixed(0)).join()},${(opacity! * opacityScale).toFixed(2)})`;
 }

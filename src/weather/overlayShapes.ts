@@ -6,6 +6,9 @@ import { getRampColor } from "@/weather/colorRamps";
 import type { GridForecast } from "@/weather/gridForecast";
 import { type Frame, getLonSpanDeg, sampleFrame } from "@/weather/overlayGrid";
 
+const FADE_START_ZOOM = 8;
+const FADE_END_ZOOM = 11;
+const MIN_OPACITY_SCALE = 0.3;
 const ARROW_SPACING_PT = 90;
 const MAX_ARROW_COUNT = 400;
 /** Below this speed the direction means nothing. */
@@ -29,13 +32,22 @@ function listArrowPositions({ bounds, center, metersPerPoint }: Viewport): Posit
     .slice(0, MAX_ARROW_COUNT);
 }
 
+/** Zoomed in, the view is one model cell, and a strong tint would make shallow water look like drying ground. */
+function getOpacityScale(zoom: number): number {
+  const fraction = Math.max(0, Math.min(1, (zoom - FADE_START_ZOOM) / (FADE_END_ZOOM - FADE_START_ZOOM)));
+  return 1 - fraction * (1 - MIN_OPACITY_SCALE);
+}
+
 export function buildOverlayShapes(
   { layer, area }: GridForecast,
   frame: Frame,
   viewport: Viewport,
   theme: ThemeName,
 ): OverlayShape[] {
-  const cellColors = frame.values.map((value) => (value === null ? null : getRampColor(layer, value, theme)));
+  const opacityScale = getOpacityScale(viewport.zoom);
+  const cellColors = frame.values.map((value) =>
+    value === null ? null : getRampColor(layer, value, theme, opacityScale),
+  );
   const { bounds, columnCount } = area;
   const grid: OverlayShape = { id: "grid", kind: "grid", color: "accent", bounds, columnCount, cellColors };
   if (layer !== "wind") return [grid];

@@ -43,7 +43,7 @@ export const SunMoonCard = memo(function SunMoonCard({ position, dayMs }: { posi
   const majors = describePeriods(periods.filter(({ isMajor }) => isMajor));
   const minors = describePeriods(periods.filter(({ isMajor }) => !isMajor));
   return (
-    <RowGroup>
+    <RowGroup footnote="Times are in your phone’s time zone.">
       <Row icon={Fish} title={`Solunar ${majors}`} subtitle={`Minor ${minors}`} />
       <Row icon={Sunrise} title={describeSun(position, day)} />
       <Row

@@ -34,7 +34,7 @@ function listDayPoints({ points }: PointForecast, selectedMs: number, nowMs: num
 
 /** The selected hour in large figures, above the hours of its day. */
 export function HourlyForecast({ forecast, selectedMs, nowMs, onSelect }: Props) {
-  const { windLimitKn } = useSettings();
+  const { windLimitKn, depthUnit } = useSettings();
   const { formatDistance } = useFormatters();
   const { formatWind, formatWave, formatPeriod, formatAir, formatRain, formatPressure } = useWeatherFormatters();
   const points = listDayPoints(forecast, selectedMs, nowMs);
@@ -78,7 +78,7 @@ export function HourlyForecast({ forecast, selectedMs, nowMs, onSelect }: Props)
     forecast.waveSourceDistanceM !== null &&
       `Waves are for open water ${toText(formatDistance(forecast.waveSourceDistanceM))} away.`,
     points.every(({ waveM }) => waveM === null) && "No wave forecast for this water.",
-    rows.includes(rainRow) && `Rain in ${formatRain(0)?.unit}.`,
+    rows.includes(rainRow) && `Rain is in ${depthUnit === "ft" ? "inches" : "millimetres"} an hour.`,
   ].filter(Boolean);
 
   return (

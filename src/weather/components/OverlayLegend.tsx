@@ -8,11 +8,16 @@ import type { WeatherLayerName } from "@/weather/gridForecast";
 
 type Props = { layer: WeatherLayerName; formatValue(value: number): Quantity | null };
 
+/** A stop that is round in one unit is not in another: 0.39 becomes 0.4. */
+function roundLabel(value: number): string {
+  return String(value < 1 ? Number(value.toPrecision(1)) : value);
+}
+
 /** The ramp's colours over deep water, as the chart shows them. */
 export function OverlayLegend({ layer, formatValue }: Props) {
   const { name, colors } = useTheme();
   const stops = RAMP_STOPS[layer];
-  const labels = stops.map((stop) => String(Number(formatValue(stop)?.value)));
+  const labels = stops.map((stop) => roundLabel(Number(formatValue(stop)?.value)));
   const unit = formatValue(0)?.unit;
   return (
     <View accessible role="img" aria-label={`Colour scale from 0 to ${labels.at(-1)} ${unit}`} style={styles.legend}>

@@ -63,7 +63,7 @@ export function WeatherSheet({ position, title }: Partial<Place>) {
 }
 
 function PlaceWeatherSheet({ position, title }: Place) {
-  const { formatDistance } = useFormatters();
+  const { formatDistance, formatPosition } = useFormatters();
   const status = usePointForecast(position, "sheet");
   const { entry, nowMs } = status;
   const [chosenMs, setChosenMs] = useState<number | null>(null);
@@ -86,7 +86,7 @@ function PlaceWeatherSheet({ position, title }: Place) {
   return (
     <Sheet
       title={title ?? getDefaultTitle(position)}
-      subtitle={describeForecast(status) ?? "Weather and tide"}
+      subtitle={describeForecast(status) ?? formatPosition(position)}
       headerAction={
         <IconButton icon={CalendarDays} label="Choose a date" onPress={() => setIsCalendarOpen(!isCalendarOpen)} />
       }
