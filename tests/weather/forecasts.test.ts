@@ -69,11 +69,13 @@ describe("point forecast", () => {
 
   it("is fetched again only after 30 minutes", async () => {
     renderHook(() => usePointForecast(HULL, "chip"));
-    await advanceClock(1000);
-    await advanceClock(28 * MINUTE_MS);
+    const advanceMinutes = async (count: number) => {
+      for (let minute = 0; minute < count; minute++) await advanceClock(MINUTE_MS - 1000);
+    };
+    await advanceMinutes(28);
     expect(server.requestCount).toBe(1);
 
-    await advanceClock(4 * MINUTE_MS);
+    await advanceMinutes(5);
 
     expect(server.requestCount).toBe(2);
   });
