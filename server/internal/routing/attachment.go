@@ -13,7 +13,7 @@ import (
 const (
 	maxStopMoveM = 250
 	// maxAttachmentCount bounds the separate bodies of water that are tried for one stop.
-	maxAttachmentCount = 3
+	maxAttachmentCount = 6
 )
 
 // attachment joins a requested stop to the raster.
@@ -25,36 +25,49 @@ type attachment struct {
 	isMoved bool
 }
 
-// findAttachments returns the ways to join stop to safe water, the nearest first.
-// A stop in safe water has at most one. Any other has one for each nearby body of water.
-func (v *view) findAttachments(stop vector.Point) []attachment {
-	if _, isSafe := v.findComponent(stop); isSafe {
+// findAttachments returns up to maxCount ways to join stop to safe pixels, the nearest first, each to another body of water.
+// A stop in safe water is moved only when no safe line reaches a safe pixel, as in a very narrow creek.
+func (v *view) findAttachments(stop vector.Point, maxCount int) []attachment {
+	// Most safe stops are in or beside a safe pixel, and need no wider search.
+	const nearRadius = 4
+	if _, isSafe := v.findComponent(stop); isSafe && maxCount == 1 {
 		return []attachment{{position: stop, entry: stop}}
 	}
-	isStopSafe := v.isTraceSafe(stop, stop)
-	// Most stops that are safe, but in a pixel that is not, have a safe pixel beside them.
-	for _, radius := range []float64{4, maxStopMoveM / vector.GetPixelSizeM(stop.Y)} {
-		if !isStopSafe {
-			break
+	radius := maxStopMoveM / vector.GetPixelSizeM(stop.Y)
+	var attachments []attachment
+	if v.isTraceSafe(stop, stop) {
+		entries := v.findEntries(stop, nearRadius, maxCount, v.isTraceSafe)
+		if len(entries) < maxCount {
+			entries = v.findEntries(stop, radius, maxCount, v.isTraceSafe)
 		}
-		for entry := range v.iterateEdgePixels(stop, radius) {
-			if v.isTraceSafe(stop, entry) {
-				return []attachment{{position: stop, entry: entry}}
-			}
+		for _, entry := range entries {
+			attachments = append(attachments, attachment{position: stop, entry: entry})
 		}
 	}
-	var attachments []attachment
-	var components []component
-	for entry, body := range v.iterateEdgePixels(stop, maxStopMoveM/vector.GetPixelSizeM(stop.Y)) {
-		if slices.Contains(components, body) || v.crossesBarrier(stop, entry) {
-			continue
-		}
-		attachments, components = append(attachments, attachment{entry, entry, true}), append(components, body)
-		if len(attachments) == maxAttachmentCount {
-			break
+	if len(attachments) == 0 {
+		for _, entry := range v.findEntries(stop, radius, maxCount, v.isClearOfBarriers) {
+			attachments = append(attachments, attachment{position: entry, entry: entry, isMoved: true})
 		}
 	}
 	return attachments
+}
+
+// findEntries returns the nearest reachable safe pixel of up to maxCount bodies of water within radius of stop.
+func (v *view) findEntries(stop vector.Point, radius float64, maxCount int, isReachable func(from, to vector.Point) bool) []vector.Point {
+	var entries []vector.Point
+	var bodies []component
+	if body, isSafe := v.findComponent(stop); isSafe {
+		entries, bodies = append(entries, stop), append(bodies, body)
+	}
+	for entry, body := range v.iterateEdgePixels(stop, radius) {
+		if len(entries) == maxCount {
+			break
+		}
+		if !slices.Contains(bodies, body) && isReachable(stop, entry) {
+			entries, bodies = append(entries, entry), append(bodies, body)
+		}
+	}
+	return entries
 }
 
 // iterateEdgePixels yields the centre of each safe pixel within radius that has an unsafe neighbour, the nearest first.
@@ -67,15 +80,16 @@ func (v *view) iterateEdgePixels(center vector.Point, radius float64) iter.Seq2[
 		return corner.Add(vector.Point{X: float64(index % size), Y: float64(index / size)})
 	}
 
-	tiles := map[vector.TileID]*raster.Tile{}
+	var tile *raster.Tile
+	var tileID vector.TileID
 	components, isSafe := make([]component, size*size), make([]bool, size*size)
 	for index := range components {
 		id, pixel := locatePixel(getCenter(index))
-		if tiles[id] == nil {
-			tiles[id] = v.getTile(id)
+		if tile == nil || id != tileID {
+			tile, tileID = v.getTile(id), id
 		}
 		components[index].tileID = id
-		components[index].label, isSafe[index] = tiles[id].GetComponent(pixel)
+		components[index].label, isSafe[index] = tile.GetComponent(pixel)
 	}
 	var queue minheap.Heap[int]
 	for index := range components {
@@ -100,17 +114,17 @@ func (v *view) isTraceSafe(from, to vector.Point) bool {
 	})
 }
 
-// crossesBarrier reports whether the line meets land or a low span other than the one that it starts in.
-func (v *view) crossesBarrier(from, to vector.Point) bool {
+// isClearOfBarriers reports whether the line meets no land or low span other than the one that it starts in.
+func (v *view) isClearOfBarriers(from, to vector.Point) bool {
 	hasLeftBarrier := false
 	for _, stretch := range v.traceLine(from, to) {
 		isBarrier := stretch.IsLand || slices.ContainsFunc(stretch.Spans, v.limits.IsTooLow)
 		if isBarrier && hasLeftBarrier {
-			return true
+			return false
 		}
 		hasLeftBarrier = hasLeftBarrier || !isBarrier
 	}
-	return false
+	return true
 }
 
 // attachStart puts the attachment's position before path, which begins at its entry.

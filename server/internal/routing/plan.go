@@ -1,7 +1,8 @@
 package routing
 
 import (
-	"log/slog"
+	"errors"
+	"fmt"
 	"math"
 	"slices"
 
@@ -16,6 +17,9 @@ const (
 	maxPointCount  = 500
 )
 
+// errInconsistent reports a fault of the router. Such a request gets no route.
+var errInconsistent = errors.New("raster and chart geometry disagree")
+
 // section is the way between two consecutive stops.
 type section struct {
 	from, to attachment
@@ -26,7 +30,7 @@ func (v *view) planRoute(stops []orb.Point) (*Route, error) {
 	projectedStops := projectPoints(stops)
 	attachments := make([][]attachment, len(stops))
 	for index, stop := range projectedStops {
-		if attachments[index] = v.findAttachments(stop); len(attachments[index]) == 0 {
+		if attachments[index] = v.findAttachments(stop, 1); len(attachments[index]) == 0 {
 			return nil, v.explainUnsafeStop(projectedStops, index)
 		}
 	}
@@ -34,13 +38,16 @@ func (v *view) planRoute(stops []orb.Point) (*Route, error) {
 		return nil, &Refusal{Reason: ReasonTooLong}
 	}
 	sections, chains := v.connectStops(attachments)
+	if sections == nil && v.addAlternativeAttachments(projectedStops, attachments) {
+		sections, chains = v.connectStops(attachments)
+	}
 	if sections == nil {
 		return nil, v.explainDisconnection(attachments)
 	}
 	for index := range sections {
 		s := &sections[index]
 		if s.path = v.findSectionPath(s.from.entry, s.to.entry, chains[index]); s.path == nil {
-			return nil, &Refusal{Reason: ReasonDisconnected}
+			return nil, fmt.Errorf("%w: no path in connected section %d at %+v", errInconsistent, index, v.limits)
 		}
 	}
 	// A route with too many points is smoothed again with a higher price on turns.
@@ -50,6 +57,16 @@ func (v *view) planRoute(stops []orb.Point) (*Route, error) {
 		}
 	}
 	return nil, &Refusal{Reason: ReasonTooLong}
+}
+
+// addAlternativeAttachments serves a stop whose nearest safe water is an enclosed pool. It reports whether it found any.
+func (v *view) addAlternativeAttachments(stops []vector.Point, attachments [][]attachment) (hasAdded bool) {
+	for index, stop := range stops {
+		if alternatives := v.findAttachments(stop, maxAttachmentCount); len(alternatives) > 1 {
+			attachments[index], hasAdded = alternatives, true
+		}
+	}
+	return hasAdded
 }
 
 // connectStops chooses an attachment for each stop, so that safe water joins each to the next. It returns nil if none does.
@@ -114,11 +131,10 @@ func (v *view) assembleRoute(stops []orb.Point, sections []section, turnFactor f
 // verifyRoute checks the points that will be returned against the chart's geometry, and fills the route's report.
 func (v *view) verifyRoute(route *Route) error {
 	route.Report = v.buildReport(route.Points)
-	if len(route.UnsafeStretches) == 0 || v.err != nil {
+	if len(route.UnsafeStretches) == 0 {
 		return nil
 	}
-	slog.Error("route failed its final check", "limits", v.limits, "stretch", route.UnsafeStretches[0])
-	return &Refusal{Reason: ReasonDisconnected}
+	return fmt.Errorf("%w: route is unsafe at %+v: %+v", errInconsistent, v.limits, route.UnsafeStretches[0])
 }
 
 func (v *view) explainUnsafeStop(stops []vector.Point, index int) *Refusal {

@@ -90,7 +90,7 @@ func (r *Router) CheckRoute(ctx context.Context, points []orb.Point, limits Limi
 	return runRequest(ctx, r, limits, func(v *view) (Report, error) { return v.buildReport(points), nil })
 }
 
-// runRequest calls run with a view of one pack, once a slot is free.
+// runRequest calls run within the limits on time and concurrency.
 func runRequest[T any](ctx context.Context, r *Router, limits Limits, run func(*view) (T, error)) (T, error) {
 	var none T
 	ctx, cancel := context.WithTimeout(ctx, requestTimeout)
@@ -99,6 +99,12 @@ func runRequest[T any](ctx context.Context, r *Router, limits Limits, run func(*
 		return none, err
 	}
 	defer r.slots.Release(1)
+	return runInView(ctx, r, limits, run)
+}
+
+// runInView calls run with a view of the current pack.
+func runInView[T any](ctx context.Context, r *Router, limits Limits, run func(*view) (T, error)) (T, error) {
+	var none T
 	store, err := r.stores.Get()
 	if err != nil {
 		return none, err

@@ -4,12 +4,14 @@ import (
 	"math"
 	"slices"
 
-	"leadline/server/internal/routing/minheap"
 	"leadline/server/internal/routing/raster"
 	"leadline/server/internal/routing/vector"
 )
 
-const searchStateBytesPerPortal = 16
+const (
+	searchStateBytesPerPortal = 12
+	noBlock                   = -1
+)
 
 // searchPlan says how widely the portal search looks.
 type searchPlan struct {
@@ -37,6 +39,8 @@ type nodeState struct {
 	cost     float32
 	parent   node
 	isClosed bool
+	// block is the one through which parent reaches the node. Its other portals are no nearer through the node.
+	block int16
 }
 
 type searchTile struct {
@@ -55,7 +59,7 @@ type portalSearch struct {
 	corridor    map[vector.TileID]bool
 	tiles       []*searchTile
 	tileIndexes map[vector.TileID]uint16
-	queue       minheap.Heap[node]
+	queue       nodeQueue
 }
 
 // findPath returns pixel centres that join two safe points through the water of connection, or nil.
@@ -75,7 +79,7 @@ func (v *view) findPath(from, to vector.Point, connection *chain) []vector.Point
 		s.corridor = connection.getCorridor(plan.corridorRadius)
 	}
 	startIndex := s.getTileIndex(fromID)
-	s.relaxAll(startIndex, s.tiles[startIndex].graph.Connect(fromPixel), 1, terminal)
+	s.relaxAll(startIndex, new(s.tiles[startIndex].graph.Connect(fromPixel)), 1, terminal)
 	if last, isFound := s.run(); isFound {
 		return s.buildPath(from, last)
 	}
@@ -88,8 +92,8 @@ func (s *portalSearch) run() (last node, isFound bool) {
 	goalIndex := s.getTileIndex(goalID)
 	goalLinks := s.tiles[goalIndex].graph.Connect(goalPixel)
 	goalCost := float32(math.Inf(1))
-	for s.queue.Len() > 0 && s.view.err == nil {
-		_, current := s.queue.Pop()
+	for s.queue.count > 0 && s.view.err == nil {
+		current := s.queue.pop()
 		if current == terminal {
 			return last, true
 		}
@@ -102,12 +106,14 @@ func (s *portalSearch) run() (last node, isFound bool) {
 		if current.tileIndex == goalIndex {
 			if index := slices.Index(goalLinks.Portals, current.portalIndex); index >= 0 && state.cost+goalLinks.Costs[index] < goalCost {
 				last, goalCost = current, state.cost+goalLinks.Costs[index]
-				s.queue.Push(goalCost, terminal)
+				s.queue.push(goalCost, terminal)
 			}
 		}
 		portal := &tile.graph.Portals[current.portalIndex]
-		for _, membership := range &portal.Memberships {
-			s.relaxAll(current.tileIndex, membership, state.cost, current)
+		for index := range portal.Memberships {
+			if membership := &portal.Memberships[index]; membership.Block != state.block {
+				s.relaxAll(current.tileIndex, membership, state.cost, current)
+			}
 		}
 		if portal.Side != raster.NoSide {
 			s.crossBorder(current, portal, state.cost)
@@ -123,21 +129,21 @@ func (s *portalSearch) crossBorder(current node, portal *raster.Portal, cost flo
 	}
 	tileIndex := s.getTileIndex(neighborID)
 	if portalIndex, isFound := s.tiles[tileIndex].graph.FindBorderPortal(portal.Side.Opposite(), portal.Pixel); isFound {
-		s.relaxAll(tileIndex, raster.Membership{Portals: []uint16{portalIndex}, Costs: []float32{0}}, cost, current)
+		s.relaxAll(tileIndex, &raster.Membership{Block: noBlock, Portals: []uint16{portalIndex}, Costs: []float32{0}}, cost, current)
 	}
 }
 
-func (s *portalSearch) relaxAll(tileIndex uint16, links raster.Membership, baseCost float32, parent node) {
+func (s *portalSearch) relaxAll(tileIndex uint16, links *raster.Membership, baseCost float32, parent node) {
 	tile := s.tiles[tileIndex]
 	for index, portalIndex := range links.Portals {
 		cost, state := baseCost+links.Costs[index], &tile.states[portalIndex]
 		if state.cost != 0 && (cost >= state.cost || state.isClosed) || cost > math.MaxFloat32 {
 			continue
 		}
-		state.cost, state.parent = cost, parent
+		state.cost, state.parent, state.block = cost, parent, links.Block
 		pixel := tile.graph.Portals[portalIndex].Pixel
 		dx, dy := tile.goalX-float32(pixel.X), tile.goalY-float32(pixel.Y)
-		s.queue.Push(cost+s.weight*float32(math.Sqrt(float64(dx*dx+dy*dy))), node{tileIndex, portalIndex})
+		s.queue.push(cost+s.weight*float32(math.Sqrt(float64(dx*dx+dy*dy))), node{tileIndex, portalIndex})
 	}
 }
 

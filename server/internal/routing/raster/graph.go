@@ -27,6 +27,8 @@ type Portal struct {
 
 // Membership is a portal's row in the cost matrix of one block. An unused membership has no Portals.
 type Membership struct {
+	// Block identifies the block within the tile.
+	Block   int16
 	Portals []uint16
 	// Costs holds the estimated cost to each of Portals, or +Inf where the block does not connect them.
 	Costs []float32
@@ -142,7 +144,7 @@ func (g *Graph) connectPortals(safe *bitmap, row, column int) {
 	costs := estimateCosts(g.blocks[row][column], pixels, labelPortals(safe, corner, pixels))
 	for index, portalIndex := range portals {
 		memberships := &g.Portals[portalIndex].Memberships
-		membership := Membership{portals, costs[index*len(portals) : (index+1)*len(portals)]}
+		membership := Membership{int16(row*blocksPerSide + column), portals, costs[index*len(portals) : (index+1)*len(portals)]}
 		*memberships = [2]Membership{membership, memberships[0]}
 	}
 }
@@ -206,7 +208,7 @@ func (g *Graph) FindBorderPortal(side Side, neighborPixel Pixel) (portalIndex ui
 func (g *Graph) Connect(pixel Pixel) Membership {
 	row, column := int(pixel.Y)/BlockSize, int(pixel.X)/BlockSize
 	block, corner := g.blocks[row][column], getBlockCorner(row, column)
-	membership := Membership{Portals: g.blockPortals[row][column]}
+	membership := Membership{Block: int16(row*blocksPerSide + column), Portals: g.blockPortals[row][column]}
 	getCost := func(to Pixel) float32 { return block.estimateLine(pixel.sub(corner), to) }
 	if !block.IsOpen() {
 		tree := block.findPaths(pixel.sub(corner), nil)

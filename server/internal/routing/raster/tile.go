@@ -77,6 +77,9 @@ var (
 
 // NewTile rasterizes source, the geometry of tile id.
 func NewTile(id vector.TileID, source *vector.Tile, limits vector.Limits) *Tile {
+	if source.IsEntirelySafe(limits) {
+		return open
+	}
 	safe := rasterize(source, limits)
 	const lastWordMask = 1<<(bitmapSize%64) - 1
 	var union, intersection uint64 = 0, math.MaxUint64

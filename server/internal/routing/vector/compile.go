@@ -13,9 +13,9 @@ const (
 	// rootTileCount is the side of the quadtree's root: the first power of two above WorldTileCount.
 	rootTileCount = 16384
 	worldUnits    = WorldSize * unitsPerPixel
-	// seamOffset is the distance in pixels between an open edge and its seams. It is below gapTolerance,
+	// seamOffsetM is the distance from an open edge at which its seams take their depth. It is below gapToleranceM,
 	// so that the raster never bridges a gap that Trace reports.
-	seamOffset = 0.06
+	seamOffsetM = 0.42
 )
 
 // Source is one cell. Load may be called once for each sheet that Bounds reaches.
@@ -128,7 +128,7 @@ func (l Layer) translate(offset Vertex) Layer {
 }
 
 func buildTile(id TileID, layers []Layer) *Tile {
-	tile := &Tile{}
+	tile := &Tile{pixelSizeM: GetPixelSizeM(id.Origin().Y)}
 	for _, layer := range layers {
 		tile.Layers = append(tile.Layers, layer.translate(newVertex(id.Origin().Scale(-1))))
 	}
@@ -181,16 +181,16 @@ func (t *Tile) findOwner(p Point) int {
 
 // addSeams records the depths on both sides of an open edge.
 func (t *Tile) addSeams(e edge) {
-	normal := e[1].Point().Sub(e[0].Point()).Normalize().Perpendicular()
-	for _, offset := range []Point{normal.Scale(seamOffset), normal.Scale(-seamOffset)} {
-		from, to, isInside := clipLine(e[0].Point().Add(offset), e[1].Point().Add(offset), getClipBox(TileID{}, 1))
-		if !isInside {
-			continue
-		}
-		for _, stretch := range t.trace(from, to, false) {
-			if (stretch.End-stretch.Start)*from.DistanceTo(to) > gapTolerance {
-				seam := Seam{newVertex(from.Interpolate(to, stretch.Start)), newVertex(from.Interpolate(to, stretch.End)), stretch.GetDepthM()}
-				t.Seams = append(t.Seams, seam)
+	from, to, isInside := clipLine(e[0].Point(), e[1].Point(), getClipBox(TileID{}, 1).grow(-unitsPerPixel))
+	if !isInside {
+		return
+	}
+	normal := to.Sub(from).Normalize().Perpendicular().Scale(seamOffsetM / t.pixelSizeM)
+	for _, offset := range []Point{normal, normal.Scale(-1)} {
+		for _, stretch := range t.trace(from.Add(offset), to.Add(offset), false) {
+			// A shorter stretch is a numeric gap at a corner between cells.
+			if start, end := from.Interpolate(to, stretch.Start), from.Interpolate(to, stretch.End); start.DistanceTo(end) > normal.Length() {
+				t.Seams = append(t.Seams, Seam{newVertex(start), newVertex(end), stretch.GetDepthM()})
 			}
 		}
 	}

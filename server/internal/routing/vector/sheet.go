@@ -65,6 +65,7 @@ func DecodeTile(sheet []byte, id TileID) (*Tile, error) {
 	if d.isCorrupt {
 		return nil, errCorruptSheet
 	}
+	tile.pixelSizeM = GetPixelSizeM(id.Origin().Y)
 	tile.buildIndex()
 	return tile, nil
 }

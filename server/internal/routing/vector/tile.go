@@ -137,7 +137,7 @@ func (l Layer) GetSizeBytes() int {
 
 type edge [2]Vertex
 
-// Seam is a line beside a cell border with the least depth along it. It gives the rasterizer the
+// Seam is a part of a cell border with the depth on one of its sides. It gives the rasterizer the
 // boundaries that belong to no obstacle, and closes the numeric gaps between adjacent cells.
 type Seam struct {
 	From, To Vertex
@@ -150,6 +150,7 @@ type Tile struct {
 	Layers []Layer
 	Seams  []Seam
 
+	pixelSizeM                float64
 	depthsM, passableHeightsM []float64
 	sizeBytes                 int
 }
@@ -164,6 +165,19 @@ func (t *Tile) ClassifyLimits(limits Limits) (class LimitsClass) {
 		class.lowCount, _ = slices.BinarySearch(t.passableHeightsM, math.Nextafter(limits.AirDraftM, math.Inf(1)))
 	}
 	return class
+}
+
+// IsEntirelySafe reports whether the tile and its margin hold safe water and nothing that bounds it.
+func (t *Tile) IsEntirelySafe(limits Limits) bool {
+	if t.ClassifyLimits(limits) != (LimitsClass{}) {
+		return false
+	}
+	for _, layer := range t.Layers {
+		if slices.ContainsFunc(layer.Shapes, func(shape Shape) bool { return shape.Kind == KindLand }) {
+			return false
+		}
+	}
+	return t.Trace(Point{}, Point{X: 1})[0].GetDepthM() >= limits.SafetyM
 }
 
 // GetSizeBytes estimates the memory that the tile occupies.

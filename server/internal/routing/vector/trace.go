@@ -7,9 +7,8 @@ import (
 )
 
 const (
-	// gapTolerance is the width in pixels, about 0.4 m, up to which a gap between adjacent cells or
-	// depth areas is a numeric artifact.
-	gapTolerance = 0.08
+	// gapToleranceM is the width up to which a gap between adjacent cells or depth areas is a numeric artifact.
+	gapToleranceM = 0.5
 	// maxGapLength bounds the length in pixels of such a gap on a line that crosses it at a grazing angle.
 	maxGapLength = 10
 )
@@ -33,7 +32,7 @@ func (s Stretch) GetDepthM() float64 {
 	return min(s.WaterDepthM, s.HazardDepthM)
 }
 
-// overlap is an interval of a line inside one shape. The padded interval adds gapTolerance at both ends.
+// overlap is an interval of a line inside one shape. The padded interval adds gapToleranceM at both ends.
 type overlap struct {
 	layerIndex                         int
 	shape                              *Shape
@@ -116,6 +115,9 @@ func isPadded(overlaps []overlap, start, end float64) bool {
 func (t *Tile) findOverlaps(from, to Point) []overlap {
 	var overlaps []overlap
 	var crossings []crossing
+	getPadding := func(c crossing) float64 {
+		return min(gapToleranceM/t.pixelSizeM/c.approach, maxGapLength/from.DistanceTo(to))
+	}
 	bound := getBound([]Vertex{newVertex(from), newVertex(to)}).grow(unitsPerPixel)
 	for layerIndex, layer := range t.Layers {
 		for shapeIndex := range layer.Shapes {
@@ -128,7 +130,7 @@ func (t *Tile) findOverlaps(from, to Point) []overlap {
 				entry, exit := crossings[index], crossings[index+1]
 				if entry.fraction < 1 && exit.fraction > 0 {
 					overlaps = append(overlaps, overlap{
-						layerIndex, shape, entry.fraction, exit.fraction, entry.fraction - entry.padding, exit.fraction + exit.padding,
+						layerIndex, shape, entry.fraction, exit.fraction, entry.fraction - getPadding(entry), exit.fraction + getPadding(exit),
 					})
 				}
 			}
@@ -137,13 +139,12 @@ func (t *Tile) findOverlaps(from, to Point) []overlap {
 	return overlaps
 }
 
-// crossing is where a line meets an edge. padding is the fraction over which it stays within gapTolerance of that edge.
-type crossing struct{ fraction, padding float64 }
+// crossing is where a line meets an edge. approach is how far the whole line advances at right angles to that edge.
+type crossing struct{ fraction, approach float64 }
 
 // appendCrossings appends the sorted crossings of rings with the infinite line through from and to. Their count is even.
 func appendCrossings(crossings []crossing, rings [][]Vertex, from, to Point) []crossing {
 	direction := to.Sub(from)
-	length := direction.Length()
 	for _, ring := range rings {
 		previous := ring[len(ring)-1].Point().Sub(from)
 		previousSide := direction.Cross(previous)
@@ -153,7 +154,7 @@ func appendCrossings(crossings []crossing, rings [][]Vertex, from, to Point) []c
 			if (side > 0) != (previousSide > 0) {
 				crossings = append(crossings, crossing{
 					fraction: previous.Cross(current) / (side - previousSide),
-					padding:  min(gapTolerance*previous.DistanceTo(current)/math.Abs(side-previousSide), maxGapLength/length),
+					approach: math.Abs(side-previousSide) / previous.DistanceTo(current),
 				})
 			}
 			previous, previousSide = current, side
