@@ -37,6 +37,7 @@ func (v *view) planRoute(stops []orb.Point) (*Route, error) {
 	if measureLengthM(stops) > maxStopLengthM {
 		return nil, &Refusal{Reason: ReasonTooLong}
 	}
+	defer v.prefetchLine(projectedStops[0], projectedStops[1])()
 	sections, chains := v.connectStops(attachments)
 	if sections == nil && v.addAlternativeAttachments(projectedStops, attachments) {
 		sections, chains = v.connectStops(attachments)

@@ -79,7 +79,7 @@ func (v *view) findPath(from, to vector.Point, connection *chain) []vector.Point
 		s.corridor = connection.getCorridor(plan.corridorRadius)
 	}
 	startIndex := s.getTileIndex(fromID)
-	s.relaxAll(startIndex, new(s.tiles[startIndex].graph.Connect(fromPixel)), 1, terminal)
+	s.relaxAll(startIndex, s.tiles[startIndex].graph.Connect(fromPixel), 1, terminal)
 	if last, isFound := s.run(); isFound {
 		return s.buildPath(from, last)
 	}
@@ -110,9 +110,9 @@ func (s *portalSearch) run() (last node, isFound bool) {
 			}
 		}
 		portal := &tile.graph.Portals[current.portalIndex]
-		for index := range portal.Memberships {
-			if membership := &portal.Memberships[index]; membership.Block != state.block {
-				s.relaxAll(current.tileIndex, membership, state.cost, current)
+		for _, membership := range portal.Memberships[:portal.MembershipCount] {
+			if int16(membership.Block) != state.block {
+				s.relaxAll(current.tileIndex, tile.graph.GetLinks(membership), state.cost, current)
 			}
 		}
 		if portal.Side != raster.NoSide {
@@ -129,11 +129,11 @@ func (s *portalSearch) crossBorder(current node, portal *raster.Portal, cost flo
 	}
 	tileIndex := s.getTileIndex(neighborID)
 	if portalIndex, isFound := s.tiles[tileIndex].graph.FindBorderPortal(portal.Side.Opposite(), portal.Pixel); isFound {
-		s.relaxAll(tileIndex, &raster.Membership{Block: noBlock, Portals: []uint16{portalIndex}, Costs: []float32{0}}, cost, current)
+		s.relaxAll(tileIndex, raster.Links{Block: noBlock, Portals: []uint16{portalIndex}, Costs: []float32{0}}, cost, current)
 	}
 }
 
-func (s *portalSearch) relaxAll(tileIndex uint16, links *raster.Membership, baseCost float32, parent node) {
+func (s *portalSearch) relaxAll(tileIndex uint16, links raster.Links, baseCost float32, parent node) {
 	tile := s.tiles[tileIndex]
 	for index, portalIndex := range links.Portals {
 		cost, state := baseCost+links.Costs[index], &tile.states[portalIndex]

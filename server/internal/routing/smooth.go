@@ -11,8 +11,8 @@ const (
 	// turnCostM is the distance that a turn must save.
 	turnCostM = 15
 	// maxSkipCount is the number of consecutive vertices that one pass can replace by a line.
-	maxSkipCount   = 4
-	smoothingCount = 3
+	maxSkipCount      = 4
+	maxSmoothingCount = 3
 	// minGain is the saving, in pixels, below which a vertex is not moved.
 	minGain = 0.25
 	// minSplitDeviation is the deviation, in pixels, that no leg is split for: a few centimetres.
@@ -38,7 +38,8 @@ func (v *view) smoothPath(path []vector.Point, turnCost float64) []vector.Point 
 	}
 	// A cheap turn keeps the vertices that moveVertex needs to pull the path tight.
 	p.removeVertices(turnCost / 4)
-	for range smoothingCount {
+	for range maxSmoothingCount {
+		previousPoints := slices.Clone(p.points)
 		for index := 1; index < len(p.points)-1 && v.err == nil; index++ {
 			p.moveVertex(index)
 			if p.cutCorner(index) {
@@ -47,6 +48,9 @@ func (v *view) smoothPath(path []vector.Point, turnCost float64) []vector.Point 
 		}
 		p.removeVertices(turnCost)
 		p.mergeTurns()
+		if slices.Equal(p.points, previousPoints) {
+			break
+		}
 	}
 	return p.points
 }

@@ -190,7 +190,7 @@ func (b *Block) findPaths(source Pixel, target *Pixel) *pathTree {
 			if cost += tree.costs[index]; cost < tree.costs[getBlockIndex(next)] {
 				tree.costs[getBlockIndex(next)], tree.parents[getBlockIndex(next)] = cost, pixel
 				if target != nil {
-					cost += float32(next.Center().DistanceTo(target.Center()))
+					cost += next.measureOctileDistance(*target)
 				}
 				queue.Push(cost, next)
 			}
@@ -202,6 +202,12 @@ func (b *Block) findPaths(source Pixel, target *Pixel) *pathTree {
 func (p Pixel) add(q Pixel) Pixel { return Pixel{p.X + q.X, p.Y + q.Y} }
 func (p Pixel) sub(q Pixel) Pixel { return Pixel{p.X - q.X, p.Y - q.Y} }
 func (p Pixel) isInBlock() bool   { return uint16(p.X) <= BlockSize && uint16(p.Y) <= BlockSize }
+
+// measureOctileDistance returns the length of the shortest path to q in steps to the eight neighbours.
+func (p Pixel) measureOctileDistance(q Pixel) float32 {
+	dx, dy := max(p.X-q.X, q.X-p.X), max(p.Y-q.Y, q.Y-p.Y)
+	return float32(max(dx, dy)) + (math.Sqrt2-1)*float32(min(dx, dy))
+}
 
 // blockMask holds one bit for each pixel of a block.
 type blockMask [blockStride]uint64

@@ -11,6 +11,8 @@ const (
 	blocksPerSide = vector.TileSize / BlockSize
 	// maxPortalWidth gives an open side of a block two portals, which overstates a straight line by at most 1.3%.
 	maxPortalWidth = 17
+	// maxDirectPenalty is the penalty, in pixels, up to which a line is used without searching for a better path.
+	maxDirectPenalty = 4
 )
 
 // detourPixels are the points through which the cost between two portals is estimated when the direct line is not open.
@@ -21,35 +23,43 @@ type Portal struct {
 	Pixel Pixel
 	// Side is the border of the tile that the portal lies on, or NoSide.
 	Side Side
-	// Memberships locates the portal in the one or two blocks of this tile that it joins.
-	Memberships [2]Membership
+	// Memberships[:MembershipCount] locates the portal in the one or two blocks of this tile that it joins.
+	MembershipCount uint8
+	Memberships     [2]Membership
 }
 
-// Membership is a portal's row in the cost matrix of one block. An unused membership has no Portals.
-type Membership struct {
-	// Block identifies the block within the tile.
+// Membership is a portal's index among those of one block.
+type Membership struct{ Block, Index uint8 }
+
+// Links holds the costs from one point to the portals of a block. A cost is +Inf where the block does not connect them.
+type Links struct {
 	Block   int16
 	Portals []uint16
-	// Costs holds the estimated cost to each of Portals, or +Inf where the block does not connect them.
-	Costs []float32
+	Costs   []float32
+}
+
+// blockGraph is a block with its portals and the square matrix of estimated costs between them.
+type blockGraph struct {
+	block   *Block
+	portals []uint16
+	costs   []float32
 }
 
 // Graph joins the portals of one tile.
 type Graph struct {
 	Portals []Portal
 
-	blocks       [blocksPerSide][blocksPerSide]*Block
-	blockPortals [blocksPerSide][blocksPerSide][]uint16
+	blocks [blocksPerSide][blocksPerSide]blockGraph
 	// borderPortals holds, for each pixel of each side, 1 + the index of the portal that represents it, or 0.
 	borderPortals [4][vector.TileSize + 1]uint16
 }
 
 func buildGraph(safe *bitmap, pixelSizeM float64) *Graph {
-	g := &Graph{Portals: make([]Portal, 0, 1024)}
+	g := &Graph{Portals: make([]Portal, 0, 4*blocksPerSide*(blocksPerSide+1))}
 	ringPenalties := getRingPenalties(pixelSizeM)
 	for row := range blocksPerSide {
 		for column := range blocksPerSide {
-			g.blocks[row][column] = newBlock(safe, getBlockCorner(row, column), ringPenalties)
+			g.blocks[row][column].block = newBlock(safe, getBlockCorner(row, column), ringPenalties)
 		}
 	}
 	for line := range blocksPerSide + 1 {
@@ -79,7 +89,7 @@ func (g *Graph) addPortals(orientation Side, line, index int) {
 		return line, index
 	}
 	row, column := getIndexes(min(line, blocksPerSide-1))
-	block, blockCorner := g.blocks[row][column], getBlockCorner(row, column)
+	block, blockCorner := g.blocks[row][column].block, getBlockCorner(row, column)
 	if block == blockedBlock {
 		return
 	}
@@ -98,14 +108,15 @@ func (g *Graph) addPortals(orientation Side, line, index int) {
 
 	forEachPortalSpan(&penalties, func(start, end, best int) {
 		portalIndex := uint16(len(g.Portals))
-		g.Portals = append(g.Portals, Portal{Pixel: lineStart.add(orientation.GetPixel(int16(best))), Side: side})
+		portal := Portal{Pixel: lineStart.add(orientation.GetPixel(int16(best))), Side: side}
 		for adjacent := max(line-1, 0); adjacent <= min(line, blocksPerSide-1); adjacent++ {
 			row, column := getIndexes(adjacent)
-			if g.blockPortals[row][column] == nil {
-				g.blockPortals[row][column] = make([]uint16, 0, 8)
-			}
-			g.blockPortals[row][column] = append(g.blockPortals[row][column], portalIndex)
+			portals := &g.blocks[row][column].portals
+			portal.Memberships[portal.MembershipCount] = Membership{uint8(row*blocksPerSide + column), uint8(len(*portals))}
+			portal.MembershipCount++
+			*portals = append(*portals, portalIndex)
 		}
+		g.Portals = append(g.Portals, portal)
 		for offset := start; offset < end && side != NoSide; offset++ {
 			g.borderPortals[side][index*BlockSize+offset] = portalIndex + 1
 		}
@@ -136,17 +147,12 @@ func forEachPortalSpan(penalties *[blockStride]uint8, visit func(start, end, bes
 
 // connectPortals fills the cost matrix of one block. Connectivity is exact; costs are estimates.
 func (g *Graph) connectPortals(safe *bitmap, row, column int) {
-	portals, corner := g.blockPortals[row][column], getBlockCorner(row, column)
+	portals, corner := g.blocks[row][column].portals, getBlockCorner(row, column)
 	pixels := make([]Pixel, 0, 16)
 	for _, portalIndex := range portals {
 		pixels = append(pixels, g.Portals[portalIndex].Pixel.sub(corner))
 	}
-	costs := estimateCosts(g.blocks[row][column], pixels, labelPortals(safe, corner, pixels))
-	for index, portalIndex := range portals {
-		memberships := &g.Portals[portalIndex].Memberships
-		membership := Membership{int16(row*blocksPerSide + column), portals, costs[index*len(portals) : (index+1)*len(portals)]}
-		*memberships = [2]Membership{membership, memberships[0]}
-	}
+	g.blocks[row][column].costs = estimateCosts(g.blocks[row][column].block, pixels, labelPortals(safe, corner, pixels))
 }
 
 // labelPortals returns a label for each of pixels that is equal where the block at corner connects them.
@@ -192,8 +198,14 @@ func estimateCosts(block *Block, pixels []Pixel, labels []int) []float32 {
 	return costs
 }
 
+// GetLinks returns the row of a portal in the cost matrix of one of its blocks.
+func (g *Graph) GetLinks(membership Membership) Links {
+	b := &g.blocks[membership.Block/blocksPerSide][membership.Block%blocksPerSide]
+	return Links{int16(membership.Block), b.portals, b.costs[int(membership.Index)*len(b.portals):]}
+}
+
 // GetBlock returns the block in the given column and row of the tile.
-func (g *Graph) GetBlock(column, row int) *Block { return g.blocks[row][column] }
+func (g *Graph) GetBlock(column, row int) *Block { return g.blocks[row][column].block }
 
 // FindBorderPortal returns the portal that represents the pixel at which a neighbour's portal enters through side.
 func (g *Graph) FindBorderPortal(side Side, neighborPixel Pixel) (portalIndex uint16, isFound bool) {
@@ -205,19 +217,19 @@ func (g *Graph) FindBorderPortal(side Side, neighborPixel Pixel) (portalIndex ui
 }
 
 // Connect returns the portals of the block around a safe pixel, with the cost to each.
-func (g *Graph) Connect(pixel Pixel) Membership {
+func (g *Graph) Connect(pixel Pixel) Links {
 	row, column := int(pixel.Y)/BlockSize, int(pixel.X)/BlockSize
-	block, corner := g.blocks[row][column], getBlockCorner(row, column)
-	membership := Membership{Block: int16(row*blocksPerSide + column), Portals: g.blockPortals[row][column]}
+	block, corner := g.blocks[row][column].block, getBlockCorner(row, column)
+	links := Links{Block: int16(row*blocksPerSide + column), Portals: g.blocks[row][column].portals}
 	getCost := func(to Pixel) float32 { return block.estimateLine(pixel.sub(corner), to) }
 	if !block.IsOpen() {
 		tree := block.findPaths(pixel.sub(corner), nil)
 		getCost = func(to Pixel) float32 { return tree.costs[getBlockIndex(to)] }
 	}
-	for _, portalIndex := range membership.Portals {
-		membership.Costs = append(membership.Costs, getCost(g.Portals[portalIndex].Pixel.sub(corner)))
+	for _, portalIndex := range links.Portals {
+		links.Costs = append(links.Costs, getCost(g.Portals[portalIndex].Pixel.sub(corner)))
 	}
-	return membership
+	return links
 }
 
 // FindLocalPath returns the turning points, from and to included, of a path between two safe pixels
@@ -227,12 +239,12 @@ func (g *Graph) FindLocalPath(from, to Pixel) []Pixel {
 	bestCost := float32(math.Inf(1))
 	for row := max(int(from.Y)-1, 0) / BlockSize; row <= min(int(from.Y)/BlockSize, blocksPerSide-1); row++ {
 		for column := max(int(from.X)-1, 0) / BlockSize; column <= min(int(from.X)/BlockSize, blocksPerSide-1); column++ {
-			block, corner := g.blocks[row][column], getBlockCorner(row, column)
+			block, corner := g.blocks[row][column].block, getBlockCorner(row, column)
 			start, end := from.sub(corner), to.sub(corner)
 			if !end.isInBlock() {
 				continue
 			}
-			if block.IsOpen() || block.MeasurePenalty(start.Center(), end.Center()) == 0 {
+			if block.IsOpen() || block.MeasurePenalty(start.Center(), end.Center()) <= maxDirectPenalty {
 				return []Pixel{from, to}
 			}
 			if tree := block.findPaths(end, &start); tree.costs[getBlockIndex(start)] < bestCost {
