@@ -26,6 +26,7 @@ type memoryUser struct {
 	password       string
 	createdAt      time.Time
 	trialStartedAt *time.Time
+	devices        []api.Device
 }
 
 // memoryAccounts has no rate limits, no code expiry and no proof of ownership.

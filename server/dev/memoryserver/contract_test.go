@@ -89,6 +89,22 @@ func TestAccountContract(t *testing.T) {
 		require.Equal(t, http.StatusUnauthorized, f.phoneB.SendPush(t, recordtest.NewWaypoint("Ledge")).Status)
 		recordtest.Client{Server: f.server, Token: f.server.SignInAgain(t, f.user).Token}.RequireNames(t)
 	})
+	runCase("stores a device and reports its compatibility", func(t *testing.T, f fixture) {
+		for _, version := range []string{"19.5", "20.0"} {
+			f.server.Send(t, http.MethodPost, "/devices", f.user.Token, api.DeviceRegistration{Serial: version, Model: "HDS-9 Live", SoftwareVersion: version})
+		}
+
+		isCompatibleByVersion := map[string]bool{}
+		for _, listed := range apitest.Decode[api.ListDevices200JSONResponse](t, f.server.Send(t, http.MethodGet, "/devices", f.user.Token, nil), http.StatusOK).Devices {
+			isCompatibleByVersion[listed.SoftwareVersion] = listed.Compatible
+		}
+		require.Equal(t, map[string]bool{"19.5": false, "20.0": true}, isCompatibleByVersion)
+	})
+	runCase("finds no route without charts", func(t *testing.T, f fixture) {
+		request := api.AutorouteRequest{Start: api.Position{Lat: 42.3, Lon: -70.9}, Destination: api.Position{Lat: 42.31, Lon: -70.9}, SafetyM: 2, SpeedKn: 15}
+
+		requireErrorCode(t, f.server.Send(t, http.MethodPost, "/route", "", request), http.StatusUnprocessableEntity, "outside_coverage")
+	})
 	runCase("grants a trial of 14 days", func(t *testing.T, f fixture) {
 		f.server.StartTrial(t, f.user)
 

@@ -54,6 +54,8 @@ func newMemoryServer() *memoryServer {
 	s.echo.DELETE("/account", s.accounts.deleteAccount, requireSession)
 	s.echo.GET("/entitlement", s.accounts.getEntitlement, requireSession)
 	s.echo.POST("/entitlement/trial", s.accounts.startTrial, requireSession)
+	s.echo.GET("/devices", listDevices, requireSession)
+	s.echo.POST("/devices", registerDevice, requireSession)
 	s.echo.GET("/sync", s.pullChanges, requireSession)
 	s.echo.POST("/sync", s.pushChanges, requireSession)
 	return s
