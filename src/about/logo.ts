@@ -1,12 +1,12 @@
 /** The Leadline mark in a 100 × 100 box: a sounding lead on its line, below the surface. scripts/buildIcons.ts draws it too. */
 export const LOGO = {
   background: "#0A6E8A",
-  strokeWidth: 4,
+  strokeWidth: 4.5,
   strokePaths: [
-    "M50 14v29",
-    "M22 30c4.7 4 9.3 4 14 0 2.3 2 4.7 3 7 3",
-    "M78 30c-4.7 4-9.3 4-14 0-2.3 2-4.7 3-7 3",
-    "M50 43a4 4 0 1 0 0 8 4 4 0 0 0 0-8",
+    "M14 28c4.5-5 9.5-5 14.4 0s9.5 5 14.4 0 9.5-5 14.4 0 9.5 5 14.4 0 9.5-5 14.4 0",
+    "M50 25v23",
+    "M29 62a26 26 0 0 0 0 18",
+    "M71 62a26 26 0 0 1 0 18",
   ],
-  fillPath: "M46 53h8c1.2 0 2.2.8 2.4 2L62 81c.5 2.6-1.4 5-4 5H42c-2.6 0-4.5-2.4-4-5l5.6-26c.2-1.2 1.2-2 2.4-2z",
+  fillPath: "M50 45c3 0 4 3 5 6l6.5 20c2.5 8-3.5 15-11.5 15s-14-7-11.5-15L45 51c1-3 2-6 5-6z",
 };

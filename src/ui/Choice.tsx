@@ -10,7 +10,9 @@ export type ChoiceOption<T> = { value: T; label: string };
 type Props<T> = { label: string; options: readonly ChoiceOption<T>[]; value: T | null; onChange(value: T): void };
 
 export function SegmentedControl<T extends string | number>({ label, options, value, onChange }: Props<T>) {
-  const { colors } = useTheme();
+  const { name, colors } = useTheme();
+  // At night the card colour is too close to the track's to show the selection.
+  const selectedFace = { backgroundColor: colors.card, borderColor: name === "night" ? colors.accent : colors.card };
   return (
     <View role="radiogroup" aria-label={label} style={[styles.segments, { backgroundColor: colors.separator }]}>
       {options.map((option) => {
@@ -23,7 +25,7 @@ export function SegmentedControl<T extends string | number>({ label, options, va
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <View style={[styles.segmentFace, isSelected && { backgroundColor: colors.card }]}>
+            <View style={[styles.segmentFace, isSelected && selectedFace]}>
               <Text variant="label" maxFontSizeMultiplier={1.4} style={!isSelected && styles.unselected}>
                 {option.label}
               </Text>
@@ -72,7 +74,15 @@ export function Chips<T extends string | number>({ label, options, value, onChan
 const styles = StyleSheet.create({
   segments: { flexDirection: "row", borderRadius: 12 },
   segment: { flexGrow: 1, flexShrink: 1, minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, padding: 3 },
-  segmentFace: { flexGrow: 1, borderRadius: 9, paddingHorizontal: 6, alignItems: "center", justifyContent: "center" },
+  segmentFace: {
+    flexGrow: 1,
+    borderWidth: 1,
+    borderColor: "transparent",
+    borderRadius: 9,
+    paddingHorizontal: 6,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   unselected: { fontWeight: "500" },
   chipScroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER.large },
   chips: { flexDirection: "row", gap: 8, paddingHorizontal: GUTTER.large },

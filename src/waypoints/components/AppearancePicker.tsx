@@ -6,6 +6,7 @@ import { Card, Separator } from "@/ui/Card";
 import { Icon } from "@/ui/Icon";
 import { IconDisc } from "@/ui/IconDisc";
 import { adaptColor } from "@/ui/palette";
+import { Text } from "@/ui/Text";
 import { TOUCH_TARGET, useTheme } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { getWaypointGlyph, WAYPOINT_COLOURS } from "@/waypoints/appearance";
@@ -55,7 +56,14 @@ export function AppearancePicker({ icon, colour, onChange }: Props) {
             onPress={() => onChange({ colour: hexColor })}
           >
             <View style={[styles.ring, { borderColor: hexColor === colour ? colors.text : colors.card }]}>
-              <View style={[styles.swatch, { backgroundColor: adaptColor(hexColor, theme) }]} />
+              <View style={[styles.swatch, { backgroundColor: adaptColor(hexColor, theme) }]}>
+                {/* Every colour is amber at night, so its initial tells them apart. */}
+                {theme === "night" && (
+                  <Text variant="caption" color="onAccent" maxFontSizeMultiplier={1}>
+                    {name[0]}
+                  </Text>
+                )}
+              </View>
             </View>
           </Option>
         ))}
@@ -69,5 +77,5 @@ const styles = StyleSheet.create({
   options: { flexDirection: "row", flexWrap: "wrap" },
   option: { width: "16.6%", height: TOUCH_TARGET, alignItems: "center", justifyContent: "center" },
   ring: { padding: 2, borderWidth: 2, borderRadius: 20 },
-  swatch: { width: 28, height: 28, borderRadius: 14 },
+  swatch: { width: 28, height: 28, borderRadius: 14, alignItems: "center", justifyContent: "center" },
 });
