@@ -5,13 +5,12 @@ test.beforeEach(({ phone }) => phone.open());
 
 test("a relaunch restores the last view", async ({ phone }) => {
   await phone.showChartAt(SAMPLE_BAY.codLedge, 14.5);
-  const before = await phone.project(SAMPLE_BAY.codLedge);
   await expect
     .poll(() => phone.page.evaluate(async () => (await window.leadline.storage.getMany(["chart-view"]))[0]))
     .toContain("14.5");
   await phone.restart();
 
-  await expect.poll(async () => (await phone.project(SAMPLE_BAY.codLedge)).y).toBeCloseTo(before.y, 0);
+  await expect.poll(() => phone.project(SAMPLE_BAY.codLedge)).toEqual({ x: expect.closeTo(195, 0), y: expect.closeTo(422, 0) });
 });
 
 test("a reloaded renderer page gets its waypoints back", async ({ phone, page }) => {
