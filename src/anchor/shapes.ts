@@ -1,11 +1,7 @@
 import type { TrailPoint } from "@/anchor/trail";
 import type { AnchorCircle } from "@/anchor/watch";
-import { fitPositions } from "@/chart/camera";
 import type { OverlayShape, ShapeColor } from "@/chart/messages";
-import { getDestination } from "@/geo/distance";
 import type { Position } from "@/geo/position";
-
-const FRAMING_RADIUS_FACTOR = 1.3;
 
 export function createCircleShapes(
   { lat, lon, radiusM }: AnchorCircle,
@@ -33,11 +29,4 @@ export function createTrailShapes(trail: readonly TrailPoint[]): OverlayShape[] 
   if (trail.length < 2) return [];
   const positions = trail.map(({ lat, lon }) => ({ lat, lon }));
   return [{ id: "trail", kind: "line", color: "track", positions, widthPt: 2, opacity: 0.55 }];
-}
-
-export function frameCircle(circle: AnchorCircle, boat: Position | null): void {
-  const rim = [0, 90, 180, 270].map((bearingDeg) =>
-    getDestination(circle, circle.radiusM * FRAMING_RADIUS_FACTOR, bearingDeg),
-  );
-  fitPositions(boat ? [...rim, boat] : rim);
 }

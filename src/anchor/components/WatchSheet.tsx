@@ -6,7 +6,7 @@ import { DistanceGauge } from "@/anchor/components/DistanceGauge";
 import { PlaceAnchorSheet } from "@/anchor/components/PlaceAnchorSheet";
 import { RadiusRow } from "@/anchor/components/RadiusRow";
 import { WatchNotices } from "@/anchor/components/WatchNotices";
-import { frameCircle } from "@/anchor/shapes";
+import { frameCircle } from "@/anchor/frameCircle";
 import { useWatchSummary } from "@/anchor/useWatchSummary";
 import type { AnchorWatch } from "@/anchor/watch";
 import { useSheetFraming } from "@/chart/camera";
