@@ -1,6 +1,5 @@
 import type { OverlayShape } from "@/chart/messages";
 import type { Position } from "@/geo/position";
-import type { TrackGeometry } from "@/records/types";
 import { getSegmentStarts, type RecordedPoint } from "@/tracks/recording";
 import { getSegments, type SegmentedPath } from "@/tracks/statistics";
 
@@ -16,7 +15,7 @@ export function createTrackLines(path: SegmentedPath<Position>, widthPt?: number
   );
 }
 
-export function createEndDots({ points }: TrackGeometry): OverlayShape[] {
+export function createEndDots(points: readonly Position[]): OverlayShape[] {
   const createDot = (id: string, point: Position | undefined): OverlayShape[] =>
     point
       ? [{ id, kind: "dot", color: "track", position: { lat: point.lat, lon: point.lon }, isHollow: id === "start" }]

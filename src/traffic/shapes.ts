@@ -3,6 +3,8 @@ import { getCourseLine } from "@/location/boatShapes";
 import { getCourseDeg } from "@/location/fix";
 import { getBeaconName, type Vessel } from "@/traffic/vessel";
 
+/** Neither red nor green, which are the colours of lateral buoys. */
+const VESSEL_COLOR = "#5B46B8";
 const STALE_OPACITY = 0.45;
 
 type Style = { isStale: boolean; isClose: boolean; isDetailed: boolean };
@@ -10,7 +12,7 @@ type Style = { isStale: boolean; isClose: boolean; isDetailed: boolean };
 /** Shape ids start with the MMSI. */
 export function createVesselShapes(vessel: Vessel, { isStale, isClose, isDetailed }: Style): OverlayShape[] {
   const beaconName = getBeaconName(vessel);
-  const color = isClose || beaconName ? "danger" : "success";
+  const color = isClose || beaconName ? "danger" : VESSEL_COLOR;
   const symbol: OverlayShape = {
     id: String(vessel.mmsi),
     kind: "vessel",

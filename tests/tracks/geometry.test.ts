@@ -1,5 +1,6 @@
 import { offsetNorth } from "@tests/location/launch";
 
+import { toText } from "@/geo/units";
 import { formatElapsedTime } from "@/tracks/format";
 import type { RecordedPoint } from "@/tracks/recording";
 import { createLiveLineUpserts } from "@/tracks/shapes";
@@ -108,7 +109,7 @@ describe("createLiveLineUpserts", () => {
 test.each([
   [0, "0:00"],
   [2_538_900, "42:18"],
-  [3_909_000, "1:05:09"],
+  [3_909_000, "1:05 h"],
 ])("formatElapsedTime(%d) is %s", (elapsedMs, expected) => {
-  expect(formatElapsedTime(elapsedMs)).toBe(expected);
+  expect(toText(formatElapsedTime(elapsedMs))).toBe(expected);
 });

@@ -45,7 +45,9 @@ export function PlaceAnchorSheet() {
   useLocationNeed("anchorSetup", true);
   useEffect(() => () => setDraft(null), []);
   useChartGestures(({ position }) => setDraft(position));
-  useSheetFraming(circle && radiusM, () => circle && frameCircle(circle, null));
+  useSheetFraming(circle && radiusM, () => {
+    if (circle) frameCircle(circle, null);
+  });
   const shapes = useMemo(
     () => [
       ...(circle ? createCircleShapes(circle, boat, { color: "accent", isDraggable: true }) : []),

@@ -1,5 +1,5 @@
 import Pause from "lucide-react-native/icons/pause";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { RecorderButtons } from "@/tracks/components/RecorderButtons";
 import { RecordingNotices } from "@/tracks/components/RecordingNotices";
@@ -8,7 +8,11 @@ import { pauseRecording, useRecorder } from "@/tracks/recorder";
 import { FloatingCard } from "@/ui/Card";
 import { IconButton } from "@/ui/IconButton";
 
+/** In a narrower window the figures need the whole row, and Pause is in the recorder sheet only. */
+const MIN_WIDTH_FOR_PAUSE_BUTTON = 370;
+
 export function RecordingCard() {
+  const { width } = useWindowDimensions();
   const { recording } = useRecorder();
   if (!recording) return null;
   const isPaused = recording.state === "paused";
@@ -16,7 +20,7 @@ export function RecordingCard() {
     <FloatingCard>
       <View style={styles.row}>
         <RecordingStats recording={recording} />
-        {!isPaused && (
+        {!isPaused && width >= MIN_WIDTH_FOR_PAUSE_BUTTON && (
           <IconButton
             icon={Pause}
             label="Pause recording"

@@ -23,7 +23,7 @@ export function RecordingStats({ recording }: { recording: Recording }) {
         labelPrefix={
           <View style={[styles.dot, { backgroundColor: isPaused ? colors.secondaryText : colors.danger }]} />
         }
-        quantity={{ value: formatElapsedTime(getElapsedMs(recording, nowMs)), unit: "" }}
+        quantity={formatElapsedTime(getElapsedMs(recording, nowMs))}
       />
       <Stat label="Distance" quantity={formatDistance(recording.distanceM)} />
       <Stat label="Speed" quantity={speedKn === null ? null : formatSpeed(speedKn)} />

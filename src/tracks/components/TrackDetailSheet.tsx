@@ -54,7 +54,7 @@ function TrackDetail({ track }: { track: TrackSummary }) {
   const { geometry, hasFailed } = useTrackGeometry(track);
   const isShown = useShownTrackIds().includes(track.id);
   const shapes = useMemo(
-    () => (geometry ? [...createTrackLines(geometry, 4), ...createEndDots(geometry)] : []),
+    () => (geometry ? [...createTrackLines(geometry, 4), ...createEndDots(geometry.points)] : []),
     [geometry],
   );
   useChartOverlay("track-detail", shapes, { zIndex: Z_INDEX.selection });

@@ -6,7 +6,7 @@ import { trackStore } from "@/records/stores";
 import type { TrackSummary } from "@/records/types";
 import { TrackDetailSheet } from "@/tracks/components/TrackDetailSheet";
 import { getRecordedPoints, useRecorder } from "@/tracks/recorder";
-import { createLiveLineUpserts, createTrackLines } from "@/tracks/shapes";
+import { createEndDots, createLiveLineUpserts, createTrackLines } from "@/tracks/shapes";
 import { useShownTrackIds } from "@/tracks/shownTracks";
 import { useTrackGeometry } from "@/tracks/useTrackGeometry";
 import { openSheet } from "@/ui/sheets";
@@ -42,11 +42,9 @@ function SavedTrackLine({ track }: { track: TrackSummary }) {
 function LiveTrackLine({ pointCount }: { pointCount: number }) {
   const drawnCount = useRef(0);
   useEffect(() => {
-    patchOverlay(
-      LIVE_OVERLAY_ID,
-      { zIndex: Z_INDEX.track },
-      createLiveLineUpserts(getRecordedPoints(), drawnCount.current),
-    );
+    const points = getRecordedPoints();
+    const upserts = [...createLiveLineUpserts(points, drawnCount.current), ...createEndDots(points)];
+    patchOverlay(LIVE_OVERLAY_ID, { zIndex: Z_INDEX.track }, upserts);
     drawnCount.current = pointCount;
   }, [pointCount]);
   useEffect(

@@ -1,4 +1,4 @@
-import { revealPosition, useSheetFraming } from "@/chart/camera";
+import { revealPosition, useSettledViewport, useSheetFraming } from "@/chart/camera";
 import { useChartOverlay, Z_INDEX } from "@/chart/overlays";
 import { formatBearing, formatDuration, type Quantity, toText } from "@/geo/units";
 import { getCourseDeg } from "@/location/fix";
@@ -12,6 +12,8 @@ import { Row } from "@/ui/Row";
 import { Sheet } from "@/ui/Sheet";
 import { Stat, StatRow } from "@/ui/Stat";
 import { MINUTE_MS, useNow } from "@/ui/time";
+
+const SELECTION_RADIUS_PT = 20;
 
 function formatAge(ageMs: number): Quantity {
   const { value, unit } =
@@ -37,8 +39,9 @@ function VesselDetail({ vessel, nowMs }: { vessel: Vessel; nowMs: number }) {
   const { formatSpeed, formatLength } = useFormatters();
   const { mmsi, lat, lon, name, speedKn, lengthM, callSign, destination, source } = vessel;
   useSheetFraming(mmsi, () => revealPosition(vessel));
-  useChartOverlay("selection", [{ id: "ring", kind: "dot", position: { lat, lon }, color: "accent", isHollow: true }], {
-    zIndex: Z_INDEX.traffic - 1,
+  const radiusM = SELECTION_RADIUS_PT * (useSettledViewport()?.metersPerPoint ?? 0);
+  useChartOverlay("selection", [{ id: "ring", kind: "circle", center: { lat, lon }, radiusM, color: "accent" }], {
+    zIndex: Z_INDEX.selection,
   });
 
   const ageMs = nowMs - vessel.timeMs;
