@@ -1,6 +1,6 @@
-/** Traces fine contours into vector tiles. */
+/** Traces the fine contours of a vector tile. */
 import { type DepthUnit, METERS_PER_DEPTH_UNIT } from "@/geo/units";
-import { type Feature, fromGeojsonVt } from "@maplibre/vt-pbf";
+import type { Feature } from "@maplibre/vt-pbf";
 import maplibreContour from "maplibre-contour";
 import type { TileAddress } from "../tiles/loader";
 import { BORDER, type DepthTile, ROW_LENGTH, TILE_SIZE } from "./depthTile";
@@ -34,7 +34,7 @@ const MAX_MINOR_COUNT = 150;
 
 const UNITS_PER_PIXEL = 16;
 /** A vector tile spans two depth tiles each way. */
-const EXTENT = 2 * TILE_SIZE * UNITS_PER_PIXEL;
+export const CONTOUR_EXTENT = 2 * TILE_SIZE * UNITS_PER_PIXEL;
 
 /** Returns the contours of `tile` as lines in vector tile units, moved by `offsetX`, `offsetY` pixels. */
 function traceContours(tile: DepthTile, offsetX: number, offsetY: number, unit: DepthUnit, zoom: number): Feature[] {
@@ -76,8 +76,4 @@ export async function listContours(
     return tile ? traceContours(tile, quadrantX * TILE_SIZE, quadrantY * TILE_SIZE, unit, z) : [];
   });
   return (await Promise.all(quadrants)).flat();
-}
-
-export function encodeContours(features: Feature[]): ArrayBuffer {
-  return fromGeojsonVt({ [CONTOUR_LAYER]: { features } }, { version: 2, extent: EXTENT }).slice().buffer;
 }

@@ -18,7 +18,7 @@ const LIGHT = { west: 0.5, north: 0.5, up: Math.SQRT1_2 };
 /** The colours of a slope that is fully in shadow and of one that faces the light. */
 const LIGHTING: Record<ThemeName, { shadow: Rgba; highlight: Rgba }> = {
   day: { shadow: [6, 32, 78, 165], highlight: [170, 240, 255, 80] },
-  night: { shadow: [0, 0, 0, 215], highlight: [150, 66, 28, 70] },
+  night: { shadow: [0, 0, 0, 215], highlight: [140, 62, 26, 60] },
 };
 
 export function encodeDem(tile: DepthTile): Pixels {

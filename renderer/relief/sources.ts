@@ -1,8 +1,9 @@
 /** The MapLibre sources that are derived from the depth surface. */
 import type { ChartAppearance } from "@/chart/messages";
+import { type Feature, fromGeojsonVt } from "@maplibre/vt-pbf";
 import { addProtocol, type MapLibreMap, type RasterTileSource, type VectorTileSource } from "maplibre-gl";
 import type { TileAddress } from "../tiles/loader";
-import { encodeContours, listContours, MAX_CONTOUR_ZOOM, MIN_CONTOUR_ZOOM } from "./contours";
+import { CONTOUR_EXTENT, CONTOUR_LAYER, listContours, MAX_CONTOUR_ZOOM, MIN_CONTOUR_ZOOM } from "./contours";
 import { type DepthTile, TILE_SIZE } from "./depthTile";
 import { DEM_ENCODING, encodeDem, paintHillshade } from "./rasters";
 import { type DepthSurface, MAX_STORED_ZOOM, MIN_ZOOM } from "./surface";
@@ -13,6 +14,10 @@ type Variant = Pick<ChartAppearance, "theme" | "depthUnit">;
 /** Each source has its own protocol, and the variant in its URL makes MapLibre reload it after a change. */
 function getTileUrls(sourceId: string, variant: string): string[] {
   return [`${sourceId}://${variant}/{z}/{x}/{y}`];
+}
+
+function encodeContours(features: Feature[]): ArrayBuffer {
+  return fromGeojsonVt({ [CONTOUR_LAYER]: { features } }, { version: 2, extent: CONTOUR_EXTENT }).slice().buffer;
 }
 
 export class ReliefSources {

@@ -50,7 +50,7 @@ const NIGHT: ShadingColors = {
   shallow: "#5C1A0E",
   caution: "#42190D",
   safe: ["#26130B", "#1F100A", "#180C08", "#120907", "#0C0605", "#050303"],
-  highlight: "#6B5210",
+  highlight: "#59430E",
 };
 
 const BAND_LIMITS_M = {
@@ -84,5 +84,5 @@ export function listSafeBands(settings: ShadingSettings): ShadingBand[] {
 export const RELIEF_DEPTHS_M = [0, 3, 7, 12, 20, 35, 120, 1000];
 export const RELIEF_COLORS: Record<ThemeName, readonly string[]> = {
   day: ["#A8DECD", "#68C8D0", "#3AA5CD", "#2A7CBE", "#21549C", "#1F4384", "#1A3470", "#141F4D"],
-  night: ["#44220F", "#381A0D", "#2D140B", "#23100A", "#1A0C08", "#130907", "#0D0605", "#070403"],
+  night: ["#3A1D0D", "#2E160B", "#24110A", "#1C0D08", "#150A07", "#100806", "#0B0605", "#070403"],
 };
