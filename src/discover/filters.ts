@@ -40,7 +40,7 @@ export type StructureQuery = Omit<DepthFilter, "label"> & {
   limit: number;
 };
 
-/** Answers `query` from downloaded structure, by the rules of GET /structures. Regions may overlap. */
+/** Answers `query` from structure on the phone, by the rules of GET /structures. A repeated id counts once. */
 export function selectStructures(structures: readonly Structure[], query: StructureQuery): Structure[] {
   const { bounds, kinds, minDepthM = -Infinity, maxDepthM = Infinity, limit } = query;
   const matches = structures.filter((structure) => {

@@ -5,6 +5,7 @@ import (
 	"slices"
 
 	"github.com/paulmach/orb"
+	"github.com/paulmach/orb/geo"
 
 	"leadline/server/internal/apperror"
 	"leadline/server/internal/chart/pack"
@@ -16,6 +17,8 @@ const (
 	defaultStructureLimit = 50
 	defaultWaterLimit     = 40
 	structuresPerWater    = 5
+	// rampReachM is how far outside a water's box a ramp still serves it.
+	rampReachM = 1500
 )
 
 // DiscoverHandlers serves fishing structure and named waters.
@@ -68,7 +71,7 @@ func (h DiscoverHandlers) ListWaters(ctx context.Context, request ListWatersRequ
 	for _, water := range catalog.ListWaters(orb.Point{request.Params.Lon, request.Params.Lat}, limit) {
 		bounds, centre := pack.NewBounds(water.Bound), water.Bound.Center()
 		item := Water{Name: water.Name, Lat: centre.Lat(), Lon: centre.Lon(), Bbox: bounds[:]}
-		if item.Ramps, err = h.findRamps(ctx, item.Bbox); err != nil {
+		if item.Ramps, err = h.findRamps(ctx, geo.BoundPad(water.Bound, rampReachM)); err != nil {
 			return nil, err
 		}
 		item.Structures, item.StructureCount = catalog.ListStructures(structure.Query{Bound: water.Bound, Limit: structuresPerWater})
@@ -77,9 +80,10 @@ func (h DiscoverHandlers) ListWaters(ctx context.Context, request ListWatersRequ
 	return response, nil
 }
 
-// findRamps returns the ramps in bbox, nearest to its centre first.
-func (h DiscoverHandlers) findRamps(ctx context.Context, bbox []float64) ([]Place, error) {
-	response, err := h.Places.FindPlaces(ctx, FindPlacesRequestObject{Params: FindPlacesParams{Bbox: &bbox}})
+// findRamps returns the ramps in bound, nearest to its centre first.
+func (h DiscoverHandlers) findRamps(ctx context.Context, bound orb.Bound) ([]Place, error) {
+	bounds := pack.NewBounds(bound)
+	response, err := h.Places.FindPlaces(ctx, FindPlacesRequestObject{Params: FindPlacesParams{Bbox: new(bounds[:])}})
 	if err != nil {
 		return nil, err
 	}

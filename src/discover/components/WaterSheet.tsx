@@ -33,12 +33,7 @@ export function WaterSheet({ water }: { water: Water }) {
   const { formatPosition } = useFormatters();
   const { name, ramps, structures } = water;
   const [west = 0, south = 0, east = 0, north = 0] = water.bbox;
-  useSheetFraming(name, () =>
-    fitPositions([
-      { lat: south, lon: west },
-      { lat: north, lon: east },
-    ]),
-  );
+  useSheetFraming(name, () => fitPositions([{ lat: south, lon: west }, { lat: north, lon: east }, ...ramps]));
   const pins = ramps.map(({ id, lat, lon }): OverlayShape => ({
     id,
     kind: "pin",

@@ -4,6 +4,12 @@ import { paintHillshade } from "../../../renderer/relief/rasters";
 import { DepthSurface } from "../../../renderer/relief/surface";
 import { encodeTile } from "./support";
 
+// The package's `exports` lists its ES module first, which Jest cannot load, and it creates a worker URL on load.
+jest.mock("maplibre-contour", () => {
+  URL.createObjectURL = () => "blob:unused";
+  return jest.requireActual("../../../node_modules/maplibre-contour/dist/index.cjs");
+});
+
 /** Only tile 13/0/0 is stored. */
 function createSurface(getDepthM: (x: number, y: number) => number): DepthSurface {
   const content = encodeTile(getDepthM);
