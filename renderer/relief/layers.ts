@@ -36,7 +36,7 @@ function createFillLayers(appearance: ChartAppearance): LayerSpecification[] {
       type: "color-relief",
       source: SOURCE_IDS.depth,
       layout: isColored,
-      paint: { "color-relief-color": layers.shading ? createShadingRamp(appearance) : createReliefRamp(theme) },
+      paint: { "color-relief-color": layers.shading ? createShadingRamp(appearance) : createReliefRamp(appearance) },
     },
     // The chart, not the interpolation, decides which water is unsafe.
     {

@@ -1,7 +1,6 @@
 /** The `color-relief-color` expressions. Their input, `elevation`, is the depth in metres. */
 import type { ChartAppearance } from "@/chart/messages";
-import { getShadingColors, listSafeBands, RELIEF_COLORS, RELIEF_DEPTHS_M, type ShadingBand } from "@/layers/shading";
-import type { ThemeName } from "@/ui/palette";
+import { getShadingColors, listReliefBands, listSafeBands, type ShadingBand } from "@/layers/shading";
 import type { ExpressionSpecification } from "maplibre-gl";
 
 type Stop = readonly [depthM: number, color: string];
@@ -30,12 +29,9 @@ function createSteps(bands: readonly ShadingBand[]): ExpressionSpecification {
   );
 }
 
-export function createReliefRamp(theme: ThemeName): ExpressionSpecification {
-  const colors = RELIEF_COLORS[theme];
-  return createRamp([
-    [MIN_DEPTH_M, colors[0]!],
-    ...RELIEF_DEPTHS_M.map((depthM, index): Stop => [depthM, colors[index]!]),
-  ]);
+export function createReliefRamp(appearance: ChartAppearance): ExpressionSpecification {
+  const stops = listReliefBands(appearance).map(({ fromM, color }): Stop => [fromM, color]);
+  return createRamp([[MIN_DEPTH_M, stops[0]![1]], ...stops]);
 }
 
 export function createShadingRamp(appearance: ChartAppearance): ExpressionSpecification {

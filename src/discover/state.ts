@@ -1,12 +1,15 @@
-import { proxy } from "valtio";
+import { proxy, ref } from "valtio";
 
-import type { KindFilterName } from "@/discover/filters";
+import type { KindFilterName, Structure } from "@/discover/filters";
 
-/** The filters outlive the sheet, which unmounts while a spot's detail is open. */
-export const discoverState = proxy<{ kindFilter: KindFilterName; depthFilterIndex: number }>({
-  kindFilter: "all",
-  depthFilterIndex: 0,
-});
+type State = { kindFilter: KindFilterName; depthFilterIndex: number; lastReply: readonly Structure[] };
+
+/** This outlives the sheet, which unmounts while a spot's detail is open. */
+export const discoverState = proxy<State>({ kindFilter: "all", depthFilterIndex: 0, lastReply: ref([]) });
+
+export function recordReply(structures: readonly Structure[]): void {
+  discoverState.lastReply = ref(structures);
+}
 
 export function setKindFilter(kindFilter: KindFilterName): void {
   discoverState.kindFilter = kindFilter;

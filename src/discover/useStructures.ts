@@ -1,8 +1,8 @@
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { useWindowDimensions } from "react-native";
 import { useSnapshot } from "valtio";
 
-import { apiClient, type Schemas } from "@/api/client";
+import { apiClient } from "@/api/client";
 import { useNetwork } from "@/api/networkState";
 import { useRequest } from "@/api/useRequest";
 import { useSettledViewport } from "@/chart/camera";
@@ -13,7 +13,7 @@ import {
   type Structure,
   type StructureQuery,
 } from "@/discover/filters";
-import { discoverState } from "@/discover/state";
+import { discoverState, recordReply } from "@/discover/state";
 import { getVisibleBounds } from "@/discover/visibleBounds";
 import { useRegionStructures } from "@/offline/regionData";
 import { useSettings } from "@/settings/state";
@@ -23,6 +23,8 @@ const MAX_RESULT_COUNT = 12;
 const DEBOUNCE_MS = 200;
 /** The status bar and the controls at the top of the chart. */
 const COVERED_TOP_PT = 70;
+/** Keeps a whole pin in view. */
+const MARGIN_PT = 18;
 
 export type StructureResult = {
   /** With `offline` and `failed`, `structures` come from downloaded regions. */
@@ -36,8 +38,9 @@ async function fetchStructures(
   signal: AbortSignal,
 ): Promise<Structure[]> {
   const params = { ...filters, bbox: bounds.join(","), kinds: kinds.join(",") || undefined };
-  return (await apiClient.get<{ structures: Schemas["Structure"][] }>("/structures", { params, signal })).data
-    .structures;
+  const { data } = await apiClient.get<{ structures: Structure[] }>("/structures", { params, signal });
+  recordReply(data.structures);
+  return data.structures;
 }
 
 function useStructureQuery(): StructureQuery | null {
@@ -51,8 +54,9 @@ function useStructureQuery(): StructureQuery | null {
     const { minDepthM, maxDepthM } = listDepthFilters(depthUnit)[depthFilterIndex] ?? {};
     const bounds = getVisibleBounds(viewport, {
       top: COVERED_TOP_PT / height,
-      bottom: bottom / height,
-      left: left / width,
+      right: MARGIN_PT / width,
+      bottom: (bottom + MARGIN_PT) / height,
+      left: (left + MARGIN_PT) / width,
     });
     return { bounds, kinds: KIND_FILTERS[kindFilter].kinds, minDepthM, maxDepthM, limit: MAX_RESULT_COUNT };
   }, [viewport, width, height, bottom, left, kindFilter, depthFilterIndex, depthUnit]);
@@ -68,8 +72,7 @@ export function useStructures(): StructureResult {
     (signal) => fetchStructures(query!, signal),
     DEBOUNCE_MS,
   );
-  const [lastReply, setLastReply] = useState<readonly Structure[]>([]);
-  if (request.status === "success" && request.data !== lastReply) setLastReply(request.data);
+  const { lastReply } = useSnapshot(discoverState);
 
   // Until the reply arrives, the list shows what is already known for the view, so that it does not flicker.
   const isLoading = isOnline && request.status !== "failure";

@@ -1,8 +1,8 @@
 import type { Viewport } from "@/chart/messages";
 import { type Bounds, wrapLongitude } from "@/geo/position";
 
-/** The shares of the window that a sheet or the status bar covers, each from 0 to 1. */
-export type CoveredShares = { top: number; bottom: number; left: number };
+/** The shares of the window that a sheet or a margin covers, each from 0 to 1. */
+export type CoveredShares = { top: number; right: number; bottom: number; left: number };
 
 const MAX_NORTH_UP_BEARING_DEG = 10;
 
@@ -19,7 +19,7 @@ export function getVisibleBounds(
   return [
     wrapLongitude(west + widthDeg * covered.left),
     Math.min(south + heightDeg * covered.bottom, visibleNorth),
-    east,
+    wrapLongitude(east - widthDeg * covered.right),
     visibleNorth,
   ];
 }

@@ -80,9 +80,14 @@ export function listSafeBands(settings: ShadingSettings): ShadingBand[] {
     .map((band, index) => (index === 0 ? { ...band, fromM: settings.safetyM } : band));
 }
 
-/** The relief's colour at each depth; it blends between them. */
-export const RELIEF_DEPTHS_M = [0, 3, 7, 12, 20, 35, 120, 1000];
-export const RELIEF_COLORS: Record<ThemeName, readonly string[]> = {
+const RELIEF_DEPTHS = { m: [0, 3, 7, 12, 20, 35, 120, 1000], ft: [0, 10, 25, 40, 65, 120, 400, 3000] };
+const RELIEF_COLORS: Record<ThemeName, readonly string[]> = {
   day: ["#A8DECD", "#68C8D0", "#3AA5CD", "#2A7CBE", "#21549C", "#1F4384", "#1A3470", "#141F4D"],
   night: ["#3A1D0D", "#2E160B", "#24110A", "#1C0D08", "#150A07", "#100806", "#0B0605", "#070403"],
 };
+
+/** Returns the relief's colours from shallow to deep, each with the depth at which it is pure. */
+export function listReliefBands({ theme, depthUnit }: Pick<ShadingSettings, "theme" | "depthUnit">): ShadingBand[] {
+  const unitM = METERS_PER_DEPTH_UNIT[depthUnit];
+  return RELIEF_COLORS[theme].map((color, index) => ({ color, fromM: RELIEF_DEPTHS[depthUnit][index]! * unitM }));
+}

@@ -83,13 +83,13 @@ describe("selectStructures", () => {
 describe("getVisibleBounds", () => {
   it("leaves out what the sheet covers", () => {
     expect(
-      getVisibleBounds({ bounds: [-71, 42, -70, 44], bearingDeg: 0 }, { top: 0.25, bottom: 0.5, left: 0 }),
+      getVisibleBounds({ bounds: [-71, 42, -70, 44], bearingDeg: 0 }, { top: 0.25, right: 0, bottom: 0.5, left: 0 }),
     ).toEqual([-71, 43, -70, 43.5]);
   });
 
   it("leaves out a side panel across longitude 180", () => {
-    expect(getVisibleBounds({ bounds: [179, 50, -177, 52], bearingDeg: 0 }, { top: 0, bottom: 0, left: 0.5 })).toEqual([
-      -179, 50, -177, 52,
-    ]);
+    expect(
+      getVisibleBounds({ bounds: [179, 50, -177, 52], bearingDeg: 0 }, { top: 0, right: 0.25, bottom: 0, left: 0.5 }),
+    ).toEqual([-179, 50, -178, 52]);
   });
 });

@@ -48,7 +48,7 @@ test("offline outside a region, Discover says so and recovers with the connectio
 test("Explore waters leads to a bay's spots and ramps", async ({ phone, page }) => {
   await openDiscover(phone);
 
-  await phone.press(/^Explore waters/);
+  await phone.press("Explore waters");
   await phone.press(/^Sample Bay/);
 
   await expect(page.getByText("Sample Schooner", { exact: true })).toBeVisible();

@@ -38,7 +38,7 @@ test("discover", async ({ phone, page }) => {
   await firstSpot.tap();
   await capture(phone, "discover-spot");
   await phone.press("Close");
-  await phone.press(/^Explore waters/);
+  await phone.press("Explore waters");
   await expect(page.getByText(/ spots · /).first()).toBeVisible();
   await capture(phone, "discover-waters");
   await page

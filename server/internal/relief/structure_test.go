@@ -65,6 +65,10 @@ func TestDredgedEdgeIsNotStructure(t *testing.T) {
 	assert.Empty(t, findStructures(t, getStepDepthM, channel))
 }
 
+func TestEdgeOfAnAnchorageIsNotStructure(t *testing.T) {
+	assert.Empty(t, findStructures(t, getStepDepthM, enc.Feature{Class: "ACHARE", Geometry: newStrip(20, seabedRadiusM)}))
+}
+
 func TestCellBorderIsNotStructure(t *testing.T) {
 	west := newCell(-seabedRadiusM, 0, func(_, _ float64) float64 { return 4 })
 

@@ -9,6 +9,7 @@ import (
 	"github.com/paulmach/orb/planar"
 	"github.com/paulmach/orb/project"
 
+	"leadline/server/internal/chart/overlay"
 	"leadline/server/internal/enc"
 )
 
@@ -22,7 +23,7 @@ type Landmarks struct {
 	Bottoms []Landmark
 	// Places name the structure near them.
 	Places []Landmark
-	// Channels are maintained for ships; their edges are not natural structure.
+	// Channels are fairways and the outlines of anchorages, which are often dredged without being charted as such.
 	Channels []Landmark
 }
 
@@ -74,6 +75,9 @@ func ReadLandmarks(features []enc.Feature) *Landmarks {
 			if landmark.Name = bottomsByNature[feature.Attributes.GetCode("NATSUR")]; landmark.Name != "" {
 				landmarks.Bottoms = append(landmarks.Bottoms, landmark)
 			}
+		case "ACHARE":
+			landmark.Geometry = overlay.GetPaths(feature.Geometry)
+			landmarks.Channels = append(landmarks.Channels, landmark)
 		case "FAIRWY":
 			landmarks.Channels = append(landmarks.Channels, landmark)
 		}

@@ -55,13 +55,14 @@ func (s Structure) getDepthRangeM() (minM, maxM float64) {
 
 var kindWeights = map[Kind]float64{Ledge: 1.2, Shoal: 1.1, Hump: 1, Hole: 0.9, DropOff: 0.7, Wreck: 1.5, Reef: 2}
 
-// computeScore favours a large change of depth, a charted name and a rocky bottom, and demotes what dries.
+// computeScore favours a large change of depth, a charted name and a rocky bottom, and demotes what dries or is awash.
 func computeScore(s Structure) float64 {
 	const (
 		// assumedReliefM stands for the height of a wreck or reef, which the chart seldom gives.
 		assumedReliefM = 4
 		maxReliefM     = 8
 		fishableDepthM = 3
+		awashDepthM    = 0.5
 	)
 	minM, maxM := s.getDepthRangeM()
 	reliefM := min(maxM-minM, maxReliefM)
@@ -79,7 +80,7 @@ func computeScore(s Structure) float64 {
 		// A wreck of unknown depth is seldom well located.
 		score *= 0.85
 	}
-	if minM <= 0 {
+	if minM < awashDepthM {
 		score *= 0.6
 	}
 	// The last term orders structure whose relief exceeds maxReliefM.

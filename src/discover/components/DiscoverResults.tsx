@@ -8,7 +8,7 @@ import { WatersSheet } from "@/discover/components/WatersSheet";
 import { clearFilters } from "@/discover/state";
 import { type StructureResult, useStructures } from "@/discover/useStructures";
 import { RowGroup } from "@/ui/Card";
-import { EmptyState, LoadingState } from "@/ui/EmptyState";
+import { LoadingState } from "@/ui/EmptyState";
 import { Notice } from "@/ui/Notice";
 import { Row } from "@/ui/Row";
 import { pushSheet } from "@/ui/sheets";
@@ -38,7 +38,7 @@ function NoResults({ status, retry, isFiltered }: StructureResult & { isFiltered
       );
     case "complete":
       return (
-        <EmptyState
+        <Notice
           icon={Telescope}
           title={isFiltered ? "Nothing in view matches" : "No charted structure in view"}
           action={clearAction ?? { label: "Zoom out", onPress: () => zoomBy(-1) }}

@@ -1,18 +1,20 @@
+import MapIcon from "lucide-react-native/icons/map";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSnapshot } from "valtio";
 
 import { getChartCenter, moveCamera, useSheetFraming } from "@/chart/camera";
+import { useChartSummary } from "@/chart/summary";
 import { DiscoverResults } from "@/discover/components/DiscoverResults";
+import { WatersSheet } from "@/discover/components/WatersSheet";
 import { KIND_FILTERS, type KindFilterName, listDepthFilters } from "@/discover/filters";
 import { discoverState, setDepthFilter, setKindFilter } from "@/discover/state";
-import { useChartSummary } from "@/chart/summary";
 import { useSettings } from "@/settings/state";
 import { Chips } from "@/ui/Choice";
 import { IconButton } from "@/ui/IconButton";
 import { Sheet } from "@/ui/Sheet";
-import { useTopSheet } from "@/ui/sheets";
+import { pushSheet, useTopSheet } from "@/ui/sheets";
 import { GUTTER } from "@/ui/theme";
 
 const KIND_OPTIONS = (Object.keys(KIND_FILTERS) as KindFilterName[]).map((value) => ({
@@ -49,16 +51,25 @@ export function DiscoverSheet() {
   return (
     <Sheet
       title="Discover"
-      subtitle={isSample ? "Structure here · Sample data" : "Structure in this area"}
+      subtitle={isSample ? "Sample data" : "Structure in this area"}
       size="half"
       headerAction={
-        <IconButton
-          icon={SlidersHorizontal}
-          label={isDepthFilterOpen ? "Remove the depth filter" : "Filter by depth"}
-          color={isDepthFilterOpen ? "onAccent" : "text"}
-          background={isDepthFilterOpen ? "accent" : "separator"}
-          onPress={toggleDepthFilter}
-        />
+        <>
+          <IconButton
+            icon={MapIcon}
+            label="Explore waters"
+            color="text"
+            background="separator"
+            onPress={() => pushSheet(<WatersSheet />)}
+          />
+          <IconButton
+            icon={SlidersHorizontal}
+            label={isDepthFilterOpen ? "Remove the depth filter" : "Filter by depth"}
+            color={isDepthFilterOpen ? "onAccent" : "text"}
+            background={isDepthFilterOpen ? "accent" : "separator"}
+            onPress={toggleDepthFilter}
+          />
+        </>
       }
       header={
         <View>

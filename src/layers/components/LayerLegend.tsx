@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { type DepthUnit, formatLength, METERS_PER_DEPTH_UNIT } from "@/geo/units";
-import { getShadingColors, listSafeBands, RELIEF_COLORS, RELIEF_DEPTHS_M, type ShadingBand } from "@/layers/shading";
+import { getShadingColors, listReliefBands, listSafeBands, type ShadingBand } from "@/layers/shading";
 import { useHasPremium } from "@/premium/entitlement";
 import { useSettings } from "@/settings/state";
 import { Text } from "@/ui/Text";
@@ -38,9 +38,7 @@ export function LayerLegend() {
     ...(shallowM < safetyM ? [{ fromM: shallowM, color: caution }] : []),
     ...listSafeBands({ theme, palette, depthUnit, safetyM }),
   ].slice(0, MAX_BAND_COUNT);
-  const reliefBands = RELIEF_COLORS[theme]
-    .slice(0, RELIEF_BAND_COUNT)
-    .map((color, index) => ({ color, fromM: RELIEF_DEPTHS_M[index] ?? 0 }));
+  const reliefBands = listReliefBands({ theme, depthUnit }).slice(0, RELIEF_BAND_COUNT);
   return (
     <View style={[styles.container, { backgroundColor: `${colors.card}D0` }]}>
       <Text variant="caption" color="text" maxFontSizeMultiplier={1.2}>
