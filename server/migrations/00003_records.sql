@@ -21,3 +21,4 @@ CREATE TABLE records (
     PRIMARY KEY (id, kind, user_id)
 );
 CREATE INDEX records_user_id_revision ON records (user_id, revision);
+CREATE INDEX records_conflict_copies ON records (content_hash, user_id) WHERE is_conflict_copy;

@@ -1,6 +1,7 @@
 package main
 
 import (
+	"bytes"
 	"cmp"
 	"context"
 	"maps"
@@ -26,8 +27,16 @@ func (m *memoryStore) Update(_ context.Context, userID uuid.UUID, _ []record.Key
 		m.records[userID] = map[record.Key]record.Record{}
 	}
 	records := m.records[userID]
-	loadContent := func(key record.Key) ([]byte, error) { return records[key].Content, nil }
-	changes, err := computeChanges(record.Snapshot{Head: m.heads[userID], Records: records, LoadContent: loadContent})
+	changes, err := computeChanges(record.Snapshot{
+		Head:        m.heads[userID],
+		Records:     records,
+		LoadContent: func(key record.Key) ([]byte, error) { return records[key].Content, nil },
+		HasConflictCopy: func(contentHash []byte) (bool, error) {
+			return slices.ContainsFunc(slices.Collect(maps.Values(records)), func(stored record.Record) bool {
+				return stored.IsConflictCopy && bytes.Equal(stored.ContentHash, contentHash)
+			}), nil
+		},
+	})
 	if err != nil {
 		return err
 	}

@@ -145,6 +145,25 @@ func TestConflictContract(t *testing.T) {
 
 		f.phoneA.RequireNames(t, "Same")
 	})
+	runCase("sees no conflict in different creation times", func(t *testing.T, f fixture) {
+		fromPlotter := newWaypoint("From the plotter")
+
+		f.phoneA.SaveItem(t, fromPlotter.WithField("createdAt", "2027-06-05T08:00:00.000Z"))
+		f.phoneB.SaveItem(t, fromPlotter.WithField("createdAt", "2027-06-05T09:00:00.000Z"))
+
+		f.phoneA.RequireNames(t, "From the plotter")
+	})
+	runCase("keeps one copy when a plotter exchange resolves the same conflict, before or after", func(t *testing.T, f fixture) {
+		base, copyFromExchange := f.phoneA.SaveItem(t, newWaypoint("Base")), newWaypoint("Early (conflict)")
+		copyFromExchange.IsConflictCopy = true
+		f.phoneA.PushItems(t, base.Rename("Late", time.Hour), copyFromExchange)
+
+		copyFromExchange.ID = uuid.NewString()
+		results := f.phoneB.PushItems(t, base.Rename("Early", time.Minute), copyFromExchange).Results
+
+		require.True(t, results[1].Current.Deleted)
+		f.phoneA.RequireNames(t, "Late", "Early (conflict)")
+	})
 	runCase("keeps an edit that loses to a delete, in either order", func(t *testing.T, f fixture) {
 		first, second := f.phoneA.SaveItem(t, newWaypoint("First")), f.phoneA.SaveItem(t, newWaypoint("Second"))
 

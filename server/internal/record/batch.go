@@ -2,6 +2,7 @@ package record
 
 import (
 	"bytes"
+	"slices"
 
 	"leadline/server/internal/apperror"
 )
@@ -65,6 +66,9 @@ func (b *batch) applyVersion(incoming Record) (result Result, err error) {
 	if b.exceedsQuota(stored, incoming, outcome) {
 		return newRejection(apperror.New(apperror.TooLarge, "quota_exceeded", "account would store more than %d bytes", b.quotaBytes)), nil
 	}
+	if !exists && incoming.IsConflictCopy {
+		return b.applyNewConflictCopy(incoming)
+	}
 	if needsStoredContent := outcome.isLoserKept || !outcome.doesIncomingWin; needsStoredContent && !stored.IsDeleted() {
 		if b.loadedBytes >= maxLoadedBytes {
 			return newRejection(apperror.New(apperror.TooLarge, "deferred", "push has too many large conflicts; send this item again")), nil
@@ -108,9 +112,39 @@ func (b *batch) rememberVersion(stored, incoming Record) {
 	}
 }
 
+// applyNewConflictCopy stores a copy that a phone made in an exchange with a plotter.
+// The cloud or another phone may have resolved the same conflict; the second copy then becomes a tombstone.
+func (b *batch) applyNewConflictCopy(incoming Record) (Result, error) {
+	incoming.VersionDigests = computeDigest(incoming)
+	isDuplicate, err := b.hasEqualConflictCopy(incoming)
+	if err != nil {
+		return Result{}, err
+	}
+	if !isDuplicate {
+		return Result{Status: Accepted, Revision: b.writeRecord(incoming)}, nil
+	}
+	tombstone := Record{Key: incoming.Key, UpdatedAt: incoming.UpdatedAt, VersionDigests: incoming.VersionDigests}
+	tombstone.Revision = b.writeRecord(tombstone)
+	return Result{Status: Superseded, Current: new(tombstone.toItem())}, nil
+}
+
+func (b *batch) hasEqualConflictCopy(candidate Record) (bool, error) {
+	isEqualCopy := func(written Record) bool {
+		return written.IsConflictCopy && bytes.Equal(written.ContentHash, candidate.ContentHash)
+	}
+	if slices.ContainsFunc(b.changes.Upserts, isEqualCopy) {
+		return true, nil
+	}
+	return b.snapshot.HasConflictCopy(candidate.ContentHash)
+}
+
+// writeConflictCopy returns an empty id when an equal copy exists already.
 func (b *batch) writeConflictCopy(loser Record) (id string, err error) {
 	conflictCopy, err := createConflictCopy(loser)
 	if err != nil {
+		return "", err
+	}
+	if isDuplicate, err := b.hasEqualConflictCopy(conflictCopy); isDuplicate || err != nil {
 		return "", err
 	}
 	b.writeRecord(conflictCopy)

@@ -1,6 +1,7 @@
 package record
 
 import (
+	"bytes"
 	"crypto/sha256"
 	"encoding/json"
 	"errors"
@@ -86,7 +87,9 @@ func parseTime(text string) (time.Time, bool) {
 // setContent encodes content with sorted keys, so that the hash does not depend on a client's key order.
 func (r *Record) setContent(content fields) error {
 	encoded, err := json.Marshal(content)
-	hash := sha256.Sum256(encoded)
+	// Two phones that receive one item from a plotter give it different creation times, which is no conflict.
+	createdAtMember := append([]byte(`"createdAt":`), content["createdAt"]...)
+	hash := sha256.Sum256(bytes.Replace(encoded, createdAtMember, nil, 1))
 	r.Content, r.ContentHash, r.ContentSize = encoded, hash[:], len(encoded)
 	return err
 }

@@ -107,6 +107,10 @@ func lockSnapshot(tx *gorm.DB, userID uuid.UUID, keys []Key) (Snapshot, error) {
 		err = tx.Raw("SELECT content FROM records WHERE user_id = $1 AND kind = $2 AND id = $3", userID, string(key.Kind), key.ID).Row().Scan(&content)
 		return content, err
 	}
+	snapshot.HasConflictCopy = func(contentHash []byte) (exists bool, err error) {
+		err = tx.Raw("SELECT EXISTS (SELECT FROM records WHERE is_conflict_copy AND content_hash = $1 AND user_id = $2)", contentHash, userID).Row().Scan(&exists)
+		return exists, err
+	}
 	return snapshot, err
 }
 

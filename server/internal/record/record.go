@@ -59,6 +59,8 @@ type Snapshot struct {
 	// Records holds those requested records that exist. Their Content may be missing.
 	Records     map[Key]Record
 	LoadContent func(Key) ([]byte, error)
+	// HasConflictCopy reports whether a conflict copy with contentHash exists.
+	HasConflictCopy func(contentHash []byte) (bool, error)
 }
 
 // Changes is what a push writes.
