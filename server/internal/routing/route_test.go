@@ -197,3 +197,11 @@ func TestPointHazardKeepsItsClearanceAcrossACellBorder(t *testing.T) {
 
 	require.Len(t, report.UnsafeStretches, 1)
 }
+
+func TestRouteTurnsToKeepOffARockThatItWouldClear(t *testing.T) {
+	rock := orb.Point{0, 25}
+
+	_, line := newFixture(t, newBay(boston).Add("UWTROC", nil, rock)).findRoute(defaultLimits, west, east)
+
+	require.Greater(t, measureClearanceM(t, line, rock), 10.0+20)
+}

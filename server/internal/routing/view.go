@@ -13,6 +13,9 @@ const (
 	// maxTileLoadCount bounds the time of a request, and maxGraphBytes the memory that it keeps from eviction.
 	maxTileLoadCount = 60_000
 	maxGraphBytes    = 192 << 20
+	// legPenaltyWeight makes the stand-off count for more in shaping a leg than in choosing a passage,
+	// where it would send a boat on a long detour around a narrow channel.
+	legPenaltyWeight = 2.5
 	// minTraceLength, half a millimetre in pixels, gives a line between equal points a direction.
 	minTraceLength = 1e-4
 )
@@ -101,7 +104,7 @@ func (v *view) measureLine(from, to vector.Point, maxCost float64) float64 {
 		corner := vector.Point{X: float64(step.X * raster.BlockSize), Y: float64(step.Y * raster.BlockSize)}
 		block := v.getGraph(vector.GetTileID(corner)).GetBlock(step.X&(blocksPerTile-1), step.Y&(blocksPerTile-1))
 		if !block.IsOpen() {
-			cost += block.MeasurePenalty(from.Sub(corner).Interpolate(to.Sub(corner), step.Start), from.Sub(corner).Interpolate(to.Sub(corner), step.End))
+			cost += legPenaltyWeight * block.MeasurePenalty(from.Interpolate(to, step.Start).Sub(corner), from.Interpolate(to, step.End).Sub(corner))
 		}
 	}
 	if cost > maxCost {
