@@ -82,5 +82,5 @@ export function zoomBy(delta: number): void {
 export function useSheetFraming(subjectKey: unknown, frameSubject: () => void): void {
   const { bottom, left } = useSnapshot(sheetState).coveredPt;
   const frameLatest = useEffectEvent(frameSubject);
-  useEffect(() => frameLatest(), [subjectKey, bottom, left]);
+  useEffect(() => void frameLatest(), [subjectKey, bottom, left]);
 }
