@@ -9,7 +9,7 @@ import {
   Mountain,
   Sailboat,
   Ship,
-  ShoppingBag,
+  Store,
   Sprout,
   Star,
   TriangleAlert,
@@ -40,7 +40,7 @@ const POI_ICONS: Record<string, IconNode> = {
   marina: Sailboat,
   harbour: Anchor,
   beach: Umbrella,
-  shop: ShoppingBag,
+  shop: Store,
   other: Info,
 };
 

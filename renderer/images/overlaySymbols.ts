@@ -10,7 +10,7 @@ export type OverlaySymbol = { color: ShapeColor } & (
   | { kind: "pin"; size: keyof typeof PIN_RADII_PT; icon?: string; text?: string }
   | { kind: "dot"; isHollow: boolean }
   | { kind: "boat" | "vessel"; hasHeading: boolean }
-  | { kind: "arrow" | "pill" | "cluster" }
+  | { kind: "arrow" | "ring" | "pill" | "cluster" }
 );
 
 const RIM_PT = 2;
@@ -46,6 +46,11 @@ export function createOverlayDrawing(symbol: OverlaySymbol, theme: ThemeName): D
           ? drawWithRim(context, getEllipsePath(4), card, color)
           : drawWithRim(context, getEllipsePath(6)),
       );
+    case "ring":
+      return createSquare(14, (context) => {
+        drawPath(context, getEllipsePath(16), { fill: `${color}1F`, stroke: card, widthPt: 5 });
+        drawPath(context, getEllipsePath(16), { stroke: color, widthPt: 2.5 });
+      });
     case "boat":
       return createSquare(16, (context) => {
         drawPath(context, getEllipsePath(20), { fill: `${color}26` });

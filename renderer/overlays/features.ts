@@ -36,7 +36,8 @@ function getSymbol(shape: PointShape): OverlaySymbol {
     case "label":
       return { kind: "pill", color };
     case "arrow":
-      return { kind: "arrow", color };
+    case "ring":
+      return { kind: shape.kind, color };
     default:
       return { kind: shape.kind, color, hasHeading: shape.headingDeg !== undefined };
   }

@@ -7,6 +7,8 @@ export type OverlaySourceIds = { points: string; paths: string };
 
 const LABEL_SIZE_PT = 12;
 const OPACITY: ExpressionSpecification = ["coalesce", ["get", "opacity"], 1];
+/** Symbols that displace nothing on the chart: those that move, and those that point at a chart object. */
+const IS_POINTER: ExpressionSpecification = ["in", ["get", "kind"], ["literal", ["boat", "vessel", "arrow", "dot", "ring"]]];
 const CLUSTER_SYMBOL = JSON.stringify({ kind: "cluster", color: "accent" });
 
 function createPathLayers(source: string, theme: ThemeName): LayerSpecification[] {
@@ -23,7 +25,7 @@ function createPathLayers(source: string, theme: ThemeName): LayerSpecification[
       type: "fill",
       source,
       filter: ["!=", ["get", "kind"], "line"],
-      paint: { "fill-color": color, "fill-opacity": 0.1 },
+      paint: { "fill-color": color, "fill-opacity": 0.08 },
     },
     {
       id: `${source}/casing`,
@@ -76,13 +78,13 @@ function createPointLayers(source: string, theme: ThemeName): SymbolLayerSpecifi
       paint: { "text-color": palette.text },
     },
     {
-      id: `${source}/arrows`,
+      id: `${source}/pointers`,
       type: "symbol",
       source,
-      filter: ["has", "headingDeg"],
+      filter: IS_POINTER,
       layout: {
         "icon-image": image,
-        "icon-rotate": ["get", "headingDeg"],
+        "icon-rotate": ["coalesce", ["get", "headingDeg"], 0],
         "icon-rotation-alignment": "map",
         "icon-allow-overlap": true,
         "icon-ignore-placement": true,
@@ -93,7 +95,7 @@ function createPointLayers(source: string, theme: ThemeName): SymbolLayerSpecifi
       id: `${source}/markers`,
       type: "symbol",
       source,
-      filter: ["all", ["has", "symbol"], ["!=", ["get", "kind"], "label"], ["!", ["has", "headingDeg"]]],
+      filter: ["==", ["get", "kind"], "pin"],
       // The negative padding leaves the image's shadow margin out of collisions.
       layout: { "icon-image": image, "icon-allow-overlap": true, "icon-padding": -4 },
       paint: { "icon-opacity": OPACITY },

@@ -42,12 +42,12 @@ export function createOverviewLayers({ theme }: ChartAppearance): LayerSpecifica
       paint: { "fill-color": color, "fill-antialias": false },
     },
     {
-      id: "uncharted",
-      type: "background",
+      ...bindLayer("uncharted", "overview_areas"),
+      type: "fill",
       minzoom: 7,
       paint: {
-        "background-pattern": getChartImageId(theme, "hatch"),
-        "background-opacity": interpolateByZoom(7, 0, 8, 1),
+        "fill-pattern": getChartImageId(theme, "hatch"),
+        "fill-opacity": interpolateByZoom(7, 0, 8, 1),
       },
     },
     { ...bindLayer("overview_land", "overview_areas"), type: "fill", filter: isLand, paint: { "fill-color": color } },

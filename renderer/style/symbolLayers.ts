@@ -159,6 +159,8 @@ export function createAnnotationLayers(appearance: ChartAppearance): LayerSpecif
       minzoom: 13,
       layout: {
         ...BESIDE_SYMBOL,
+        // The flare is at the lower right.
+        "text-variable-anchor": ["right", "bottom", "bottom-left", "top-right"],
         "text-field": ["step", ["zoom"], aidNumber, 14, ["concat", aidNumber, aidLight]],
         "text-font": FONTS.medium,
         "text-size": 10.5,

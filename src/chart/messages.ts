@@ -43,6 +43,8 @@ export type OverlayShape = ShapeBase &
       }
     /** A small handle, such as a vertex of a route. */
     | { kind: "dot"; position: Position; isHollow?: boolean; isDraggable?: boolean }
+    /** A highlight around a selected chart object, which stays visible inside it. */
+    | { kind: "ring"; position: Position }
     /** Text on a pill, such as a leg length. */
     | { kind: "label"; position: Position; text: string }
     /** A symbol that turns with the chart. Without `headingDeg` a boat or vessel is a dot. */

@@ -1,20 +1,9 @@
 import { createFact, createHeading, type Description, getText, type Properties } from "@/chartObjects/description";
 import type { WaypointIconName } from "@/records/types";
+import type { Place } from "@/search/placeCache";
+import { PLACE_KINDS } from "@/search/placeKinds";
 
-const OTHER = { category: "Point of interest", icon: "pin" } as const;
-const KINDS: Record<string, { category: string; icon: WaypointIconName }> = {
-  ramp: { category: "Boat ramp", icon: "ramp" },
-  fuel: { category: "Fuel dock", icon: "fuel" },
-  marina: { category: "Marina", icon: "anchor" },
-  harbour: { category: "Harbour", icon: "anchor" },
-  beach: { category: "Beach", icon: "pin" },
-  water: { category: "Water", icon: "fish" },
-  island: { category: "Island", icon: "pin" },
-  land: { category: "Place on land", icon: "pin" },
-  town: { category: "Town", icon: "pin" },
-  port: { category: "Port", icon: "anchor" },
-  shop: { category: "Shop", icon: "pin" },
-};
+const WAYPOINT_ICONS: Partial<Record<Place["kind"], WaypointIconName>> = { ramp: "ramp", fuel: "fuel", marina: "anchor", harbour: "anchor", port: "anchor", water: "fish" };
 
 const DAY_NAMES: Record<string, string> = {
   Mo: "Mon",
@@ -44,15 +33,20 @@ function getPhoneUrl(phone: string): string | undefined {
   return number && `tel:${number.replace(/[^\d+]/g, "")}`;
 }
 
+function getKind(properties: Properties): Place["kind"] {
+  const kind = getText(properties, "kind") ?? "";
+  return kind in PLACE_KINDS ? (kind as Place["kind"]) : "other";
+}
+
 /** Describes a POI, or a place name from Search. */
 export function describePoi(properties: Properties): Description {
-  const { category, icon } = KINDS[getText(properties, "kind") ?? ""] ?? OTHER;
+  const kind = getKind(properties);
   const [phone, hours, website] = ["phone", "hours", "website"].map((name) => getText(properties, name));
   // Anyone can edit the source of this address, so no other scheme is opened.
   const websiteUrl = website && /^https?:\/\//i.test(website) ? website : undefined;
   return {
-    ...createHeading(properties, category),
-    waypointIcon: icon,
+    ...createHeading(properties, PLACE_KINDS[kind].label),
+    waypointIcon: WAYPOINT_ICONS[kind] ?? "pin",
     facts: [
       ...createFact("Hours", hours && formatHours(hours)),
       ...createFact("Phone", phone, phone && getPhoneUrl(phone)),

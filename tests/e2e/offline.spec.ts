@@ -1,5 +1,6 @@
-import { callApi, openSignedIn } from "@tests/support/accounts";
+import { callApi, openSignedIn, revokePhoneSessions } from "@tests/support/accounts";
 import { API_URL } from "@tests/support/addresses";
+import { armAnchorWatch, deliverFixes, offsetFromAnchorage } from "@tests/support/boat";
 import { expect, type Phone, test } from "@tests/support/phone";
 import { downloadSampleRegion, getSamplePosition, listDrawnLayers, openRegionPicker } from "@tests/support/regions";
 
@@ -83,6 +84,28 @@ test("field case 18: a region draws after the caches are cleared and the app res
   await phone.restart();
   await phone.showChartAt(getSamplePosition(1500, -300), 13);
   await expectChartDrawn(phone);
+});
+
+test("field case 19: an old region and the anchor watch outlast going offline and a 401", async ({ phone, page }) => {
+  const account = await openSignedIn(phone, "premium");
+  await downloadSampleRegion(phone);
+  await phone.setAirplaneMode(true);
+  await phone.advanceClock(91 * DAY_MS);
+  await armAnchorWatch(phone);
+  await phone.press("Close");
+  await phone.showChartAt(getSamplePosition(1500, -300), 13);
+  await expectChartDrawn(phone);
+
+  await revokePhoneSessions(account);
+  await phone.setAirplaneMode(false);
+  await phone.press(/^(Not now|Continue without|Later)/);
+  await cutOffServer(phone);
+  await page.goto("/");
+  await expect(page.getByText("Your offline chart “Home waters” is out of date")).toBeVisible();
+  await phone.waitForChart();
+  await expectChartDrawn(phone);
+  await deliverFixes(phone, [offsetFromAnchorage(40), offsetFromAnchorage(40)]);
+  await expect(page.getByRole("alertdialog", { name: "Anchor alarm" })).toBeVisible();
 });
 
 test("a download that a restart interrupts finishes without fetching a block twice", async ({ phone }) => {

@@ -36,6 +36,8 @@ test("offline regions", async ({ phone }) => {
   await expect(page.getByText(/Ready · Expires/)).toBeVisible();
   await capture(phone, "offline-ready");
   await phone.advanceClock(91 * DAY_MS);
+  await phone.press("Chart");
+  await phone.openMenuItem("Offline charts");
   await capture(phone, "offline-expired");
   await phone.advanceClock(365 * DAY_MS);
   await capture(phone, "offline-locked");
