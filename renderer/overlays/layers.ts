@@ -8,7 +8,11 @@ export type OverlaySourceIds = { points: string; paths: string };
 const LABEL_SIZE_PT = 12;
 const OPACITY: ExpressionSpecification = ["coalesce", ["get", "opacity"], 1];
 /** Symbols that displace nothing on the chart: those that move, and those that point at a chart object. */
-const IS_POINTER: ExpressionSpecification = ["in", ["get", "kind"], ["literal", ["boat", "vessel", "arrow", "dot", "ring"]]];
+const IS_POINTER: ExpressionSpecification = [
+  "in",
+  ["get", "kind"],
+  ["literal", ["boat", "vessel", "arrow", "dot", "ring"]],
+];
 const CLUSTER_SYMBOL = JSON.stringify({ kind: "cluster", color: "accent" });
 
 function createPathLayers(source: string, theme: ThemeName): LayerSpecification[] {

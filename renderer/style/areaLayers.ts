@@ -3,7 +3,7 @@ import type { ChartAppearance } from "@/chart/messages";
 import type { ExpressionSpecification, LayerSpecification } from "maplibre-gl";
 import { getChartImageId } from "../images/resolver";
 import { ANCHORS, createAnchorLayer } from "./anchors";
-import { CHART_COLORS } from "./chartColors";
+import { CHART_COLORS, type ChartColors } from "./chartColors";
 import { bindLayer, interpolateByZoom, IS_POINT, IS_POLYGON, matchKind } from "./expressions";
 
 /** Just below NOAA's 6, 18 and 30 ft contours and its 2, 5 and 10 m contours. */
@@ -12,11 +12,8 @@ const BAND_LIMITS_M = { shallowest: 1.7, shallow: 4.9, deep: 9 };
 const LEAST_DEPTH_M: ExpressionSpecification = ["coalesce", ["get", "minM"], 0];
 const ROUND_LINE = { "line-join": "round", "line-cap": "round" } as const;
 
-/** Zoomed out, the overview is a world map. Zoomed in, it turns grey and hatched, since it is no chart. */
-export function createOverviewLayers({ theme }: ChartAppearance): LayerSpecification[] {
-  const colors = CHART_COLORS[theme];
-  const isLand = matchKind("land");
-  const waterColor: ExpressionSpecification = [
+function getOceanColor(colors: ChartColors): ExpressionSpecification {
+  return [
     "step",
     LEAST_DEPTH_M,
     colors.waterShallow,
@@ -27,7 +24,13 @@ export function createOverviewLayers({ theme }: ChartAppearance): LayerSpecifica
     3000,
     colors.oceanFloor,
   ];
-  const color = interpolateByZoom(6, ["case", isLand, colors.land, waterColor], 8, [
+}
+
+/** Zoomed out, the overview is a world map. Zoomed in, it turns grey and hatched, since it is no chart. */
+export function createOverviewLayers({ theme }: ChartAppearance): LayerSpecification[] {
+  const colors = CHART_COLORS[theme];
+  const isLand = matchKind("land");
+  const color = interpolateByZoom(6, ["case", isLand, colors.land, getOceanColor(colors)], 8, [
     "case",
     isLand,
     colors.unchartedLand,
@@ -51,6 +54,12 @@ export function createOverviewLayers({ theme }: ChartAppearance): LayerSpecifica
       },
     },
     { ...bindLayer("overview_land", "overview_areas"), type: "fill", filter: isLand, paint: { "fill-color": color } },
+    {
+      ...bindLayer("overview_coastline", "overview_areas"),
+      type: "line",
+      filter: isLand,
+      paint: { "line-color": colors.coastline, "line-width": 0.6, "line-opacity": 0.7 },
+    },
   ];
 }
 
@@ -80,7 +89,15 @@ export function createWaterLayers({ theme, safetyM, layers }: ChartAppearance): 
   return [
     // Antialiasing would show the borders between tiles and between cells.
     { ...bindLayer("coverage"), type: "fill", paint: { "fill-color": colors.waterShallow, "fill-antialias": false } },
-    { ...bindLayer("depth_areas"), type: "fill", paint: { "fill-color": bandColor, "fill-antialias": false } },
+    {
+      ...bindLayer("depth_areas"),
+      type: "fill",
+      paint: {
+        // Zoomed out, charted water takes the colours of the overview around it.
+        "fill-color": interpolateByZoom(6, getOceanColor(colors), 7.5, bandColor),
+        "fill-antialias": false,
+      },
+    },
     createAnchorLayer(ANCHORS.waterFills),
     {
       ...bindLayer("drying_areas", "depth_areas"),

@@ -51,9 +51,14 @@ export function monitorBaseTiles(map: MapLibreMap, loader: TileLoader): void {
     reportedStatus = status;
   }
 
+  /** A refresh hides the coarser tile that stands in for a missing one, so it waits until the tile is available. */
   function retryMissingTiles(): void {
-    const tiles = listMissingTiles();
-    if (tiles.length > 0) map.refreshTiles(BASE_SOURCE_ID, tiles);
+    for (const tile of listMissingTiles()) {
+      loader.loadTile("base", tile).then(
+        () => map.refreshTiles(BASE_SOURCE_ID, [tile]),
+        () => undefined,
+      );
+    }
   }
 
   map.on("error", (event) => {

@@ -18,6 +18,7 @@ export class TileLoader {
     this.notifyListeners();
   }
 
+  /** Call it after the regions have changed. */
   notifyListeners(): void {
     for (const listener of this.listeners) listener();
   }
@@ -48,7 +49,7 @@ export class TileLoader {
     signal?.throwIfAborted();
     const path = `/tiles/${tileSet}/${z}/${x}/${y}`;
     if (!this.source?.isOnline) throw new Error(`Cannot fetch ${path} while offline`);
-    const { apiUrl, premiumToken } = this.source;
+    const { apiUrl, packId, premiumToken } = this.source;
     const needsToken = tileSet !== FREE_TILE_SET;
     if (needsToken && premiumToken === null) throw new Error(`Cannot fetch ${path} without premiumToken`);
 
@@ -58,7 +59,8 @@ export class TileLoader {
     const timer = setTimeout(() => controller.abort(new Error(`GET ${path} timed out`)), REQUEST_TIMEOUT_MS);
     try {
       const headers = needsToken ? { Authorization: `Bearer ${premiumToken}` } : undefined;
-      const response = await fetch(apiUrl + path, { headers, signal: controller.signal });
+      const query = packId && !needsToken ? `?pack=${encodeURIComponent(packId)}` : "";
+      const response = await fetch(apiUrl + path + query, { headers, signal: controller.signal });
       if (response.status === 204 || response.status === 404) return null;
       if (!response.ok) throw new Error(`GET ${path} returned status ${response.status}`);
       return await response.arrayBuffer();

@@ -9,6 +9,8 @@ export type Insets = { top: number; right: number; bottom: number; left: number 
 export type ChartSource = {
   apiUrl: string;
   isOnline: boolean;
+  /** The server's current chart pack. With it, base tiles are cached without revalidation. */
+  packId?: string;
   /** The session token while the user has Premium. */
   premiumToken: string | null;
 };

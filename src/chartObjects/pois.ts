@@ -3,7 +3,14 @@ import type { WaypointIconName } from "@/records/types";
 import type { Place } from "@/search/placeCache";
 import { PLACE_KINDS } from "@/search/placeKinds";
 
-const WAYPOINT_ICONS: Partial<Record<Place["kind"], WaypointIconName>> = { ramp: "ramp", fuel: "fuel", marina: "anchor", harbour: "anchor", port: "anchor", water: "fish" };
+const WAYPOINT_ICONS: Partial<Record<Place["kind"], WaypointIconName>> = {
+  ramp: "ramp",
+  fuel: "fuel",
+  marina: "anchor",
+  harbour: "anchor",
+  port: "anchor",
+  water: "fish",
+};
 
 const DAY_NAMES: Record<string, string> = {
   Mo: "Mon",
@@ -17,7 +24,7 @@ const DAY_NAMES: Record<string, string> = {
 };
 
 /** Makes OpenStreetMap's `opening_hours` readable, with one rule a line. */
-export function formatHours(hours: string): string {
+function formatHours(hours: string): string {
   if (hours === "24/7") return "Always open";
   return hours
     .replace(/\b(Mo|Tu|We|Th|Fr|Sa|Su|PH)\b/g, (day) => DAY_NAMES[day] ?? day)

@@ -7,7 +7,7 @@ import { getDownloadFailure, transferRegion } from "@/offline/transfer";
 import { getServices } from "@/platform/services";
 import { hasPremium } from "@/premium/entitlement";
 
-export const RESUME_DELAYS_MS = [2000, 10_000, 30_000];
+const RESUME_DELAYS_MS = [2000, 10_000, 30_000];
 const RESUMABLE_FAILURES: readonly DownloadFailure[] = ["connection", "server", "checksum"];
 
 let activeAttempt: { regionId: string; controller: AbortController } | null = null;

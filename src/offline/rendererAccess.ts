@@ -32,9 +32,8 @@ async function readBlockRange({
   }
 }
 
-/** Returns a function that stops answering the renderer. */
-export function serveRenderer(): () => void {
-  return subscribeToRenderer(async (message) => {
+export function serveRenderer(): void {
+  subscribeToRenderer(async (message) => {
     if (message.type === "ready") sendRegionsToRenderer();
     if (message.type === "readBlock") {
       sendToRenderer({ type: "blockRead", requestId: message.requestId, base64: await readBlockRange(message) });

@@ -17,7 +17,7 @@ import { offlineState } from "@/offline/state";
 import { getServices } from "@/platform/services";
 
 /** Left free, so that a download never stops a waypoint or a track from being saved. */
-export const RESERVED_BYTES = 50e6;
+const RESERVED_BYTES = 50e6;
 
 class TransferError extends Error {
   constructor(

@@ -39,7 +39,10 @@ async function patchShapes(page: Page, upserts: OverlayShape[], removedIds: stri
 
 function listDrawnValues(page: Page, layerId: string, property: string): Promise<unknown[]> {
   return page.evaluate(
-    (query) => window.chartMap.queryRenderedFeatures({ layers: [query.layerId] }).map(({ properties }) => properties[query.property]),
+    (query) =>
+      window.chartMap
+        .queryRenderedFeatures({ layers: [query.layerId] })
+        .map(({ properties }) => properties[query.property]),
     { layerId, property },
   );
 }
@@ -69,7 +72,12 @@ test("100,000 pins are clustered, and a tap on a cluster zooms in", async ({ pag
 });
 
 test("a patch replaces and removes single shapes, and a tap 20 pt from a pin selects it", async ({ page }) => {
-  const createPin = (id: string, eastM: number): OverlayShape => ({ id, kind: "pin", color: "#F08A00", position: getSamplePosition(eastM, 0) });
+  const createPin = (id: string, eastM: number): OverlayShape => ({
+    id,
+    kind: "pin",
+    color: "#F08A00",
+    position: getSamplePosition(eastM, 0),
+  });
   const listPins = async () => (await listDrawnValues(page, "overlay/test/points/markers", "shapeId")).sort();
   await showChartAt(page, getSamplePosition(0, 0), 14);
   await patchShapes(page, [createPin("moved", 5000), createPin("removed", 300), createPin("kept", -300)]);
@@ -78,7 +86,9 @@ test("a patch replaces and removes single shapes, and a tap 20 pt from a pin sel
   await patchShapes(page, [createPin("moved", 0)], ["removed"]);
   await expect.poll(listPins).toEqual(["kept", "moved"]);
   await page.touchscreen.tap(PAGE_CENTER.x + 20, PAGE_CENTER.y);
-  await expect.poll(() => findLastMessage(page, "tap")).toMatchObject({ shape: { overlayId: "test", shapeId: "moved" } });
+  await expect
+    .poll(() => findLastMessage(page, "tap"))
+    .toMatchObject({ shape: { overlayId: "test", shapeId: "moved" } });
 });
 
 test("a label does not displace a dangerous rock", async ({ page }) => {
