@@ -94,7 +94,10 @@ func (v *view) iterateEdgePixels(center vector.Point, radius float64) iter.Seq2[
 	var queue minheap.Heap[int]
 	for index := range components {
 		distance := getCenter(index).DistanceTo(center)
-		if isSafe[index] && distance <= radius && !(isSafe[index-1] && isSafe[index+1] && isSafe[index-size] && isSafe[index+size]) {
+		if !isSafe[index] || distance > radius {
+			continue
+		}
+		if isInterior := isSafe[index-1] && isSafe[index+1] && isSafe[index-size] && isSafe[index+size]; !isInterior {
 			queue.Push(float32(distance), index)
 		}
 	}

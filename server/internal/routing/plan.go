@@ -1,6 +1,7 @@
 package routing
 
 import (
+	"cmp"
 	"errors"
 	"fmt"
 	"math"
@@ -153,7 +154,9 @@ func (v *view) explainUnsafeStop(stops []vector.Point, index int) *Refusal {
 
 func (v *view) explainDisconnection(attachments [][]attachment) *Refusal {
 	if v.limits.AirDraftM > 0 {
-		if sections, _ := newView(v.ctx, v.store, Limits{SafetyM: v.limits.SafetyM}).connectStops(attachments); sections != nil {
+		withoutAirDraft := newView(v.ctx, v.store, Limits{SafetyM: v.limits.SafetyM})
+		sections, _ := withoutAirDraft.connectStops(attachments)
+		if v.err = cmp.Or(v.err, withoutAirDraft.err); sections != nil {
 			return &Refusal{Reason: ReasonAirDraft}
 		}
 	}
