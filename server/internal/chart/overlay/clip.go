@@ -23,16 +23,46 @@ func (a *Area) Clip(geometry orb.Geometry) (orb.Geometry, error) {
 	}
 	var polygons orb.MultiPolygon
 	for _, polygon := range GetPolygons(geometry) {
-		intersection, err := geom.Intersection(toSimpleFeature(polygon), toSimpleFeature(a.Polygons...))
+		parts, err := a.clipPolygon(polygon)
 		if err != nil {
 			return nil, err
 		}
-		polygons = append(polygons, fromSimpleFeature(intersection)...)
+		polygons = append(polygons, parts...)
 	}
 	if len(polygons) == 0 {
 		return nil, nil
 	}
 	return polygons, nil
+}
+
+// clipPolygon avoids the slow overlay for the many polygons that only touch the boundary of a.
+func (a *Area) clipPolygon(polygon orb.Polygon) (orb.MultiPolygon, error) {
+	if a.hasEdgeInside(NewArea(orb.MultiPolygon{polygon})) {
+		intersection, err := geom.Intersection(toSimpleFeature(polygon), toSimpleFeature(a.Polygons...))
+		return fromSimpleFeature(intersection), err
+	}
+	if a.Contains(findInteriorPoint(polygon)) {
+		return orb.MultiPolygon{polygon}, nil
+	}
+	return nil, nil
+}
+
+// hasEdgeInside reports whether the boundary of a passes through the interior of other.
+func (a *Area) hasEdgeInside(other *Area) bool {
+	isFound := false
+	a.visitSegments(segment{start: other.Bounds.Min, end: other.Bounds.Max}.getBox(), func(edge segment) {
+		if isFound {
+			return
+		}
+		cuts, _ := other.findCuts(edge)
+		start := edge.start
+		for _, end := range append(cuts, edge.end) {
+			middle := segment{start: start, end: end}.interpolate(0.5)
+			isFound = isFound || !other.IsOnEdge(middle) && other.Contains(middle)
+			start = end
+		}
+	})
+	return isFound
 }
 
 func (a *Area) clipLines(lines orb.MultiLineString) orb.MultiLineString {
@@ -76,6 +106,8 @@ func (s segment) interpolate(fraction float64) orb.Point {
 
 // findCuts returns the points, in order, at which edges of a cross the interior of s.
 func (a *Area) findCuts(s segment) (cuts []orb.Point, isNearEdge bool) {
+	// tolerance keeps rounding from losing a crossing at the end of an edge.
+	const tolerance = 1e-9
 	var fractions []float64
 	a.visitSegments(s.getBox(), func(edge segment) {
 		isNearEdge = true
@@ -85,7 +117,7 @@ func (a *Area) findCuts(s segment) (cuts []orb.Point, isNearEdge bool) {
 		// Parallel segments give an infinite or NaN fraction, which fails the comparison.
 		determinant := dx*edgeDY - dy*edgeDX
 		fraction, edgeFraction := (offsetX*edgeDY-offsetY*edgeDX)/determinant, (offsetX*dy-offsetY*dx)/determinant
-		if fraction > 0 && fraction < 1 && edgeFraction >= 0 && edgeFraction <= 1 {
+		if fraction > 0 && fraction < 1 && edgeFraction >= -tolerance && edgeFraction <= 1+tolerance {
 			fractions = append(fractions, fraction)
 		}
 	})
