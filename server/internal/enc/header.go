@@ -22,8 +22,8 @@ type identification struct {
 func parseIdentification(fields record) (identification, error) {
 	const namePosition, dateLength, featureCountsPosition, featureCountsEnd = 7, 8, 3, 19
 	dsid, dssi := fields.findField("DSID"), fields.findField("DSSI")
-	if len(dsid) < namePosition || len(dssi) < featureCountsEnd {
-		return identification{}, errors.New("the first record has no complete DSID and DSSI fields")
+	if len(dsid) < namePosition {
+		return identification{}, errors.New("the first record has no DSID field")
 	}
 	units := bytes.SplitN(dsid[namePosition:], []byte{unitTerminator}, 4)
 	if len(units) < 4 || len(units[3]) < 2*dateLength {
@@ -37,7 +37,8 @@ func parseIdentification(fields record) (identification, error) {
 	}
 	name, _, _ := strings.Cut(string(units[0]), ".")
 	result := identification{name: name, edition: edition, update: update, issuedAt: issuedAt}
-	for position := featureCountsPosition; position < featureCountsEnd; position += 4 {
+	// An update that cancels its cell has no DSSI field.
+	for position := featureCountsPosition; position+4 <= min(featureCountsEnd, len(dssi)); position += 4 {
 		result.featureCount += int(binary.LittleEndian.Uint32(dssi[position:]))
 	}
 	return result, nil

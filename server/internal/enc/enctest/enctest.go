@@ -111,6 +111,9 @@ func encodeFile(name string, edition, update int, records []Record) []byte {
 		NewField("DSID", 10, uint32(1), 1, 5, fmt.Sprintf("%s.%03d", name, update), fmt.Sprint(edition), fmt.Sprint(update), issueDate+issueDate),
 		NewField("DSSI", 2, 1, 1, [8]uint32{2: featureCount}),
 	}
+	if isCancellation := edition == 0; isCancellation {
+		header = header[:1]
+	}
 	content := encodeRecord('L', Record{NewField("0000", "")})
 	for _, record := range append([]Record{header}, records...) {
 		content = append(content, encodeRecord('D', record)...)
