@@ -8,7 +8,8 @@ type Store = Pick<RecordStore<SyncedRecord>, "get" | "getAll" | "subscribe"> & {
   commit(computeChange: () => Partial<RecordChange<SyncedRecord>>): Promise<void>;
 };
 
-export type Acknowledgement = { record: SyncedRecord; result: SyncResult };
+type Rejection = { record: SyncedRecord; code: string };
+type Acknowledgement = { record: SyncedRecord; result: SyncResult };
 
 /** A conflict copy that the plotter exchange made has not reached the server yet. */
 function isQueued(record: SyncedRecord): boolean {
@@ -20,8 +21,8 @@ function isQueued(record: SyncedRecord): boolean {
 export class Collection {
   /** Kept from change events, so that finding the queue does not depend on the number of records. */
   private readonly queue = new Map<string, SyncedRecord>();
-  /** The error code of each version that the server refused. An edit makes a new version, which is tried. */
-  private rejections = new WeakMap<SyncedRecord, string>();
+  /** The versions that were refused, by id. An edit makes a new version, which is tried. */
+  private readonly rejections = new Map<string, Rejection>();
 
   constructor(
     readonly store: Store,
@@ -43,22 +44,19 @@ export class Collection {
   }
 
   getSendable(): SyncedRecord[] {
-    return [...this.queue.values()].filter((record) => !this.rejections.has(record));
+    return [...this.queue.values()].filter((record) => this.rejections.get(record.id)?.record !== record);
   }
 
-  getRejected(): { record: SyncedRecord; code: string }[] {
-    return [...this.queue.values()].flatMap((record) => {
-      const code = this.rejections.get(record);
-      return code ? [{ record, code }] : [];
-    });
+  getRejected(): Rejection[] {
+    return [...this.rejections.values()].filter(({ record }) => this.queue.get(record.id) === record);
   }
 
   markRejected(record: SyncedRecord, code: string): void {
-    this.rejections.set(record, code);
+    this.rejections.set(record.id, { record, code });
   }
 
   clearRejections(): void {
-    this.rejections = new WeakMap();
+    this.rejections.clear();
   }
 
   async readItem(record: SyncedRecord): Promise<Omit<SyncItem, "kind">> {

@@ -127,6 +127,17 @@ test("a revoked session leads to sign-in, which can be dismissed and keeps the q
   await expect.poll(() => getCloudNames(account)).toEqual(["Weed edge"]);
 });
 
+test("a session that was revoked while the app was closed leads to sign-in at launch", async ({ phone, page }) => {
+  const account = await openSignedIn(phone);
+  await page.goto("about:blank");
+  await revokePhoneSessions(account);
+
+  await page.goto("/");
+
+  await phone.press("Not now");
+  await expect(page.getByRole("button", { name: "Menu" })).toBeVisible();
+});
+
 test("sign-out warns about unsynced changes, and the next account gets none of the records", async ({
   phone,
   page,

@@ -25,7 +25,7 @@ func NewAccountDependencies(configuration config.Config) (AccountDependencies, e
 }
 
 // GetAccounts returns the account service.
-func (a *App) GetAccounts() *account.Service { return a.handlers.AccountHandlers.Accounts }
+func (a *App) GetAccounts() *account.Service { return a.handlers.Accounts }
 
 func (a *App) setUpAccounts() error {
 	accounts, err := account.NewService(a.DB, a.dependencies.Clock, a.dependencies.Accounts.Mail, a.config.Accounts)

@@ -7,7 +7,7 @@ import (
 
 // GetEntitlements returns the entitlement service.
 func (a *App) GetEntitlements() *entitlement.Service {
-	return a.handlers.EntitlementHandlers.Entitlements
+	return a.handlers.Entitlements
 }
 
 func (a *App) setUpEntitlements() error {

@@ -3,6 +3,7 @@ package record
 import (
 	"context"
 	"encoding/json"
+	"slices"
 	"strconv"
 
 	"github.com/google/uuid"
@@ -17,9 +18,20 @@ const (
 
 // Push is the SyncPush of the API contract. Items stay undecoded, so that a malformed one fails alone.
 type Push struct {
-	Items   []json.RawMessage `json:"items"`
-	RetryID string            `json:"retryId,omitempty"`
-	Since   string            `json:"since,omitempty"`
+	Items   RawItems `json:"items"`
+	RetryID string   `json:"retryId,omitempty"`
+	Since   string   `json:"since,omitempty"`
+}
+
+// RawItems is a JSON array of which at most one element beyond the limit is decoded.
+type RawItems []json.RawMessage
+
+// UnmarshalJSON decodes into a Go array, for which encoding/json discards the excess without allocating it.
+func (r *RawItems) UnmarshalJSON(text []byte) error {
+	var items [maxItemsPerRequest + 1]json.RawMessage
+	err := json.Unmarshal(text, &items)
+	*r = slices.DeleteFunc(items[:], func(item json.RawMessage) bool { return item == nil })
+	return err
 }
 
 // PushReply is the SyncPushReply of the API contract.
