@@ -101,8 +101,11 @@ export async function refreshAnchorWatch(): Promise<void> {
 export async function startWatch(circle: AnchorCircle): Promise<void> {
   const { clock, system } = getServices();
   await requestNotificationAccess();
-  await commitWatch(createWatch(system.createUuid(), circle, clock.now()), []);
-  await setLocationNeed("anchorWatch", true);
+  // Together, so that the task does not stop when the sheet that chose the position closes.
+  await Promise.all([
+    setLocationNeed("anchorWatch", true),
+    commitWatch(createWatch(system.createUuid(), circle, clock.now()), []),
+  ]);
   system.playHaptic("success");
   requestRelaunchAccess();
 }

@@ -1,9 +1,11 @@
 import { proxy, useSnapshot } from "valtio";
 
 import type { TrailPoint } from "@/anchor/trail";
-import { type AnchorWatch, DEFAULT_RADIUS_M } from "@/anchor/watch";
+import type { AnchorWatch } from "@/anchor/watch";
 import type { Position } from "@/geo/position";
+import { METERS_PER_DEPTH_UNIT } from "@/geo/units";
 import type { NotificationAccess } from "@/platform/notifications";
+import { useSettings } from "@/settings/state";
 
 /** `watch`, `trail` and `draft` are immutable values, held with valtio's `ref`. */
 type AnchorState = {
@@ -31,7 +33,14 @@ export function createAnchorState(): AnchorState {
 export const anchorState = proxy(createAnchorState());
 
 /** Stored, so that the next watch starts with the same radius. */
-export const anchorSettings = proxy({ radiusM: DEFAULT_RADIUS_M });
+export const anchorSettings = proxy<{ radiusM: number | null }>({ radiusM: null });
+
+const DEFAULT_RADII_M = { m: 30, ft: 100 * METERS_PER_DEPTH_UNIT.ft };
+
+export function usePreferredRadiusM(): number {
+  const { depthUnit } = useSettings();
+  return useSnapshot(anchorSettings).radiusM ?? DEFAULT_RADII_M[depthUnit];
+}
 
 export function useAnchorState() {
   return useSnapshot(anchorState);

@@ -6,7 +6,6 @@ import type { Fix } from "@/platform/location";
 
 export const MIN_RADIUS_M = 10;
 export const MAX_RADIUS_M = 500;
-export const DEFAULT_RADIUS_M = 30;
 export const GPS_TIMEOUT_MS = 60_000;
 export const DRAG_SNOOZE_MS = 2 * 60_000;
 export const GPS_LOST_SNOOZE_MS = 5 * 60_000;

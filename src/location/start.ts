@@ -21,7 +21,7 @@ export async function startLocationFeatures(): Promise<void> {
   const needs: LocationNeed[] = [];
   if (anchorState.watch) needs.push("anchorWatch");
   if (recorderState.recording?.state === "recording") needs.push("recording");
-  await restoreLocationNeeds(needs);
+  locationState.isForeground = AppState.currentState !== "background";
 
   appStateSubscription?.remove();
   appStateSubscription = AppState.addEventListener("change", (status) => {
@@ -30,5 +30,5 @@ export async function startLocationFeatures(): Promise<void> {
     void setIsForeground(status === "active");
     if (status === "active") void refreshAnchorWatch();
   });
-  await Promise.all([loadShownTracks(), removeOrphanedPoints()]);
+  await Promise.all([restoreLocationNeeds(needs), loadShownTracks(), removeOrphanedPoints()]);
 }

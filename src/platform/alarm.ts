@@ -10,9 +10,13 @@ export type Alarm = {
 
 export const VIBRATION_PATTERN_MS = [0, 800, 400, 800, 400, 800, 400];
 
+/** A player reports no lasting error state, so one that is silent after this long is replaced. */
+const PLAYER_START_TIMEOUT_MS = 3000;
+
 export function createNativeAlarm(): Alarm {
   let isActive = false;
   let player: AudioPlayer | undefined;
+  let playerCreatedAtMs = 0;
 
   function releasePlayer() {
     const releasedPlayer = player;
@@ -25,6 +29,7 @@ export function createNativeAlarm(): Alarm {
 
   function startPlayer() {
     player = createAudioPlayer(require("../../assets/anchor_alarm.wav"));
+    playerCreatedAtMs = performance.now();
     player.loop = true;
     // Without a media session, Android ends background playback after about three minutes.
     if (Platform.OS === "android") player.setActiveForLockScreen(true, { title: "Anchor alarm", artist: "Leadline" });
@@ -43,8 +48,7 @@ export function createNativeAlarm(): Alarm {
         interruptionMode: Platform.OS === "ios" ? "duckOthers" : "doNotMix",
       });
       if (!isActive) return;
-      // A player that has failed stays failed.
-      if (player?.currentStatus.error) releasePlayer();
+      if (performance.now() - playerCreatedAtMs > PLAYER_START_TIMEOUT_MS) releasePlayer();
       if (player) player.play();
       else startPlayer();
     },

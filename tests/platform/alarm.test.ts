@@ -13,7 +13,7 @@ function createPlayer() {
     remove: jest.fn(),
     release: jest.fn(),
   };
-  const player = { ...methods, loop: false, playing: false, currentStatus: { error: null as string | null } };
+  const player = { ...methods, loop: false, playing: false };
   jest.mocked(createAudioPlayer).mockReturnValueOnce(player as unknown as AudioPlayer);
   return player;
 }
@@ -56,11 +56,11 @@ test("does not start the sound when it is stopped during set-up", async () => {
   expect(createAudioPlayer).not.toHaveBeenCalled();
 });
 
-test("replaces a player that has failed", async () => {
+test("replaces a player that is still silent after 3 s", async () => {
   const [failedPlayer, newPlayer] = [createPlayer(), createPlayer()];
   const alarm = createNativeAlarm();
   await alarm.play();
-  failedPlayer.currentStatus.error = "decoder failed";
+  jest.spyOn(performance, "now").mockReturnValueOnce(performance.now() + 3001);
 
   await alarm.play();
 

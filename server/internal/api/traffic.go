@@ -25,6 +25,7 @@ func (h TrafficHandlers) StreamTraffic(ctx context.Context, _ StreamTrafficReque
 	}
 	h.Fleet.Stream(h.Lifetime, traffic.Client{
 		Connection: connection,
+		UserID:     getPrincipal(ctx).UserID,
 		IsSample:   h.IsSample,
 		CheckAccess: func(ctx context.Context) error {
 			principal, err := h.Access.Authenticator.Authenticate(ctx, token)

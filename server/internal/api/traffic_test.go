@@ -42,13 +42,18 @@ func acceptFeedAndReport(t *testing.T, listener net.Listener, vessel aistest.Ves
 	return connection
 }
 
-func openTrafficStream(t *testing.T, server *apitest.Server, token string) *websocket.Conn {
+func dialTraffic(t *testing.T, server *apitest.Server, token string) *websocket.Conn {
 	dialer := websocket.Dialer{Subprotocols: []string{"bearer", token}}
 	connection, response, err := dialer.Dial("ws"+strings.TrimPrefix(server.URL, "http")+"/traffic", nil)
 	require.NoError(t, err)
 	require.NoError(t, response.Body.Close())
 	t.Cleanup(func() { _ = connection.Close() })
 	require.NoError(t, connection.SetReadDeadline(time.Now().Add(trafficTestTimeout)))
+	return connection
+}
+
+func openTrafficStream(t *testing.T, server *apitest.Server, token string) *websocket.Conn {
+	connection := dialTraffic(t, server, token)
 	require.NoError(t, connection.WriteJSON(api.TrafficView{Bounds: []float64{-71.1, 42.2, -70.8, 42.5}}))
 	return connection
 }
@@ -155,4 +160,14 @@ func TestTrafficStreamRejectsInvalidView(t *testing.T) {
 	require.NoError(t, stream.WriteJSON(api.TrafficView{Bounds: []float64{0, 95, 1, 96}}))
 
 	require.Equal(t, websocket.ClosePolicyViolation, waitForTrafficCloseCode(t, stream))
+}
+
+func TestTrafficRefusesNinthStreamOfOneUser(t *testing.T) {
+	server := apitest.Start(t)
+	token := server.SignInOnTrial(t).Token
+	for range 8 {
+		waitForTrafficUpdate(t, openTrafficStream(t, server, token), isCompleteUpdate)
+	}
+
+	require.Equal(t, websocket.CloseTryAgainLater, waitForTrafficCloseCode(t, dialTraffic(t, server, token)))
 }

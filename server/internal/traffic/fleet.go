@@ -9,6 +9,8 @@ import (
 	"sync/atomic"
 	"time"
 
+	"github.com/google/uuid"
+
 	"leadline/server/internal/ais"
 	"leadline/server/internal/clock"
 )
@@ -41,8 +43,9 @@ type Fleet struct {
 	feed     Feed
 	snapshot atomic.Pointer[snapshot]
 
-	mutex   sync.Mutex
-	vessels map[int]*vessel
+	mutex        sync.Mutex
+	vessels      map[int]*vessel
+	streamCounts map[uuid.UUID]int
 	// lastReportAt is zero while the feed is disconnected.
 	lastReportAt time.Time
 }
@@ -75,7 +78,7 @@ type entry struct {
 
 // NewFleet returns an empty Fleet. feed is nil when none is configured.
 func NewFleet(feed Feed, timeSource clock.Clock) *Fleet {
-	fleet := &Fleet{clock: timeSource, feed: feed, vessels: map[int]*vessel{}}
+	fleet := &Fleet{clock: timeSource, feed: feed, vessels: map[int]*vessel{}, streamCounts: map[uuid.UUID]int{}}
 	fleet.snapshot.Store(&snapshot{feedStatus: fleet.getFeedStatus(timeSource.Now()), superseded: make(chan struct{})})
 	return fleet
 }

@@ -8,6 +8,7 @@ import (
 	"sync/atomic"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
 
 	"leadline/server/internal/apperror"
@@ -20,6 +21,7 @@ const (
 	pongTimeout         = time.Minute
 	accessCheckInterval = time.Minute
 	accessCheckTimeout  = 10 * time.Second
+	maxStreamsPerUser   = 8
 )
 
 // Close codes in the range that RFC 6455 leaves to applications: 4000 plus the HTTP status.
@@ -30,6 +32,7 @@ var bufferPool = sync.Pool{New: func() any { return new(bytes.Buffer) }}
 // Client is one accepted WebSocket connection.
 type Client struct {
 	Connection *websocket.Conn
+	UserID     uuid.UUID
 	// IsSample labels the vessels as development data.
 	IsSample bool
 	// CheckAccess returns an error once the session or Premium has ended.
@@ -39,6 +42,12 @@ type Client struct {
 // Stream sends updates to client until ctx is cancelled, the client disconnects or loses access.
 // It closes the connection.
 func (f *Fleet) Stream(ctx context.Context, client Client) {
+	defer f.addStreamCount(client.UserID, -1)
+	if f.addStreamCount(client.UserID, 1) > maxStreamsPerUser {
+		sendClose(client.Connection, websocket.CloseTryAgainLater, "too many traffic streams for this user")
+		_ = client.Connection.Close()
+		return
+	}
 	ctx, cancel := context.WithCancel(ctx)
 	var requestedView atomic.Pointer[view]
 	var reader sync.WaitGroup
@@ -49,6 +58,18 @@ func (f *Fleet) Stream(ctx context.Context, client Client) {
 	sendClose(client.Connection, f.sendUpdates(ctx, client, &requestedView), "")
 	_ = client.Connection.Close()
 	reader.Wait()
+}
+
+// addStreamCount returns the number of streams of userID after adding delta.
+func (f *Fleet) addStreamCount(userID uuid.UUID, delta int) int {
+	f.mutex.Lock()
+	defer f.mutex.Unlock()
+	f.streamCounts[userID] += delta
+	count := f.streamCounts[userID]
+	if count == 0 {
+		delete(f.streamCounts, userID)
+	}
+	return count
 }
 
 // sendUpdates returns the code with which to close the connection.

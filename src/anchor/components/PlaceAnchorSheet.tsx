@@ -1,14 +1,13 @@
 import Anchor from "lucide-react-native/icons/anchor";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import { useEffect, useMemo, useState } from "react";
-import { useSnapshot } from "valtio";
 
 import { moveAnchor, setDraft, setRadius, startWatch, testAlarm } from "@/anchor/actions";
 import { NotificationWarning } from "@/anchor/components/NotificationWarning";
 import { RadiusRow } from "@/anchor/components/RadiusRow";
 import { frameCircle } from "@/anchor/frameCircle";
 import { createCircleShapes } from "@/anchor/shapes";
-import { anchorSettings, useAnchorState } from "@/anchor/state";
+import { useAnchorState, usePreferredRadiusM } from "@/anchor/state";
 import { isOutside } from "@/anchor/watch";
 import { useSheetFraming } from "@/chart/camera";
 import { useChartGestures } from "@/chart/gestures";
@@ -31,13 +30,13 @@ import { closeSheet } from "@/ui/sheets";
 /** Chooses the anchor's position: for a new watch, or a new position for the running one. */
 export function PlaceAnchorSheet() {
   const { watch, draft } = useAnchorState();
-  const settings = useSnapshot(anchorSettings);
+  const preferredRadiusM = usePreferredRadiusM();
   const { formatDistance } = useFormatters();
   const [isSaving, setIsSaving] = useState(false);
   const freshFix = useFreshFix();
   const boat = freshFix && isAccurate(freshFix) ? freshFix : null;
   const center = draft ?? boat;
-  const radiusM = watch?.radiusM ?? settings.radiusM;
+  const radiusM = watch?.radiusM ?? preferredRadiusM;
   const circle = useMemo(() => center && { lat: center.lat, lon: center.lon, radiusM }, [center, radiusM]);
   const isBoatOutside = circle && boat && isOutside(circle, boat);
   const hasWatch = watch !== null;

@@ -52,10 +52,10 @@ export function WatchSheet({ watch }: { watch: AnchorWatch }) {
       subtitle={`Watching since ${formatTime(Date.parse(watch.startedAt))} · ${gpsText}`}
       footer={footer}
     >
-      <WatchNotices watch={watch} />
       <Card>
         <DistanceGauge distanceM={distanceM} radiusM={watch.radiusM} color={color} />
       </Card>
+      <WatchNotices watch={watch} />
       <RowGroup>
         <RadiusRow radiusM={watch.radiusM} onChange={(radiusM) => void setRadius(radiusM)} />
         <Row icon={Move} title="Move anchor" hasChevron onPress={openMoveSheet} />
