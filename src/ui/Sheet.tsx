@@ -1,8 +1,9 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import BottomSheet from "@gorhom/bottom-sheet";
 import { useFocusEffect } from "expo-router";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useCallback, useEffect, useState } from "react";
 import { BackHandler, type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/ui/IconButton";
@@ -118,11 +119,12 @@ export function Sheet({ title, subtitle, size = "tall", onClose, headerAction, h
             </View>
             {header}
           </View>
-          <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+          {/* BottomSheetScrollView would scroll only at the higher stop. The header drags the sheet. */}
+          <ScrollView keyboardShouldPersistTaps="handled">
             <View onLayout={measureContent} style={styles.content}>
               {children}
             </View>
-          </BottomSheetScrollView>
+          </ScrollView>
           <View
             onLayout={measureFooter}
             style={[
