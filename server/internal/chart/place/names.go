@@ -21,9 +21,11 @@ const (
 	maxNameZoom = 14
 	// MinTownZoom leaves the lower zooms to the towns of the world overview.
 	MinTownZoom = 9
-	// The sizes from which an area is labelled.
-	minLandSizePx  = 26
-	minWaterSizePx = 60
+	// minLabeledSizePx is the size from which an area is labelled.
+	minLabeledSizePx = 26
+	// Before ledgeZoom, water needs minWideWaterSizePx, so that the names of small waters do not hide the coast.
+	ledgeZoom          = 11
+	minWideWaterSizePx = 60
 	// maxLabelLength sets apart the descriptions that some cells hold in place of a name.
 	maxLabelLength = 36
 	// minHiddenSizeM is the size from which a name is kept although only hidden cells hold it.
@@ -66,25 +68,30 @@ func findNames(cell *quilt.Cell, features []enc.Feature) []nameOccurrence {
 		if math.Abs(position.Lon()) > 180 {
 			continue
 		}
-		zoom := min(vectortile.GetScaleZoom(cell.Scale, position.Lat()), maxNameZoom-1)
-		switch kind {
-		case Town:
-			zoom = max(MinTownZoom, zoom-1)
-		case Water:
-			zoom = min(zoom+0.5, vectortile.GetSizeZoom(bounds, minWaterSizePx))
-		default:
-			zoom = min(zoom+0.5, vectortile.GetSizeZoom(bounds, minLandSizePx))
-		}
-		if len(name) > maxLabelLength {
-			zoom = maxNameZoom
-		}
+		named := Place{Kind: kind, Name: name, Position: position}
+		named.MinZoom = max(minNameZoom, int(math.Round(findLabelZoom(named, bounds, cell.Scale))))
 		occurrences = append(occurrences, nameOccurrence{
-			Place:  Place{Kind: kind, Name: name, Position: position, MinZoom: max(minNameZoom, int(math.Round(zoom)))},
+			Place:  named,
 			reach:  geo.BoundPad(bounds, max(minSameNameDistanceM, sameNameChartDistanceM*float64(cell.Scale))),
 			bounds: bounds, isVisible: cell.IsVisibleAt(position), scale: cell.Scale,
 		})
 	}
 	return occurrences
+}
+
+// findLabelZoom returns the zoom at which a feature is large enough for its name, or its cell has about its own scale.
+func findLabelZoom(named Place, bounds orb.Bound, scale int) float64 {
+	scaleZoom := min(vectortile.GetScaleZoom(scale, named.Position.Lat()), maxNameZoom-1)
+	sizeZoom := vectortile.GetSizeZoom(bounds, minLabeledSizePx)
+	switch {
+	case len(named.Name) > maxLabelLength:
+		return maxNameZoom
+	case named.Kind == Town:
+		return max(MinTownZoom, scaleZoom-1)
+	case named.Kind == Water && sizeZoom < ledgeZoom:
+		sizeZoom = min(ledgeZoom, vectortile.GetSizeZoom(bounds, minWideWaterSizePx))
+	}
+	return min(scaleZoom+0.5, sizeZoom)
 }
 
 // mergeNames returns one place for each group of nearby occurrences of a name.

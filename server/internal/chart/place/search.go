@@ -17,6 +17,8 @@ const (
 	penaltyWordPrefix = 3
 	penaltyMixedWords = 4
 	penaltySubstring  = 7
+	// penaltyPerCharacter favours the name of which the text matches more.
+	penaltyPerCharacter = 0.08
 	// penaltyPerZoom breaks ties in favour of important places.
 	penaltyPerZoom = 0.05
 	// minSubstringLength keeps one or two letters from matching inside every word.
@@ -149,15 +151,16 @@ func (q textQuery) match(entry *indexEntry) (penalty float64, isMatch bool) {
 			categoryCount++
 		}
 	}
+	lengthPenalty := penaltyPerCharacter * float64(max(0, len(entry.name)-len(q.phrase)))
 	switch {
 	case entry.name == q.phrase:
 		return penaltyExactName, true
 	case categoryCount == len(q.words):
 		return penaltyCategory, true
 	case strings.HasPrefix(entry.name, q.phrase):
-		return penaltyNamePrefix, true
+		return penaltyNamePrefix + lengthPenalty, true
 	case nameCount == len(q.words):
-		return penaltyWordPrefix, true
+		return penaltyWordPrefix + lengthPenalty, true
 	}
 	return penaltyMixedWords, true
 }
