@@ -1,6 +1,6 @@
 import { capture } from "@tests/support/capture";
 import { expect, test } from "@tests/support/phone";
-import { BOSTON_HARBOR, refuseForecasts } from "@tests/support/weather";
+import { BOSTON_HARBOR, openOffshoreRoute, refuseForecasts, saveOffshoreRoute } from "@tests/support/weather";
 import { HOUR_MS } from "@/ui/time";
 
 test("weather sheet", async ({ phone, page }) => {
@@ -44,4 +44,30 @@ test("weather overlay", async ({ phone, page }) => {
     await expect(page.getByRole("slider")).toBeVisible();
     await capture(phone, `weather-overlay-${weatherLayer}`);
   }
+});
+
+test("weather along a route and When to leave", async ({ phone, page }) => {
+  await phone.open();
+  await saveOffshoreRoute(phone);
+  await openOffshoreRoute(phone);
+  await page.getByRole("list", { name: "Weather along the route" }).scrollIntoViewIfNeeded();
+  await capture(phone, "route-weather");
+  await phone.press(/^When to leave/);
+  await page.getByRole("radiogroup", { name: "Day" }).getByRole("radio").nth(2).tap();
+  await page.getByRole("radio", { name: /^07:00/ }).tap();
+  await capture(phone, "when-to-leave");
+  await page.setViewportSize({ width: 320, height: 640 });
+  await capture(phone, "when-to-leave-narrow");
+  await page.getByText(/^Each hour shows/).scrollIntoViewIfNeeded();
+  await capture(phone, "when-to-leave-limits-narrow");
+});
+
+test("When to leave without a forecast", async ({ phone, page }) => {
+  await phone.open();
+  await saveOffshoreRoute(phone);
+  await phone.setAirplaneMode(true);
+  await openOffshoreRoute(phone);
+  await phone.press(/^When to leave/);
+  await expect(page.getByText("No forecast saved for here")).toBeVisible();
+  await capture(phone, "when-to-leave-offline");
 });

@@ -1,6 +1,8 @@
 import type { Page } from "@playwright/test";
 
 import { API_URL } from "@tests/support/addresses";
+import type { Phone } from "@tests/support/phone";
+import { SAMPLE_BAY } from "@tests/support/sampleBay";
 
 export const BOSTON_HARBOR = { lat: 42.325, lon: -70.9 };
 
@@ -13,4 +15,17 @@ export async function refuseForecasts(page: Page): Promise<void> {
       json: { code: "no_forecast", message: "no imported model run covers this position and time" },
     }),
   );
+}
+
+/** Saves a route of 12 NM due north from the sample bay. */
+export async function saveOffshoreRoute(phone: Phone): Promise<void> {
+  const points = [SAMPLE_BAY.codLedge, { ...SAMPLE_BAY.codLedge, lat: SAMPLE_BAY.codLedge.lat + 0.2 }];
+  const fields = { name: "Offshore run", points, lengthM: 22_239, autoRouted: false, cruiseSpeedKn: 10 };
+  await phone.page.evaluate((route) => window.leadline.routeStore.create(route), fields);
+}
+
+export async function openOffshoreRoute(phone: Phone): Promise<void> {
+  await phone.openMenuItem("Saved");
+  await phone.choose("Routes");
+  await phone.press(/^Offshore run/);
 }
