@@ -76,37 +76,42 @@ test("the overlay draws arrows and its slider moves through time without a reque
   await expect(page.getByText(/^Wind \d+ kn · (Mon|Tue|Wed|Thu|Fri|Sat|Sun) /)).toBeVisible();
 });
 
-test("a saved route keeps the tapped departure and its forecast offline", async ({ phone, page }) => {
-  await phone.open();
-  await saveOffshoreRoute(phone);
-  await openOffshoreRoute(phone);
-  const samples = page.getByRole("list", { name: "Weather along the route" }).getByRole("listitem");
-  await expect(samples).toHaveCount(4);
-  await phone.press(/^When to leave/);
-  await page.getByRole("radiogroup", { name: "Day" }).getByRole("radio").nth(2).tap();
-  await page.getByRole("radio", { name: /^07:00/ }).tap();
-  await phone.press("Done");
-  await expect(samples.nth(2)).toHaveAccessibleName(/^08:00 · 10 NM, wind \w+ \d+ kn/);
+test.describe("routes", () => {
+  // Tall enough for the route sheets to show everything without a drag.
+  test.use({ viewport: { width: 390, height: 1600 } });
 
-  await phone.restart();
-  await phone.setAirplaneMode(true);
-  await openOffshoreRoute(phone);
+  test("a saved route keeps the tapped departure and its forecast offline", async ({ phone, page }) => {
+    await phone.open();
+    await saveOffshoreRoute(phone);
+    await openOffshoreRoute(phone);
+    const samples = page.getByRole("list", { name: "Weather along the route" }).getByRole("listitem");
+    await expect(samples).toHaveCount(4);
+    await phone.press(/^When to leave/);
+    await page.getByRole("radiogroup", { name: "Day" }).getByRole("radio").nth(2).tap();
+    await page.getByRole("radio", { name: /^07:00/ }).tap();
+    await phone.press("Done");
+    await expect(samples.nth(2)).toHaveAccessibleName(/^08:00 · 10 NM, wind \w+ \d+ kn/);
 
-  await expect(samples.nth(2)).toHaveAccessibleName(/^08:00 · 10 NM, wind \w+ \d+ kn/);
-  await expect(page.getByText(/^Stale forecast/)).toBeVisible();
-});
+    await phone.restart();
+    await phone.setAirplaneMode(true);
+    await openOffshoreRoute(phone);
 
-test("lowering the wind limit in When to leave rates the departure again", async ({ phone, page }) => {
-  await phone.open();
-  await phone.updateSettings({ windLimitKn: 50, waveLimitM: 6 });
-  await saveOffshoreRoute(phone);
-  await openOffshoreRoute(phone);
-  await phone.press(/^When to leave/);
-  await expect(page.getByText(/ · Within your limits$/)).toBeVisible();
+    await expect(samples.nth(2)).toHaveAccessibleName(/^08:00 · 10 NM, wind \w+ \d+ kn/);
+    await expect(page.getByText(/^Stale forecast/)).toBeVisible();
+  });
 
-  await phone.updateSettings({ windLimitKn: 4 });
-  await phone.press("Decrease wind limit");
+  test("lowering the wind limit in When to leave rates the departure again", async ({ phone, page }) => {
+    await phone.open();
+    await phone.updateSettings({ windLimitKn: 50, waveLimitM: 6 });
+    await saveOffshoreRoute(phone);
+    await openOffshoreRoute(phone);
+    await phone.press(/^When to leave/);
+    await expect(page.getByText(/ · Within your limits$/)).toBeVisible();
 
-  await expect(page.getByText("3 kn", { exact: true })).toBeVisible();
-  await expect(page.getByText(/ · Over your limits$/)).toBeVisible();
+    await phone.updateSettings({ windLimitKn: 4 });
+    await phone.press("Decrease wind limit");
+
+    await expect(page.getByText("3 kn", { exact: true })).toBeVisible();
+    await expect(page.getByText(/ · Over your limits$/)).toBeVisible();
+  });
 });

@@ -1,6 +1,12 @@
 import { capture } from "@tests/support/capture";
 import { expect, test } from "@tests/support/phone";
-import { BOSTON_HARBOR, openOffshoreRoute, refuseForecasts, saveOffshoreRoute } from "@tests/support/weather";
+import {
+  BOSTON_HARBOR,
+  expandSheet,
+  openOffshoreRoute,
+  refuseForecasts,
+  saveOffshoreRoute,
+} from "@tests/support/weather";
 import { HOUR_MS } from "@/ui/time";
 
 test("weather sheet", async ({ phone, page }) => {
@@ -10,6 +16,7 @@ test("weather sheet", async ({ phone, page }) => {
   await expect(page.getByText(/^Updated/)).toBeVisible();
   await capture(phone, "weather");
   await page.getByRole("radiogroup", { name: "Day" }).getByRole("radio").nth(2).tap();
+  await expandSheet(phone);
   await page.getByText(/% lit$/).scrollIntoViewIfNeeded();
   await capture(phone, "weather-tide");
   await phone.press("Choose a date");
@@ -50,6 +57,7 @@ test("weather along a route and When to leave", async ({ phone, page }) => {
   await phone.open();
   await saveOffshoreRoute(phone);
   await openOffshoreRoute(phone);
+  await expandSheet(phone);
   await page.getByRole("list", { name: "Weather along the route" }).scrollIntoViewIfNeeded();
   await capture(phone, "route-weather");
   await phone.press(/^When to leave/);
@@ -58,6 +66,7 @@ test("weather along a route and When to leave", async ({ phone, page }) => {
   await capture(phone, "when-to-leave");
   await page.setViewportSize({ width: 320, height: 640 });
   await capture(phone, "when-to-leave-narrow");
+  await expandSheet(phone);
   await page.getByText(/^Each hour shows/).scrollIntoViewIfNeeded();
   await capture(phone, "when-to-leave-limits-narrow");
 });
@@ -67,7 +76,10 @@ test("When to leave without a forecast", async ({ phone, page }) => {
   await saveOffshoreRoute(phone);
   await phone.setAirplaneMode(true);
   await openOffshoreRoute(phone);
+  await expandSheet(phone);
   await phone.press(/^When to leave/);
-  await expect(page.getByText("No forecast saved for here")).toBeVisible();
+  await expect(
+    page.getByRole("dialog", { name: "When to leave" }).getByText("No forecast saved for here"),
+  ).toBeVisible();
   await capture(phone, "when-to-leave-offline");
 });

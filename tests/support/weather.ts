@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { API_URL } from "@tests/support/addresses";
-import type { Phone } from "@tests/support/phone";
+import { expect, type Phone } from "@tests/support/phone";
 import { SAMPLE_BAY } from "@tests/support/sampleBay";
 
 export const BOSTON_HARBOR = { lat: 42.325, lon: -70.9 };
@@ -28,4 +28,14 @@ export async function openOffshoreRoute(phone: Phone): Promise<void> {
   await phone.openMenuItem("Saved");
   await phone.choose("Routes");
   await phone.press(/^Offshore run/);
+}
+
+/** Drags the open sheet to its upper stop, where its content scrolls. */
+export async function expandSheet(phone: Phone): Promise<void> {
+  const heading = phone.page.getByRole("dialog").getByRole("heading").first();
+  await heading.tap({ trial: true });
+  const { x, y } = (await heading.boundingBox())!;
+  await phone.swipe({ x: x + 20, y: y + 10 }, { x: x + 20, y: 5 });
+  await expect.poll(async () => (await heading.boundingBox())!.y).toBeLessThan(y - 40);
+  await heading.tap({ trial: true });
 }

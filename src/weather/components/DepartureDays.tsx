@@ -10,13 +10,18 @@ import { formatDayName } from "@/weather/format";
 /** Height repeats the colour, for night and for colour-blind users. */
 const BAR_HEIGHTS: Record<Rating, number> = { good: 18, marginal: 11, overLimit: 4, unknown: 1 };
 
+/** The day palette's status colours are dark enough for text, and look alike as narrow bars. */
+const DAY_BAR_COLORS: Partial<Record<Rating, string>> = { good: "#2FA565", marginal: "#EDB028", overLimit: "#E2513F" };
+
 export type DepartureDay = { dayMs: number; departures: Departure[] };
 
 type Props = { days: readonly DepartureDay[]; selectedDayMs: number; nowMs: number; onSelect(dayMs: number): void };
 
 /** All days at a glance, with one bar for each departure hour. */
 export function DepartureDays({ days, selectedDayMs, nowMs, onSelect }: Props) {
-  const { colors } = useTheme();
+  const { name: theme, colors } = useTheme();
+  const getBarColor = (rating: Rating) =>
+    (theme === "day" && DAY_BAR_COLORS[rating]) || colors[RATING_STYLES[rating].color];
   return (
     <View role="radiogroup" aria-label="Day" style={styles.days}>
       {days.map(({ dayMs, departures }, dayIndex) => {
@@ -42,10 +47,7 @@ export function DepartureDays({ days, selectedDayMs, nowMs, onSelect }: Props) {
               {departures.map(({ departureMs, rating }) => (
                 <View
                   key={departureMs}
-                  style={[
-                    styles.bar,
-                    { height: BAR_HEIGHTS[rating], backgroundColor: colors[RATING_STYLES[rating].color] },
-                  ]}
+                  style={[styles.bar, { height: BAR_HEIGHTS[rating], backgroundColor: getBarColor(rating) }]}
                 />
               ))}
             </View>

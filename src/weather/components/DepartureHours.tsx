@@ -14,7 +14,7 @@ import { RATING_STYLES } from "@/weather/components/ratingStyles";
 import type { Departure } from "@/weather/departures";
 import { describeQuantity, useWeatherFormatters } from "@/weather/format";
 
-const CURVE_HEIGHT = 48;
+const CURVE_HEIGHT = 44;
 
 type Props = {
   /** The consecutive departure hours of one day; not empty. */

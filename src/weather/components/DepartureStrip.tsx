@@ -9,14 +9,13 @@ import { HOUR_MS } from "@/ui/time";
 import { type DepartureDay, DepartureDays } from "@/weather/components/DepartureDays";
 import { DepartureHours } from "@/weather/components/DepartureHours";
 import { DepartureSummary } from "@/weather/components/DepartureSummary";
-import { describeForecast, ForecastNotice } from "@/weather/components/ForecastNotice";
+import { ForecastCaption, ForecastNotice } from "@/weather/components/ForecastNotice";
 import { TripLimits } from "@/weather/components/TripLimits";
 import { type Departure, rateDepartures } from "@/weather/departures";
 import { useRouteForecast } from "@/weather/routeForecast";
 import { tripState } from "@/weather/tripState";
 
 const DEPARTURE_COUNT = 5 * 24;
-const EXPLANATION = "Each hour shows the worst of the whole trip: out, fishing and back.";
 
 type Props = {
   /** The forecast is cached by geometry, so `routeId` is not needed. */
@@ -44,7 +43,10 @@ export function DepartureStrip({ points, speedKn, departureMs, onSelectDeparture
   const forecast = status.entry?.forecast;
   const { windLimitKn, waveLimitM } = useSettings();
   const { stayHours } = useSnapshot(tripState);
-  const [viewedDayMs, setViewedDayMs] = useState(getLocalDay(departureMs).startMs);
+  // The user can look at another day; the strip returns to the departure's day when the departure moves.
+  const [view, setView] = useState({ departureMs, dayMs: getLocalDay(departureMs).startMs });
+  const hasDepartureMoved = floorToHour(view.departureMs) !== floorToHour(departureMs);
+  const viewedDayMs = hasDepartureMoved ? getLocalDay(departureMs).startMs : view.dayMs;
 
   const { chosen, days } = useMemo(() => {
     // The first departure is now; the others are on the hour.
@@ -62,7 +64,12 @@ export function DepartureStrip({ points, speedKn, departureMs, onSelectDeparture
   return (
     <>
       <ForecastNotice status={status} />
-      <DepartureDays days={days} selectedDayMs={day.dayMs} nowMs={nowMs} onSelect={setViewedDayMs} />
+      <DepartureDays
+        days={days}
+        selectedDayMs={day.dayMs}
+        nowMs={nowMs}
+        onSelect={(dayMs) => setView({ departureMs, dayMs })}
+      />
       <Card>
         <DepartureHours
           key={day.dayMs}
@@ -71,9 +78,10 @@ export function DepartureStrip({ points, speedKn, departureMs, onSelectDeparture
           selectedMs={departureMs}
           onSelect={onSelectDeparture}
         />
+        <ForecastCaption status={status} />
       </Card>
       <DepartureSummary departure={chosen} start={start} nowMs={nowMs} />
-      <TripLimits footnote={[EXPLANATION, describeForecast(status)].filter(Boolean).join(" ")} />
+      <TripLimits />
     </>
   );
 }

@@ -50,6 +50,18 @@ export function describeForecast({ entry, nowMs }: ForecastStatus<Forecast>): st
   return entry && describeUpdate(entry, nowMs) + (entry.forecast.origin.isSample ? " · Sample data" : "");
 }
 
+/** describeForecast as a caption, which is highlighted when the forecast is stale. */
+export function ForecastCaption({ status, note }: { status: ForecastStatus<Forecast>; note?: string }) {
+  const { entry, staleReason } = status;
+  if (!entry) return null;
+  return (
+    <Text variant="caption" color={staleReason ? "warning" : undefined} style={!staleReason && styles.quiet}>
+      {[staleReason && "Stale forecast", describeForecast(status), note].filter(Boolean).join(" · ")}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
+  quiet: { fontWeight: "400" },
   loading: { minHeight: 44, flexDirection: "row", alignItems: "center", gap: GUTTER.small },
 });

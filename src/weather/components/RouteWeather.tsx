@@ -10,7 +10,7 @@ import { Card } from "@/ui/Card";
 import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
 import { formatTime, formatWeekday, isSameDay } from "@/ui/time";
-import { describeForecast, ForecastNotice } from "@/weather/components/ForecastNotice";
+import { ForecastCaption, ForecastNotice } from "@/weather/components/ForecastNotice";
 import { WindArrow } from "@/weather/components/WindArrow";
 import { describeQuantity, formatCompassPoint, useWeatherFormatters } from "@/weather/format";
 import { getConditionsAlongRoute, type SampleConditions } from "@/weather/routeConditions";
@@ -47,15 +47,7 @@ export function RouteWeather({ points, speedKn, departureMs }: Props) {
           ))}
         </View>
       </ScrollView>
-      <Text
-        variant="caption"
-        color={status.staleReason ? "warning" : undefined}
-        style={!status.staleReason && styles.quiet}
-      >
-        {status.staleReason && "Stale forecast · "}
-        {describeForecast(status)}
-        {hasDistantWaves && " · Waves from the nearest open water"}
-      </Text>
+      <ForecastCaption status={status} note={hasDistantWaves ? "Waves from the nearest open water" : undefined} />
     </Card>
   );
 }

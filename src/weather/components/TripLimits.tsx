@@ -11,14 +11,14 @@ const MAX_WIND_LIMIT_KN = 50;
 const MAX_WAVE_LIMIT_M = 6;
 const MAX_STAY_HOURS = 12;
 
-export function TripLimits({ footnote }: { footnote: string }) {
+export function TripLimits() {
   const { windLimitKn, waveLimitM, units, depthUnit } = useSettings();
   const { stayHours } = useSnapshot(tripState);
   const { formatSpeed, formatLength } = useFormatters();
   const windStepKn = 1 / convertKnots(1, units);
   const waveStepM = depthUnit === "ft" ? METERS_PER_DEPTH_UNIT.ft / 2 : 0.1;
   return (
-    <RowGroup footnote={footnote}>
+    <RowGroup footnote="Each hour shows the worst of the whole trip: out, fishing and back.">
       <StepperRow
         title="Wind limit"
         value={windLimitKn}

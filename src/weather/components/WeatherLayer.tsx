@@ -13,7 +13,7 @@ import { IconButton } from "@/ui/IconButton";
 import { Text } from "@/ui/Text";
 import { TOUCH_TARGET, useTheme } from "@/ui/theme";
 import { HOUR_MS } from "@/ui/time";
-import { describeForecast, ForecastNotice } from "@/weather/components/ForecastNotice";
+import { ForecastCaption, ForecastNotice } from "@/weather/components/ForecastNotice";
 import { OverlayLegend } from "@/weather/components/OverlayLegend";
 import { formatDayAndTime, useWeatherFormatters } from "@/weather/format";
 import { useGridForecast, type WeatherLayerName } from "@/weather/gridForecast";
@@ -53,12 +53,7 @@ function WeatherOverlay({ layer, viewport }: { layer: WeatherLayerName; viewport
           <Text variant="headline" maxFontSizeMultiplier={1.3}>
             {frame ? `${title} · ${formatDayAndTime(Date.parse(frame.time), status.nowMs)}` : title}
           </Text>
-          {frame && (
-            <Text variant="caption" color={status.staleReason ? "warning" : undefined} maxFontSizeMultiplier={1.3}>
-              {status.staleReason && "Stale · "}
-              {describeForecast(status)}
-            </Text>
-          )}
+          {frame && <ForecastCaption status={status} />}
         </View>
         <IconButton
           icon={X}
