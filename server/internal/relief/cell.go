@@ -11,15 +11,20 @@ import (
 	"leadline/server/internal/chart/overlay"
 	"leadline/server/internal/enc"
 	"leadline/server/internal/relief/surface"
+	"leadline/server/internal/structure"
 )
 
 // drawingOrder decides between areas that overlap: a later cover wins.
 var drawingOrder = []surface.Cover{surface.Water, surface.Dredged, surface.Uncharted, surface.Land}
 
 // getMaxZoom returns the zoom whose pixels are about 1 mm wide on a chart of the scale 1:scale.
+// A detailed chart gets at least the zoom that resolves a small-craft channel.
 func getMaxZoom(scale int) maptile.Zoom {
 	const equatorPixelSizeAtZoom0M, pixelSizeOnChartM, minZoom = 156_543, 0.001, 6
 	zoom := math.Round(math.Log2(equatorPixelSizeAtZoom0M / (float64(max(scale, 1)) * pixelSizeOnChartM)))
+	if scale <= maxDetailedScale {
+		zoom = max(zoom, float64(structure.DetailedZoom))
+	}
 	return maptile.Zoom(min(max(zoom, minZoom), surface.MaxZoom))
 }
 

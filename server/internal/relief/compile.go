@@ -124,7 +124,7 @@ func listSurveySources(paths []string) ([]surface.SurveySource, error) {
 		if err != nil {
 			return nil, err
 		}
-		// Two pixels a cell; getMaxZoom takes one pixel as a millimetre.
+		// A survey counts as a chart on which each of its cells is 2 mm wide.
 		maxZoom := getMaxZoom(int(math.Round(survey.CellSizeM / 2 * 1000)))
 		sources[index] = surface.SurveySource{
 			Extent: surface.Extent{Bound: surface.ProjectBound(survey.Bound), MaxZoom: maxZoom},
