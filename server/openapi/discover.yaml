@@ -91,7 +91,9 @@ components:
         depthM:
           type: number
           format: double
-          description: The top of a rise, wreck or drop-off, or the bottom of a hole. Absent when it is not charted.
+          description: >-
+            The top of a rise, wreck or drop-off, the bottom of a hole, or the authorised minimum depth over a reef.
+            Absent when it is not charted.
         surroundingDepthM:
           type: number
           format: double

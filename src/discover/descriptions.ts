@@ -40,6 +40,7 @@ function describeDepths(structure: Structure, { formatDepth, formatLength }: Dep
   if (depthM < 0) return surroundingDepthM > 0 ? `dries, ${toText(around)} around` : "dries";
   const depth = formatDepth(depthM);
   if (depth.value === around.value) return `in ${toText(depth)}`;
+  if (kind === "reef") return `in ${toText(around)}, at least ${toText(depth)} over it`;
   if (kind === "dropOff") return `${depth.value} → ${toText(around)} in ${toText(formatLength(widthM, 0))}`;
   return `${kind === "hole" ? "falls" : "rises"} ${around.value} → ${toText(depth)}`;
 }
@@ -75,7 +76,7 @@ export function getDanger({ leastDepthM }: Structure, safetyM: number, formatter
   };
 }
 
-/** An interpolated depth is not saved as the waypoint's depth, where it would pass for a measurement. */
+/** An interpolated depth or a reef's authorised minimum is not saved, since it would pass for a measurement. */
 export function toWaypointFields(structure: Structure, formatters: DepthFormatters): NewWaypointFields {
   const { lat, lon, depthM, isInterpolated, kind } = structure;
   return {
@@ -84,6 +85,6 @@ export function toWaypointFields(structure: Structure, formatters: DepthFormatte
     name: truncateText(getTitle(structure)),
     icon: KINDS[kind].icon,
     notes: getSummary(structure, formatters),
-    depthM: isInterpolated || depthM === undefined || depthM < 0 ? undefined : depthM,
+    depthM: isInterpolated || kind === "reef" || depthM === undefined || depthM < 0 ? undefined : depthM,
   };
 }

@@ -35,6 +35,7 @@ describe("descriptions", () => {
   it.each<[Partial<Structure>, string]>([
     [{ bottom: "rock" }, "Ledge · rises 30 → 14 ft · rocky"],
     [{ depthM: -0.6 }, "Ledge · dries, 30 ft around"],
+    [{ name: undefined, kind: "reef" }, "In 30 ft, at least 14 ft over it"],
     [{ name: undefined, kind: "hole", depthM: 15.3 }, "Falls 30 → 50 ft"],
     [{ name: undefined, kind: "dropOff", widthM: 113 }, "14 → 30 ft in 371 ft"],
     [{ name: undefined, kind: "wreck", depthM: undefined }, "In 30 ft, top unknown"],

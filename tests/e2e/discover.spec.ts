@@ -1,5 +1,7 @@
+import { openSignedIn } from "@tests/support/accounts";
 import { expect, type Phone, test } from "@tests/support/phone";
-import { COD_LEDGE, STRIPER_LEDGE } from "@tests/support/relief";
+import { downloadSampleRegion } from "@tests/support/regions";
+import { COD_LEDGE, listDrawnValues, showLayers, STRIPER_LEDGE } from "@tests/support/relief";
 
 async function openDiscover(phone: Phone): Promise<void> {
   await phone.open();
@@ -43,6 +45,22 @@ test("offline outside a region, Discover says so and recovers with the connectio
   await phone.setAirplaneMode(false);
 
   await expect(page.getByText("Cod Ledge", { exact: true })).toBeVisible();
+});
+
+test("a region gives Discover and the fine contours their data after a restart offline", async ({ phone, page }) => {
+  await openSignedIn(phone, "trial");
+  await downloadSampleRegion(phone);
+  await page.route(/\/(tiles|structures)\b/, (route) => route.abort());
+  await phone.restart();
+  await phone.setAirplaneMode(true);
+
+  await showLayers(phone, "bathy");
+  await phone.showChartAt(COD_LEDGE, 14);
+  await phone.openMenuItem("Discover");
+
+  await expect(page.getByText("From your offline charts")).toBeVisible();
+  await expect(page.getByText("Cod Ledge", { exact: true })).toBeVisible();
+  await expect.poll(() => listDrawnValues(phone, "fine_contours", "depth")).toContain(21);
 });
 
 test("Explore waters leads to a bay's spots and ramps", async ({ phone, page }) => {

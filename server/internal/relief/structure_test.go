@@ -69,6 +69,12 @@ func TestEdgeOfAnAnchorageIsNotStructure(t *testing.T) {
 	assert.Empty(t, findStructures(t, getStepDepthM, enc.Feature{Class: "ACHARE", Geometry: newStrip(20, seabedRadiusM)}))
 }
 
+func TestSoundingDeeperThanItsDepthAreaIsNotAHole(t *testing.T) {
+	area := enc.Feature{Class: "DEPARE", Attributes: enc.Attributes{"DRVAL1": "9.1", "DRVAL2": "12"}, Geometry: newStrip(-500, 500)}
+
+	assert.Empty(t, findStructures(t, newMound(-50), area))
+}
+
 func TestCellBorderIsNotStructure(t *testing.T) {
 	west := newCell(-seabedRadiusM, 0, func(_, _ float64) float64 { return 4 })
 

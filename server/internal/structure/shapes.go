@@ -39,7 +39,12 @@ func (f *finder) detectExtremum(x, y float64, kind Kind) {
 	if kind == Hole {
 		direction = shallower
 	}
-	depthM := float64(f.grid.GetPixel(x, y).SoundingM)
+	pixel := f.grid.GetPixel(x, y)
+	depthM := float64(pixel.SoundingM)
+	if depthM-float64(pixel.DepthM) > minReliefM {
+		// The sounding is deeper than its depth area allows, so the chart contradicts itself.
+		return
+	}
 	for _, offset := range [][2]float64{{3, 0}, {0, 3}, {-3, 0}, {0, -3}} {
 		if direction*(float64(f.grid.GetPixel(x+offset[0], y+offset[1]).DepthM)-depthM) < -minClosureM {
 			return

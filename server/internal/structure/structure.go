@@ -53,7 +53,7 @@ func (s Structure) getDepthRangeM() (minM, maxM float64) {
 	return min(*s.DepthM, s.SurroundingDepthM), max(*s.DepthM, s.SurroundingDepthM)
 }
 
-var kindWeights = map[Kind]float64{Ledge: 1.2, Shoal: 1.1, Hump: 1, Hole: 0.9, DropOff: 0.7, Wreck: 1.5, Reef: 2}
+var kindWeights = map[Kind]float64{Ledge: 1.2, Shoal: 1.1, Hump: 1, Hole: 0.9, DropOff: 0.7, Wreck: 1.5, Reef: 1.8}
 
 // computeScore favours a large change of depth, a charted name and a rocky bottom, and demotes what dries or is awash.
 func computeScore(s Structure) float64 {
@@ -66,8 +66,12 @@ func computeScore(s Structure) float64 {
 	)
 	minM, maxM := s.getDepthRangeM()
 	reliefM := min(maxM-minM, maxReliefM)
-	if s.Kind == Wreck || s.Kind == Reef {
+	switch s.Kind {
+	case Wreck:
 		reliefM = max(reliefM, assumedReliefM)
+	case Reef:
+		// The charted depth of a fish haven is an authorised minimum, not its top.
+		reliefM = assumedReliefM
 	}
 	score := kindWeights[s.Kind] * math.Sqrt(reliefM) * min(max(maxM, 0)/(2*fishableDepthM), 1)
 	if s.Name != "" {

@@ -10,6 +10,7 @@ import { Row } from "@/ui/Row";
 
 const DEPTH_LABELS: Partial<Record<Structure["kind"], readonly [depth: string, surrounding: string]>> = {
   hole: ["Deepest", "Rim"],
+  reef: ["Least depth allowed", "Bottom depth"],
   dropOff: ["Top", "Foot"],
 };
 
