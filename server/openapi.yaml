@@ -734,8 +734,8 @@ components:
           description: '`rock`, `gravel`, `sand`, `mud`, `coral` or `shell`.'
           type: string
         depthM:
-          description: The top of a rise, wreck or drop-off, or the bottom of a hole.
-            Absent when it is not charted.
+          description: The top of a rise, wreck or drop-off, the bottom of a hole,
+            or the authorised minimum depth over a reef. Absent when it is not charted.
           format: double
           type: number
         id:
