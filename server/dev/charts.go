@@ -84,6 +84,10 @@ func resolveRepositoryPath(path string) string {
 
 // computeFingerprint hashes the name, size and modification time of the files of sourcePath and of the compiler.
 func computeFingerprint(sourcePath string) (string, error) {
+	sourcePath, err := filepath.EvalSymlinks(sourcePath)
+	if err != nil {
+		return "", err
+	}
 	roots := []string{sourcePath}
 	for _, directory := range compilerPackages {
 		roots = append(roots, resolveRepositoryPath(filepath.Join("server", directory)))

@@ -15,7 +15,6 @@ paths:
       operationId: getBaseTile
       summary: Returns one base chart tile. docs/chart-format.md lists its layers.
       x-handler-validates: true
-      x-streaming: true
       parameters:
         - { name: z, in: path, required: true, schema: { type: integer, minimum: 0, maximum: 14 } }
         - { name: x, in: path, required: true, schema: { type: integer, minimum: 0 } }

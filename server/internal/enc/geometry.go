@@ -54,6 +54,14 @@ func (d *dataset) buildGeometry(source *featureRecord, feature *Feature) error {
 	return err
 }
 
+// checkBounds allows longitudes past ±180, which a cell across that meridian may use.
+func checkBounds(bounds orb.Bound) error {
+	if bounds.Bottom() < -90 || bounds.Top() > 90 || bounds.Left() < -360 || bounds.Right() > 360 {
+		return fmt.Errorf("coordinates %v to %v are out of range", bounds.Min, bounds.Max)
+	}
+	return nil
+}
+
 func (d *dataset) buildPoints(source *featureRecord, feature *Feature) error {
 	if feature.Class != "SOUNDG" {
 		point, err := d.decodeNode(parseRecordName(source.pointers))

@@ -97,6 +97,9 @@ func (d *dataset) buildFeatures() ([]Feature, error) {
 		if err == nil {
 			err = d.buildGeometry(source, &feature)
 		}
+		if err == nil && feature.Geometry != nil {
+			err = checkBounds(feature.Geometry.Bound())
+		}
 		if err != nil {
 			return nil, fmt.Errorf("%s feature %s: %w", class, name, err)
 		}

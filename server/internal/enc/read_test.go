@@ -121,14 +121,16 @@ func TestCancelledCellHasNoFeatures(t *testing.T) {
 func TestReadErrorNamesTheFile(t *testing.T) {
 	lastRecordStart := bytes.LastIndex(baseFile, []byte(" D     ")) - 5
 	unknownFeature := enctest.NewFeatureRecord(99, 1, 17, enctest.Delete)
+	invalidPosition := enctest.NewVectorRecord(enctest.IsolatedNode, enctest.BuoyID, enctest.Modify, enctest.NewField("SG2D", enctest.EncodePosition(0, 95)))
 	for expected, contents := range map[string]map[string][]byte{
-		"US5TEST1.000: not an ISO 8211 file":            {".000": []byte("<html>Not found, but longer than a leader</html>")},
-		"US5TEST1.000: record at byte":                  {".000": baseFile[:len(baseFile)-3]},
-		"US5TEST1.000: truncated after 3 of 4 features": {".000": baseFile[:lastRecordStart]},
-		"US5TEST1.000: base file is missing":            {".001": enctest.BuildUpdateFile(cellName, 1, 1)},
-		"US5TEST1.001: update file is missing":          {".000": baseFile, ".002": enctest.BuildUpdateFile(cellName, 1, 2)},
-		"US5TEST1.001: holds update 1 of edition 2":     {".000": baseFile, ".001": enctest.BuildUpdateFile(cellName, 2, 1)},
-		"US5TEST1.001: record at byte":                  {".000": baseFile, ".001": enctest.BuildUpdateFile(cellName, 1, 1, unknownFeature)},
+		"US5TEST1.000: not an ISO 8211 file":              {".000": []byte("<html>Not found, but longer than a leader</html>")},
+		"US5TEST1.000: record at byte":                    {".000": baseFile[:len(baseFile)-3]},
+		"US5TEST1.000: truncated after 3 of 4 features":   {".000": baseFile[:lastRecordStart]},
+		"US5TEST1.000: base file is missing":              {".001": enctest.BuildUpdateFile(cellName, 1, 1)},
+		"US5TEST1.001: update file is missing":            {".000": baseFile, ".002": enctest.BuildUpdateFile(cellName, 1, 2)},
+		"US5TEST1.001: holds update 1 of edition 2":       {".000": baseFile, ".001": enctest.BuildUpdateFile(cellName, 2, 1)},
+		"US5TEST1.001: record at byte":                    {".000": baseFile, ".001": enctest.BuildUpdateFile(cellName, 1, 1, unknownFeature)},
+		"US5TEST1.001: BOYLAT feature 100/3: coordinates": {".000": baseFile, ".001": enctest.BuildUpdateFile(cellName, 1, 1, invalidPosition)},
 		"SGCC index or count is out of range": {
 			".000": baseFile, ".001": enctest.BuildUpdateFile(cellName, 1, 1, buildSoundingUpdate(enctest.Delete, 3)),
 		},

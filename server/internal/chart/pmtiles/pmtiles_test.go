@@ -63,7 +63,7 @@ func TestReferenceReaderFindsEveryTile(t *testing.T) {
 		const archive = new PMTiles(new FileSource(new File([require("fs").readFileSync(process.argv[1])], "block")));
 		Promise.all([0, 1, 2, 3, 4, 5, 6, 7].map((index) => archive.getZxy(3, index, 7 - index)))
 			.then((tiles) => console.log(tiles.map((tile) => tile && Buffer.from(tile.data).toString()).join()));`
-	conformance.GetDataPath(t)
+	conformance.GetDataPath(t) // Only conformance runs may assume that `npm ci` has installed the reader.
 	path := filepath.Join(t.TempDir(), "block.pmtiles")
 	require.NoError(t, os.WriteFile(path, buildArchive(t), 0o644))
 
