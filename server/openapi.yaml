@@ -1911,7 +1911,6 @@ paths:
           $ref: '#/components/responses/Error'
       summary: Returns one base chart tile. docs/chart-format.md lists its layers.
       x-handler-validates: true
-      x-streaming: true
   /tiles/depth/{z}/{x}/{y}:
     get:
       operationId: getDepthTile
