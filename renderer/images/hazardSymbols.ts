@@ -44,7 +44,7 @@ export function createHazardDrawing([kind = "", waterLevel = "", isDangerous]: s
     widthPt: kind === "rock" ? 12 : 22,
     heightPt: kind === "rock" ? 12 : 16,
     draw(context) {
-      drawPath(context, lines + solid, { stroke: `${halo}80`, widthPt: 2.6 });
+      drawPath(context, lines + solid, { stroke: `${halo}B3`, widthPt: 2.6 });
       if (dangerRadii && (isDangerous === "true" || kind === "obstruction")) {
         const fill = isDangerous === "true" ? waterShallowest : undefined;
         drawPath(context, getEllipsePath(...dangerRadii), { fill, stroke: ink, widthPt: 1.1, dash: [0.01, 2.4] });

@@ -65,7 +65,7 @@ export function monitorBaseTiles(map: MapLibreMap, loader: TileLoader): void {
     const { sourceId, tile } = event as { sourceId?: string; tile?: Tile };
     if (!tile) return console.error(event.error);
     if (sourceId === BASE_SOURCE_ID) failedKeys.add(getTileKey(tile.tileID.canonical));
-    // A failed tile schedules no frame, and its parent is requested only in one.
+    // A failed tile schedules no frame, and the status is reported after one.
     map.triggerRepaint();
   });
   map.on("sourcedata", ({ sourceId, coord }) => {

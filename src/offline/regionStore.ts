@@ -47,15 +47,18 @@ export function loadRegions(): Promise<void> {
     const names = new Set(await regionFiles.listNames());
     const recordNames = [...names].filter((name) => name.endsWith(RECORD_SUFFIX));
     const regions: Region[] = [];
+    areAllRecordsLoaded = true;
     for (const name of recordNames) {
       try {
         const region = decodeStoredValue<Region>(new TextDecoder().decode(await regionFiles.read(name)));
         regions.push(requeueIfIncomplete(region, names));
       } catch (error) {
         showError("An offline region could not be read. Download it again before your trip.", error);
+        // Corrupt JSON is lost for good. A failed read or a newer format version may load at a later launch.
+        if (error instanceof SyntaxError) await regionFiles.remove(name).catch(console.warn);
+        else areAllRecordsLoaded = false;
       }
     }
-    areAllRecordsLoaded = regions.length === recordNames.length;
     retainedRegions.clear();
     publishRegions(regions);
   });

@@ -98,7 +98,7 @@ test("field case 19: an old region and the anchor watch outlast going offline an
 
   await revokePhoneSessions(account);
   await phone.setAirplaneMode(false);
-  await phone.press(/^(Not now|Continue without|Later)/);
+  await phone.press("Not now");
   await cutOffServer(phone);
   await page.goto("/");
   await expect(page.getByText("Your offline chart “Home waters” is out of date")).toBeVisible();

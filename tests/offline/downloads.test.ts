@@ -56,11 +56,17 @@ async function interruptAtSecondBlock(interruption: Partial<typeof networkState>
 beforeEach(async () => {
   services = await setUpServices({ storage: createMemoryStorage() });
   server = new RegionServer();
-  Object.assign(networkState, { isOnline: true, isWifi: true });
   setMobileDataAllowed(false);
   dismissToast();
   await setUpSession("premium");
   await startOfflineRegions();
+  Object.assign(networkState, { isOnline: true, isWifi: true });
+});
+
+// A region that is still queued must not download into the next test's storage.
+afterEach(async () => {
+  networkState.isOnline = false;
+  await waitUntilIdle();
 });
 
 test("a download stores every block and becomes ready", async () => {
@@ -204,6 +210,19 @@ test("a region that has lost a file is not shown as ready", async () => {
   await services.regionFiles.remove(computeHash("second"));
   await loadRegions();
   expect(getStatus()).toBe("queued");
+});
+
+test.each([
+  ["corrupt", "{", false],
+  ["from a newer release", '{"version":99}', true],
+])("a region record that is %s is reported", async (_, content, areFilesKept) => {
+  await downloadRegion();
+  await services.regionFiles.write(`${getRegion().id}.json`, new TextEncoder().encode(content));
+  jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+  await loadRegions();
+  await removeUnusedFiles();
+  expect(toastState.toast?.message).toContain("could not be read");
+  expect(await isStored("first")).toBe(areFilesKept);
 });
 
 test("a region expires after 90 days and prompts for an update", async () => {

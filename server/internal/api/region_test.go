@@ -33,7 +33,9 @@ func TestRegions(t *testing.T) {
 	server := apitest.Start(t)
 	require.NoError(t, samplebay.Import(t.Context(), chart.ImportOptions{DataDirectory: server.Options.Config.DataDirectory}))
 	user := server.SignInOnTrial(t)
-	sendGet := func(t *testing.T, path string) apitest.Response { return server.Send(t, http.MethodGet, path, user.Token, nil) }
+	sendGet := func(t *testing.T, path string) apitest.Response {
+		return server.Send(t, http.MethodGet, path, user.Token, nil)
+	}
 	manifest := apitest.Decode[region.Manifest](t, sendGet(t, "/regions/manifest"+sampleBayRegionQuery), http.StatusOK)
 	require.NotEmpty(t, manifest.Blocks)
 	paths := []string{
