@@ -16,10 +16,12 @@ const PACKAGES_TO_TRANSFORM = [
   "suncalc",
 ];
 
-module.exports = {
-  preset: "jest-expo",
-  testMatch: ["<rootDir>/tests/**/*.test.{ts,tsx}"],
-  testTimeout: 60_000,
+const [transformer, babelOptions] = expoPreset.transform["\\.[jt]sx?$"];
+
+const createProject = (platform, testPattern) => ({
+  displayName: platform,
+  preset: platform === "ios" ? "jest-expo" : `jest-expo/${platform}`,
+  testMatch: [`<rootDir>/tests/${testPattern}`],
   setupFiles: ["<rootDir>/tests/support/setUpLibraries.ts"],
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/src/$1",
@@ -27,6 +29,16 @@ module.exports = {
     "^@tests/(.*)$": "<rootDir>/tests/$1",
   },
   modulePathIgnorePatterns: ["<rootDir>/.cache", "<rootDir>/dev/dist"],
-  transform: { "\\.mjs$": expoPreset.transform["\\.[jt]sx?$"] },
+  transform: Object.fromEntries(
+    ["\\.[jt]sx?$", "\\.mjs$"].map((pattern) => [
+      pattern,
+      [transformer, { ...babelOptions, caller: { ...babelOptions.caller, platform } }],
+    ]),
+  ),
   transformIgnorePatterns: [`/node_modules/(?!(${PACKAGES_TO_TRANSFORM.join("|")})/)`],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [createProject("ios", "**/*.test.{ts,tsx}"), createProject("android", "shell/main.test.tsx")],
 };

@@ -6,12 +6,13 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 
 import { AlarmOverlay } from "@/anchor/components/AlarmOverlay";
 import { ErrorBoundary } from "@/shell/ErrorBoundary";
+import { routeContext } from "@/shell/routeContext";
 
 type Props = { started: Promise<void> };
 
 function Screens({ started }: Props) {
   use(started);
-  return <ExpoRoot context={require.context("../app")} />;
+  return <ExpoRoot context={routeContext} />;
 }
 
 /** The root component of every entry point. `started` is the result of startApplication. */
