@@ -27,6 +27,8 @@ const createProject = (platform, testPattern) => ({
     "^@/(.*)$": "<rootDir>/src/$1",
     "^@dev/(.*)$": "<rootDir>/dev/$1",
     "^@tests/(.*)$": "<rootDir>/tests/$1",
+    // Its package exports only an `import` condition, which Jest does not use.
+    "^@neaps/tide-predictor$": "<rootDir>/node_modules/@neaps/tide-predictor/dist/index.js",
   },
   modulePathIgnorePatterns: ["<rootDir>/.cache", "<rootDir>/dev/dist"],
   transform: Object.fromEntries(

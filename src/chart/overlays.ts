@@ -13,9 +13,9 @@ export const Z_INDEX = {
   waypoints: 50,
   traffic: 60,
   discover: 70,
-  tool: 80,
-  selection: 90,
-  boat: 100,
+  boat: 80,
+  tool: 90,
+  selection: 100,
 };
 
 export type ShapeHandlers = {

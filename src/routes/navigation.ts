@@ -1,10 +1,12 @@
 import { proxy, useSnapshot } from "valtio";
 
+import { fitPositions } from "@/chart/camera";
 import type { Position } from "@/geo/position";
 import { getServices } from "@/platform/services";
 import { persistState } from "@/records/persistState";
 import type { Route } from "@/records/types";
 import { advanceNextIndex } from "@/routes/progress";
+import { closeAllSheets } from "@/ui/sheets";
 import { showToast } from "@/ui/toast";
 
 /** A copy, so that neither sync nor a delete changes the route under a boat that is following it. */
@@ -20,9 +22,12 @@ export function loadNavigation(): Promise<void> {
   return persistState("navigation", navigationState);
 }
 
+/** "Go": returns to the chart with the route active. */
 export function startNavigation({ name, points, cruiseSpeedKn }: ActiveRoute): void {
   navigationState.route = { name, points: points.map((point) => ({ ...point })), cruiseSpeedKn };
   navigationState.nextIndex = 0;
+  closeAllSheets();
+  fitPositions(points);
 }
 
 export function endNavigation(): void {

@@ -4,6 +4,7 @@ import X from "lucide-react-native/icons/x";
 import { type ReactNode, useCallback, useEffect, useState } from "react";
 import { BackHandler, type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
+import Animated, { interpolate, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/ui/IconButton";
@@ -46,7 +47,7 @@ export function Sheet({ title, subtitle, size = "tall", onClose, headerAction, h
   const [headerHeight, measureHeader] = useLayoutHeight();
   const [contentHeight, measureContent] = useLayoutHeight();
   const [footerHeight, measureFooter] = useLayoutHeight();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const stopIndex = useSharedValue(0);
   const close = onClose ?? closeSheet;
 
   const isSidePanel = windowSize.width >= MIN_SIDE_PANEL_WINDOW_WIDTH;
@@ -60,6 +61,12 @@ export function Sheet({ title, subtitle, size = "tall", onClose, headerAction, h
   const panelWidth = Math.min(SIDE_PANEL_WIDTH, windowSize.width * 0.55);
   const panelLeft = insets.left + GUTTER.small;
   const isMeasured = headerHeight > 0 && footerHeight > 0;
+
+  // The box ends at the window's edge at either stop, so that the footer stays on screen.
+  const boxStyle = useAnimatedStyle(
+    () => ({ maxHeight: interpolate(stopIndex.get(), [0, 1], [restingHeight, fullHeight], "clamp") - HANDLE_HEIGHT }),
+    [restingHeight, fullHeight],
+  );
 
   useEffect(() => {
     if (!isMeasured) return;
@@ -87,7 +94,7 @@ export function Sheet({ title, subtitle, size = "tall", onClose, headerAction, h
       enableDynamicSizing={false}
       enablePanDownToClose={!onClose}
       onClose={close}
-      onChange={(index) => setIsExpanded(index === 1)}
+      animatedIndex={stopIndex}
       topInset={topInset}
       keyboardBlurBehavior="restore"
       handleComponent={SheetHandle}
@@ -96,12 +103,7 @@ export function Sheet({ title, subtitle, size = "tall", onClose, headerAction, h
       containerStyle={isSidePanel && { left: panelLeft, width: panelWidth }}
     >
       <IsInsideSheetContext value>
-        {/* At the lower stop the box is shortened, so that the footer stays on screen. */}
-        <View
-          role="dialog"
-          aria-label={title}
-          style={[styles.fill, hasTwoStops && !isExpanded && { maxHeight: restingHeight - HANDLE_HEIGHT }]}
-        >
+        <Animated.View role="dialog" aria-label={title} style={[styles.fill, boxStyle]}>
           <View onLayout={measureHeader} style={styles.header}>
             <View style={styles.titleRow}>
               <View style={styles.titles}>
@@ -134,7 +136,7 @@ export function Sheet({ title, subtitle, size = "tall", onClose, headerAction, h
           >
             {footer}
           </View>
-        </View>
+        </Animated.View>
       </IsInsideSheetContext>
     </BottomSheet>
   );

@@ -35,6 +35,10 @@ export function formatDate(timeMs: number, nowMs = getServices().clock.now()): s
 export function useNow(intervalMs = MINUTE_MS): number {
   const { clock } = getServices();
   const [nowMs, setNowMs] = useState(clock.now);
-  useEffect(() => clock.setTimer(() => setNowMs(clock.now()), intervalMs), [clock, intervalMs, nowMs]);
+  // The delay counts from `nowMs`, so a value that is already out of date is replaced at once.
+  useEffect(() => {
+    const delayMs = Math.min(intervalMs, Math.max(0, nowMs + intervalMs - clock.now()));
+    return clock.setTimer(() => setNowMs(clock.now()), delayMs);
+  }, [clock, intervalMs, nowMs]);
   return nowMs;
 }

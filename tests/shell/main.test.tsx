@@ -26,7 +26,10 @@ jest.mock("expo-network", () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
 }));
 jest.mock("expo-notifications", () => ({
-  ...jest.requireActual("expo-notifications"),
+  setNotificationHandler: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  PermissionStatus: { UNDETERMINED: "undetermined" },
   getPermissionsAsync: async () => ({ status: "undetermined" }),
 }));
 jest.mock("expo-audio", () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));

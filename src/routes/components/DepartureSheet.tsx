@@ -13,7 +13,6 @@ import { DepartureStrip } from "@/weather/components/DepartureStrip";
 const MAX_LEAD_MS = 30 * DAY_MS;
 
 type Props = {
-  routeId: string | null;
   points: readonly Position[];
   speedKn: number;
   initialDepartureMs: number | null;
@@ -21,7 +20,7 @@ type Props = {
   onChange(departureMs: number | null): void;
 };
 
-export function DepartureSheet({ routeId, points, speedKn, initialDepartureMs, onChange }: Props) {
+export function DepartureSheet({ points, speedKn, initialDepartureMs, onChange }: Props) {
   const nowMs = useNow();
   const [chosenMs, setChosenMs] = useState(initialDepartureMs);
   const departureMs = resolveDepartureMs(chosenMs, nowMs);
@@ -60,7 +59,6 @@ export function DepartureSheet({ routeId, points, speedKn, initialDepartureMs, o
       </RowGroup>
       {points.length > 0 && (
         <DepartureStrip
-          routeId={routeId}
           points={points}
           speedKn={speedKn}
           departureMs={departureMs}

@@ -52,9 +52,9 @@ function RouteDetail({ route }: { route: Route }) {
   useSheetFraming(id, () => fitPositions(points));
 
   const updateRoute = (changes: Partial<Route>) => void routeStore.update(id, changes).catch(showSaveError);
-  const closeAfter = (action: () => void) => () => {
-    action();
+  const deleteRoute = () => {
     closeAllSheets();
+    void deleteWithUndo(routeStore, [route]);
   };
   return (
     <Sheet
@@ -64,22 +64,21 @@ function RouteDetail({ route }: { route: Route }) {
     >
       <ActionTiles
         actions={[
-          { label: "Go", icon: Navigation, onPress: closeAfter(() => startNavigation(route)) },
+          { label: "Go", icon: Navigation, onPress: () => startNavigation(route) },
           {
             label: "Edit",
             icon: Pencil,
             onPress: () => pushSheet(<RouteEditorSheet initialFields={route} routeId={id} />),
           },
           { label: "Share", icon: Share, onPress: () => shareRecords({ routeIds: [id] }) },
-          { label: "Delete", icon: Trash, onPress: closeAfter(() => void deleteWithUndo(routeStore, [route])) },
+          { label: "Delete", icon: Trash, onPress: deleteRoute },
         ]}
       />
       <CheckStatus check={check} />
       <RouteSummary lengthM={route.lengthM} speedKn={cruiseSpeedKn} departureMs={departureMs} report={report} />
-      <RouteWeather routeId={id} points={points} speedKn={cruiseSpeedKn} departureMs={departureMs} />
+      <RouteWeather points={points} speedKn={cruiseSpeedKn} departureMs={departureMs} />
       <RowGroup>
         <DepartureRow
-          routeId={id}
           points={points}
           speedKn={cruiseSpeedKn}
           initialDepartureMs={savedDepartureMs}

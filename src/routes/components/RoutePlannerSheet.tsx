@@ -21,7 +21,7 @@ import { LoadingState } from "@/ui/EmptyState";
 import { Notice } from "@/ui/Notice";
 import { Row } from "@/ui/Row";
 import { Sheet } from "@/ui/Sheet";
-import { closeAllSheets, pushSheet } from "@/ui/sheets";
+import { pushSheet } from "@/ui/sheets";
 import { useNow } from "@/ui/time";
 import { RouteWeather } from "@/weather/components/RouteWeather";
 
@@ -45,10 +45,6 @@ export function RoutePlannerSheet() {
     cruiseSpeedKn,
     departureAt: departureMs > nowMs ? new Date(departureMs).toISOString() : undefined,
   };
-  const followRoute = () => {
-    startNavigation(fields);
-    closeAllSheets();
-  };
 
   return (
     <Sheet
@@ -67,7 +63,7 @@ export function RoutePlannerSheet() {
             isDisabled={!route}
             onPress={() => pushSheet(<SaveRouteSheet fields={fields} />)}
           />
-          <Button label="Go" icon={Navigation} isDisabled={!route} onPress={followRoute} />
+          <Button label="Go" icon={Navigation} isDisabled={!route} onPress={() => startNavigation(fields)} />
         </ButtonRow>
       }
     >
@@ -83,13 +79,12 @@ export function RoutePlannerSheet() {
         <>
           <RouteSummary lengthM={route.lengthM} speedKn={cruiseSpeedKn} departureMs={departureMs} report={route} />
           <RouteWarnings report={route} />
-          <RouteWeather routeId={null} points={route.points} speedKn={cruiseSpeedKn} departureMs={departureMs} />
+          <RouteWeather points={route.points} speedKn={cruiseSpeedKn} departureMs={departureMs} />
         </>
       )}
       <StopList />
       <RowGroup>
         <DepartureRow
-          routeId={null}
           points={fields.points}
           speedKn={cruiseSpeedKn}
           initialDepartureMs={plan.departureMs}

@@ -18,8 +18,6 @@ import { tripState } from "@/weather/tripState";
 const DEPARTURE_COUNT = 5 * 24;
 
 type Props = {
-  /** The forecast is cached by geometry, so `routeId` is not needed. */
-  routeId?: string | null;
   points: readonly Position[];
   speedKn: number;
   departureMs: number;

@@ -16,8 +16,7 @@ import { describeQuantity, formatCompassPoint, useWeatherFormatters } from "@/we
 import { getConditionsAlongRoute, type SampleConditions } from "@/weather/routeConditions";
 import { useRouteForecast } from "@/weather/routeForecast";
 
-/** The forecast is cached by geometry, so `routeId` is not needed. */
-type Props = { routeId?: string | null; points: readonly Position[]; speedKn: number; departureMs: number };
+type Props = { points: readonly Position[]; speedKn: number; departureMs: number };
 
 /** A Card with the weather along a route. */
 export function RouteWeather({ points, speedKn, departureMs }: Props) {
