@@ -1,3 +1,4 @@
+import { AppState } from "react-native";
 import { subscribeKey } from "valtio/utils";
 
 import { networkState } from "@/api/networkState";
@@ -52,5 +53,6 @@ export async function startChart(): Promise<void> {
   await Promise.all([persistState("chart-view", lastViewState), persistState("chart-summary", chartSummaryState)]);
   subscribeToRenderer(handleMessage);
   subscribeKey(networkState, "isOnline", (isOnline) => isOnline && void refreshSummaryAndView());
+  AppState.addEventListener("change", (status) => status === "active" && void refreshSummaryAndView());
   void refreshSummaryAndView();
 }

@@ -9,6 +9,7 @@ import { type DefaultGestures, dispatchGesture } from "@/chart/gestures";
 import type { RendererMessage } from "@/chart/messages";
 import { RENDERER_HTML } from "@/chart/rendererHtml.generated";
 import { rendererState } from "@/chart/rendererState";
+import { useChartSummary } from "@/chart/summary";
 import type { ChartHostHandle } from "@/platform/chartHost";
 import { getServices } from "@/platform/services";
 import { useHasPremium } from "@/premium/entitlement";
@@ -18,6 +19,7 @@ import { useTheme } from "@/ui/theme";
 function useRendererSettings(): void {
   const { loadCount } = useSnapshot(rendererState);
   const { isOnline } = useNetwork();
+  const packId = useChartSummary()?.packId;
   const hasPremium = useHasPremium();
   const sessionToken = useSessionToken();
   const { name: theme } = useTheme();
@@ -43,9 +45,9 @@ function useRendererSettings(): void {
   }, [loadCount, theme, depthUnit, poi, relief, bathy, shading, shallowM, safetyM, palette, highlightRangeM]);
 
   useEffect(() => {
-    const source = { apiUrl: getServices().apiUrl, isOnline, premiumToken: hasPremium ? sessionToken : null };
+    const source = { apiUrl: getServices().apiUrl, isOnline, packId, premiumToken: hasPremium ? sessionToken : null };
     sendToRenderer({ type: "setSource", source });
-  }, [loadCount, isOnline, hasPremium, sessionToken]);
+  }, [loadCount, isOnline, packId, hasPremium, sessionToken]);
 }
 
 export function ChartView(defaultGestures: DefaultGestures) {

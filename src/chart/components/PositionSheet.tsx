@@ -59,11 +59,9 @@ export function PositionSheet({
   const { formatDistance, formatPosition } = useFormatters();
   const boat = usePosition();
   const name = truncateText(title);
-  useChartOverlay(
-    "selection",
-    waypoint ? [] : [{ id: "ring", kind: "dot", position, color: "accent", isHollow: true }],
-    { zIndex: Z_INDEX.selection },
-  );
+  useChartOverlay("selection", waypoint ? [] : [{ id: "ring", kind: "ring", position, color: "accent" }], {
+    zIndex: Z_INDEX.selection,
+  });
   useSheetFraming(`${lat},${lon}`, () => (isCentered ? showPosition(position) : revealPosition(position)));
 
   const copyCoordinates = () =>
