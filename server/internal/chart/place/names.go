@@ -84,7 +84,7 @@ func findLabelZoom(named Place, bounds orb.Bound, scale int) float64 {
 	scaleZoom := min(vectortile.GetScaleZoom(scale, named.Position.Lat()), maxNameZoom-1)
 	sizeZoom := vectortile.GetSizeZoom(bounds, minLabeledSizePx)
 	switch {
-	case len(named.Name) > maxLabelLength:
+	case len(named.Name) > maxLabelLength, strings.Contains(named.Name, "Anchorage Area"):
 		return maxNameZoom
 	case named.Kind == Town:
 		return max(MinTownZoom, scaleZoom-1)
