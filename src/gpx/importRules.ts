@@ -5,6 +5,7 @@ import {
   MAX_NOTES_LENGTH,
   MAX_ROUTE_POINTS,
   type RoutePoint,
+  type TrackGeometry,
   type TrackPoint,
 } from "@/records/types";
 
@@ -16,7 +17,7 @@ import { cleanName, cleanText, formatCount, shortenText } from "./text";
 import type { Adjustment, AdjustmentKind, GpxRoute, GpxTrack, GpxWaypoint } from "./types";
 import { parseDatetime, parseDecimal } from "./values";
 
-const DEFAULT_CRUISE_SPEED_KN = 15;
+export const DEFAULT_CRUISE_SPEED_KN = 15;
 const MAX_CRUISE_SPEED_KN = 100;
 const MAX_SYMBOL_LENGTH = 100;
 const POINTS_PER_STEP = 500;
@@ -98,24 +99,9 @@ export class ItemConverter {
 
   *createTrack(): Task<GpxTrack> {
     const { points, segmentStarts, text } = this.item;
-    let distanceM = 0;
-    let startedAt: string | undefined;
-    let endedAt: string | undefined;
-    for (const segment of getSegments(this.item)) {
-      for (let startIndex = 0; startIndex < segment.length; startIndex += POINTS_PER_STEP) {
-        const stepPoints = segment.slice(startIndex, startIndex + POINTS_PER_STEP + 1);
-        distanceM += getPathLengthM(stepPoints);
-        for (const { t } of stepPoints) {
-          if (!t) continue;
-          if (!endedAt || t > endedAt) endedAt = t;
-          if (!startedAt || (t !== endedAt && t < startedAt)) startedAt = t;
-        }
-        yield;
-      }
-    }
     const notes = this.createNotes(text, this.name);
-    const details = { ...(notes && { notes }), ...(startedAt && { startedAt, endedAt }) };
-    return { name: this.name, points, segmentStarts, distanceM, state: "saved", ...details };
+    const statistics = yield* measureTrack(this.item);
+    return { name: this.name, points, segmentStarts, state: "saved", ...statistics, ...(notes && { notes }) };
   }
 
   private *createRoutePoints(): Task<RoutePoint[]> {
@@ -160,4 +146,24 @@ function getSourceNotes({ desc, cmt }: SourceText, fullName: string): string {
   const description = desc && desc !== fullName ? cleanText(desc) : "";
   const comment = cmt && cmt !== fullName && cmt !== desc ? cleanText(cmt) : "";
   return description && comment ? `${description}\n${comment}` : description || comment;
+}
+
+/** The gaps between segments add no distance. A track without times has no start and end. */
+export function* measureTrack(geometry: TrackGeometry): Task<Pick<GpxTrack, "distanceM" | "startedAt" | "endedAt">> {
+  let distanceM = 0;
+  let startedAt: string | undefined;
+  let endedAt: string | undefined;
+  for (const segment of getSegments(geometry)) {
+    for (let startIndex = 0; startIndex < segment.length; startIndex += POINTS_PER_STEP) {
+      const stepPoints = segment.slice(startIndex, startIndex + POINTS_PER_STEP + 1);
+      distanceM += getPathLengthM(stepPoints);
+      for (const { t } of stepPoints) {
+        if (!t) continue;
+        if (!endedAt || t > endedAt) endedAt = t;
+        if (!startedAt || (t !== endedAt && t < startedAt)) startedAt = t;
+      }
+      yield;
+    }
+  }
+  return startedAt ? { distanceM, startedAt, endedAt } : { distanceM };
 }

@@ -19,6 +19,17 @@ export function yieldToUi(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
+/** For asynchronous loops: the returned function yields to the UI when a time slice has been used up. */
+export function createCheckpoint(signal?: AbortSignal): () => Promise<void> {
+  let sliceEndMs = performance.now() + TIME_SLICE_MS;
+  return async () => {
+    throwIfCancelled(signal);
+    if (performance.now() < sliceEndMs) return;
+    await yieldToUi();
+    sliceEndMs = performance.now() + TIME_SLICE_MS;
+  };
+}
+
 /** Runs `task` in time slices, so that the UI handles input and draws between them. */
 export async function runTask<Result>(task: Task<Result>, { signal, onProgress }: TaskOptions = {}): Promise<Result> {
   let progress = 0;

@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 
 import { describeIfAvailable, hasProgram } from "@tests/support/requirements";
+import type { Position } from "@/geo/position";
 import { readGpx } from "@/gpx/read";
 import type { GpxItems } from "@/gpx/types";
 import { writeGpx } from "@/gpx/write";
@@ -34,34 +35,37 @@ function validateSchema(document: string): void {
   });
 }
 
+function runGpsbabel(document: string, ...options: string[]): string {
+  const input = { input: document, encoding: "utf8", maxBuffer: 1e8 } as const;
+  return execFileSync("gpsbabel", ["-i", "gpx", "-f", "-", ...options, "-F", "-"], input);
+}
+
 /** Returns one row per point, as GPSBabel reads it, in the columns of points.style. */
 function readWithGpsbabel(document: string, omittedKinds: string): string[][] {
-  const style = join(__dirname, "points.style");
-  const options = ["-i", "gpx", "-f", "-", "-x", `nuketypes,${omittedKinds}`, "-o", `xcsv,style=${style}`, "-F", "-"];
-  const rows = execFileSync("gpsbabel", options, { input: document, encoding: "utf8", maxBuffer: 1e8 }).split("\n");
+  const format = `xcsv,style=${join(__dirname, "points.style")}`;
+  const rows = runGpsbabel(document, "-x", `nuketypes,${omittedKinds}`, "-o", format).split("\n");
   return rows.filter(Boolean).map((row) => row.split("\t"));
 }
 
+function formatColumns({ lat, lon }: Position, time?: string): string[] {
+  return [lat.toFixed(10), (lon === 180 ? -180 : lon).toFixed(10), time?.replace(".000", "") ?? GPSBABEL_MISSING_TIME];
+}
+
 function expectGpsbabelToAgree(document: string, { waypoints, routes, tracks }: GpxItems): void {
-  const formatPosition = ({ lat, lon }: { lat: number; lon: number }) => [
-    lat.toFixed(10),
-    (lon === 180 ? -180 : lon).toFixed(10),
-  ];
-  const formatDepth = (depthM?: number) => depthM?.toFixed(4) ?? "";
-  expect(
-    readWithGpsbabel(document, "routes,tracks").map(([lat, lon, depth, , name]) => [lat, lon, depth, name]),
-  ).toEqual(waypoints.map((waypoint) => [...formatPosition(waypoint), formatDepth(waypoint.depthM), waypoint.name]));
-  expect(readWithGpsbabel(document, "waypoints,tracks").map((row) => row.slice(0, 2))).toEqual(
-    routes.flatMap(({ points }) => points.map(formatPosition)),
+  const trackPoints = tracks.flatMap(({ points }) => points);
+  expect(readWithGpsbabel(document, "routes,tracks")).toEqual(
+    waypoints.map((waypoint) => [...formatColumns(waypoint, waypoint.createdAt), waypoint.name]),
   );
-  expect(readWithGpsbabel(document, "waypoints,routes").map((row) => row.slice(0, 4))).toEqual(
-    tracks.flatMap(({ points }) =>
-      points.map((point) => [
-        ...formatPosition(point),
-        formatDepth(point.depthM),
-        point.t?.replace(".000", "") ?? GPSBABEL_MISSING_TIME,
-      ]),
-    ),
+  expect(readWithGpsbabel(document, "waypoints,tracks").map((row) => row.slice(0, 3))).toEqual(
+    routes.flatMap(({ points }) => points.map((point) => formatColumns(point))),
+  );
+  expect(readWithGpsbabel(document, "waypoints,routes").map((row) => row.slice(0, 3))).toEqual(
+    trackPoints.map((point) => formatColumns(point, point.t)),
+  );
+  // GPSBabel writes these elements from the depths that it has parsed. Version 1.8 parses none on track points.
+  const depthMatches = runGpsbabel(document, "-o", "gpx,garminextensions").matchAll(/<gpxx:Depth>([^<]+)/g);
+  expect([...depthMatches].map(([, depth]) => Number(depth))).toEqual(
+    waypoints.flatMap(({ depthM }) => (depthM === undefined ? [] : expect.closeTo(depthM, 6))),
   );
 }
 

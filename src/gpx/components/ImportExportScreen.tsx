@@ -39,7 +39,7 @@ export function ImportExportScreen() {
     return <ImportPreviewScreen fileName={step.fileName} preview={step.preview} isSaving={step.name === "saving"} />;
   }
   return (
-    <Screen title="Import & export">
+    <Screen title="Import and export">
       {step.name === "rejected" && <Notice tone="danger" title={step.title} detail={step.detail} />}
       {step.name === "done" && (
         <Notice

@@ -1,8 +1,8 @@
 /**
- * Loads the real library as a phone does. With Node's Buffer in scope, it would take
- * Expo's TextDecoder, which reads UTF-8 only, for Node's own and fail to load.
+ * Loads the real library. Under Node it expects Node's TextDecoder, which jest-expo replaces with
+ * Expo's UTF-8 one. On a phone the library detects that one and uses its own decoders.
  */
-const nodeBuffer = globalThis.Buffer;
-Reflect.deleteProperty(globalThis, "Buffer");
+const expoTextDecoder = globalThis.TextDecoder;
+globalThis.TextDecoder = jest.requireActual("node:util").TextDecoder;
 module.exports = jest.requireActual("@exodus/bytes/encoding.js");
-globalThis.Buffer = nodeBuffer;
+globalThis.TextDecoder = expoTextDecoder;

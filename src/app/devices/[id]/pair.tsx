@@ -1,0 +1,4 @@
+import { PairScreen } from "@/devices/components/PairScreen";
+import { withDevice } from "@/devices/components/withDevice";
+
+export default withDevice(PairScreen);

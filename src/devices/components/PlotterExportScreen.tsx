@@ -1,0 +1,19 @@
+import { ExportScreen } from "@/gpx/components/ExportScreen";
+import { Notice } from "@/ui/Notice";
+
+import type { DeviceProps } from "./withDevice";
+
+export function PlotterExportScreen({ device: { model, gpxLimits } }: DeviceProps) {
+  const { waypointNameLength, routePointCount, trackPointCount } = gpxLimits;
+  return (
+    <ExportScreen subtitle={`For ${model}`} limits={gpxLimits}>
+      <Notice
+        title="Shaped to fit this plotter"
+        detail={
+          `Waypoint names are kept to ${waypointNameLength} characters. Routes over ${routePointCount} points and tracks ` +
+          `over ${trackPointCount.toLocaleString("en-US")} are split. Your phone’s copies don’t change.`
+        }
+      />
+    </ExportScreen>
+  );
+}

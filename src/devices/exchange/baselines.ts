@@ -1,0 +1,48 @@
+import type { Storage } from "@/platform/storage";
+import { decodeStoredValue, encodeStoredValue } from "@/records/storedValue";
+
+import type { ItemKind } from "../signalK/client";
+
+/** One item as this phone last saw it on both sides. Signal K keeps no history, so changes are found against this. */
+export type Baseline = {
+  /** Absent while the phone's version has yet to reach the plotter. */
+  phoneVersion?: string;
+  plotterHash?: string;
+  plotterVersion?: string;
+  /** A version that was sent, when no reply has confirmed it. */
+  sentVersion?: string;
+  refillId?: string;
+};
+
+export type Baselines = Map<string, Baseline>;
+
+const KEY_PREFIX = "plotter-baseline:";
+/** One value for each first digit of an id keeps 200,000 items under Android's limit for a value. */
+const BUCKETS = [..."0123456789abcdef"];
+
+function getKey(deviceId: string, kind: ItemKind, bucket: string): string {
+  return `${KEY_PREFIX}${deviceId}:${kind}:${bucket}`;
+}
+
+export async function loadBaselines(storage: Storage, deviceId: string, kind: ItemKind): Promise<Baselines> {
+  const texts = await storage.getMany(BUCKETS.map((bucket) => getKey(deviceId, kind, bucket)));
+  return new Map(texts.flatMap((text) => (text ? decodeStoredValue<[string, Baseline][]>(text) : [])));
+}
+
+export async function saveBaselines(
+  storage: Storage,
+  deviceId: string,
+  kind: ItemKind,
+  baselines: Baselines,
+): Promise<void> {
+  const entriesByBucket = BUCKETS.map((): [string, Baseline][] => []);
+  for (const entry of baselines) entriesByBucket[parseInt(entry[0].charAt(0), 16) || 0]?.push(entry);
+  await storage.setMany(
+    BUCKETS.map((bucket, index) => [getKey(deviceId, kind, bucket), encodeStoredValue(entriesByBucket[index])]),
+  );
+}
+
+/** Without `deviceId`, removes the baselines of every device. The next exchange then merges and deletes nothing. */
+export async function removeBaselines(storage: Storage, deviceId = ""): Promise<void> {
+  await storage.removeMany((await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX + deviceId)));
+}

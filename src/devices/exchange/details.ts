@@ -1,0 +1,43 @@
+/** The fields of a record that Signal K has no place for. They travel in the resource's `leadline` property. */
+import { cleanName } from "@/gpx/text";
+import { parseDatetime } from "@/gpx/values";
+
+import type { ItemKind, JsonObject } from "../signalK/client";
+
+type Rules = Record<string, (value: unknown) => boolean>;
+
+const isLabel = (value: unknown) => typeof value === "string" && value.length <= 100 && cleanName(value) === value;
+const isColour = (value: unknown) => typeof value === "string" && /^#[\da-f]{6}$/i.test(value);
+const isDatetime = (value: unknown) =>
+  typeof value === "string" && value.endsWith("Z") && parseDatetime(value) !== undefined;
+const isNonNegative = (value: unknown) => Number.isFinite(value) && (value as number) >= 0;
+
+/** These stay true when another client edits the item. */
+const DESCRIPTIVE_RULES: Record<ItemKind, Rules> = {
+  waypoint: { createdAt: isDatetime, icon: isLabel, colour: isColour, sym: isLabel, depthM: Number.isFinite },
+  route: { createdAt: isDatetime, cruiseSpeedKn: isNonNegative, departureAt: isDatetime },
+  track: { createdAt: isDatetime },
+};
+
+/** These hold only for the geometry that they were computed from. */
+const DERIVED_RULES: Record<ItemKind, Rules> = {
+  waypoint: {},
+  route: { lengthM: isNonNegative, autoRouted: (value) => typeof value === "boolean" },
+  track: { distanceM: isNonNegative, startedAt: isDatetime, endedAt: isDatetime },
+};
+
+export function pickDetails(kind: ItemKind, source: object, scope: "descriptive" | "all"): object {
+  const rules = { ...DESCRIPTIVE_RULES[kind], ...(scope === "all" && DERIVED_RULES[kind]) };
+  return Object.fromEntries(
+    Object.entries(source).filter(([key, value]) => Object.hasOwn(rules, key) && rules[key]?.(value)),
+  );
+}
+
+export function pickPointDetails(source: object): object {
+  const { waypointId, speedKn, depthM } = source as JsonObject;
+  const details: JsonObject = {};
+  if (isLabel(waypointId)) details.waypointId = waypointId;
+  if (isNonNegative(speedKn)) details.speedKn = speedKn;
+  if (Number.isFinite(depthM)) details.depthM = depthM;
+  return details;
+}

@@ -1,0 +1,198 @@
+/** Converts between the app's items and Signal K resources. The server checks little, so everything read is validated. */
+import { getPathLengthM } from "@/geo/distance";
+import { DEFAULT_CRUISE_SPEED_KN } from "@/gpx/importRules";
+import { getSegments } from "@/gpx/split";
+import { cleanName, cleanText, shortenText } from "@/gpx/text";
+import type { GpxItem } from "@/gpx/types";
+import { isValidPosition, parseDatetime } from "@/gpx/values";
+import {
+  DEFAULT_WAYPOINT_COLOUR,
+  MAX_NAME_LENGTH,
+  MAX_NOTES_LENGTH,
+  MAX_ROUTE_POINTS,
+  MIN_ROUTE_POINTS,
+  type RoutePoint,
+  type TrackPoint,
+} from "@/records/types";
+
+import { isJsonObject, type ItemKind, type JsonObject } from "../signalK/client";
+import { pickDetails, pickPointDetails } from "./details";
+import { hashSharedContent } from "./fingerprints";
+
+const STAMP_FORMAT_VERSION = 1;
+
+/** What Leadline notes in a resource that it writes. */
+export type Stamp = {
+  /** The registered device, which the phones of one account share. */
+  deviceId: string;
+  version: string;
+  updatedAt: string;
+  /** The writer's cloud revision, and whether the cloud held exactly this version. */
+  revision: number;
+  isSynced: boolean;
+  /** Set when a phone fills an empty plotter. A new value tells the other phones that what is missing was not deleted. */
+  refillId?: string;
+};
+
+export type PlotterItem = {
+  item: GpxItem & { createdAt?: string };
+  hash: string;
+  /** Absent when another client has written or edited the resource. */
+  stamp?: Stamp;
+  /** The stamp's time, else the server's. */
+  updatedAt?: string;
+  resource: JsonObject;
+};
+
+/** `previous` is the resource to replace. What other clients keep in it is preserved. */
+export function formatResource(kind: ItemKind, item: GpxItem, stamp: Stamp, previous: JsonObject = {}): JsonObject {
+  const { timestamp: _timestamp, $source: _source, feature, ...foreignFields } = previous;
+  const { geometry, properties, distance } = formatGeometry(item);
+  const points: readonly object[] = "points" in item ? item.points : [];
+  const pointDetails = points.map(pickPointDetails);
+  const leadline = {
+    formatVersion: STAMP_FORMAT_VERSION,
+    ...stamp,
+    hash: hashSharedContent(item),
+    details: pickDetails(kind, item, "all"),
+    ...(pointDetails.some((details) => Object.keys(details).length > 0) && { pointDetails }),
+  };
+  return {
+    ...foreignFields,
+    name: item.name,
+    description: item.notes ?? "",
+    distance,
+    feature: {
+      type: "Feature",
+      geometry,
+      properties: { ...toObject(toObject(feature).properties), ...properties, leadline },
+    },
+  };
+}
+
+function formatGeometry(item: GpxItem): { geometry: JsonObject; properties?: JsonObject; distance?: number } {
+  const toCoordinates = ({ lon, lat }: RoutePoint) => [lon, lat];
+  if (!("points" in item)) return { geometry: { type: "Point", coordinates: toCoordinates(item) } };
+  if ("lengthM" in item) {
+    const hasNames = item.points.some(({ name }) => name);
+    return {
+      geometry: { type: "LineString", coordinates: item.points.map(toCoordinates) },
+      properties: { coordinatesMeta: hasNames ? item.points.map(({ name = "" }) => ({ name })) : undefined },
+      distance: item.lengthM,
+    };
+  }
+  const segments = getSegments(item);
+  return {
+    geometry: { type: "MultiLineString", coordinates: segments.map((segment) => segment.map(toCoordinates)) },
+    properties: { coordTimes: segments.map((segment) => segment.map(({ t }) => t ?? null)) },
+  };
+}
+
+/** Returns the item in `resource`, or a message for the user that says why it cannot be saved. */
+export function parseResource(kind: ItemKind, resource: unknown): PlotterItem | string {
+  if (!isJsonObject(resource)) return "The plotter’s copy can’t be read";
+  const feature = toObject(resource.feature);
+  const properties = toObject(feature.properties);
+  const geometry = parseGeometry(kind, toObject(feature.geometry), properties);
+  if (typeof geometry === "string") return geometry;
+
+  const sharedItem = { ...geometry, ...parseLabels(kind, resource) };
+  const hash = hashSharedContent(sharedItem);
+  const leadline = toObject(properties.leadline);
+  const stamp = leadline.hash === hash ? parseStamp(leadline) : undefined;
+  const item = { ...sharedItem, ...pickDetails(kind, toObject(leadline.details), stamp ? "all" : "descriptive") };
+  if ("points" in item && stamp) {
+    const pointDetails = toArray(leadline.pointDetails);
+    pointDetails.forEach((details, index) =>
+      Object.assign(item.points[index] ?? {}, pickPointDetails(toObject(details))),
+    );
+  }
+  return { item, hash, stamp, updatedAt: stamp?.updatedAt ?? parseDatetime(toText(resource.timestamp)), resource };
+}
+
+export function getRefillId(resource: unknown): string | undefined {
+  return toText(toObject(toObject(toObject(toObject(resource).feature).properties).leadline).refillId) || undefined;
+}
+
+export function getResourceName(kind: ItemKind, resource: unknown): string {
+  return parseLabels(kind, toObject(resource)).name;
+}
+
+function parseLabels(kind: ItemKind, resource: JsonObject): { name: string; notes?: string } {
+  const properties = toObject(toObject(resource.feature).properties);
+  const fullName = cleanName(toText(resource.name ?? properties.name)) || `Unnamed ${kind}`;
+  const name = shortenText(fullName, MAX_NAME_LENGTH);
+  const description = cleanText(toText(resource.description));
+  const notes = shortenText(name === fullName ? description : `${fullName}\n${description}`.trim(), MAX_NOTES_LENGTH);
+  return notes ? { name, notes } : { name };
+}
+
+function parseGeometry(kind: ItemKind, { type, coordinates }: JsonObject, properties: JsonObject): GpxItem | string {
+  const isMultiLine = kind === "track" && type === "MultiLineString";
+  const lines =
+    kind === "waypoint" ? [[coordinates]] : isMultiLine ? toArray(coordinates).map(toArray) : [toArray(coordinates)];
+  const points: (RoutePoint & TrackPoint)[] = lines.flat().map((pair) => {
+    const [lon, lat] = toArray(pair);
+    return { lat: typeof lat === "number" ? lat : NaN, lon: typeof lon === "number" ? lon : NaN };
+  });
+  const [firstPoint] = points;
+  if (!firstPoint || !points.every(isValidPosition)) return "Its position on the plotter isn’t valid";
+  if (kind === "waypoint") return { name: "", ...firstPoint, icon: "pin", colour: DEFAULT_WAYPOINT_COLOUR };
+
+  if (kind === "route") {
+    if (points.length < MIN_ROUTE_POINTS || points.length > MAX_ROUTE_POINTS) {
+      return `A route needs ${MIN_ROUTE_POINTS} to ${MAX_ROUTE_POINTS} points`;
+    }
+    const pointMetadata = toArray(properties.coordinatesMeta);
+    for (const [index, point] of points.entries()) {
+      const name = shortenText(cleanName(toText(toObject(pointMetadata[index]).name)), MAX_NAME_LENGTH);
+      if (name) point.name = name;
+    }
+    return {
+      name: "",
+      points,
+      lengthM: getPathLengthM(points),
+      autoRouted: false,
+      cruiseSpeedKn: DEFAULT_CRUISE_SPEED_KN,
+    };
+  }
+
+  const times = toArray(properties.coordTimes).flat();
+  for (const [index, point] of times.length === points.length ? points.entries() : []) {
+    const time = parseDatetime(toText(times[index]));
+    if (time) point.t = time;
+  }
+  const segmentStarts: number[] = [];
+  let pointCount = 0;
+  for (const { length } of lines) {
+    if (length > 0) segmentStarts.push(pointCount);
+    pointCount += length;
+  }
+  // Measuring a long track is slow, so that waits until the track is saved.
+  return { name: "", points, segmentStarts, distanceM: 0, state: "saved" };
+}
+
+function parseStamp(leadline: JsonObject): Stamp | undefined {
+  const { formatVersion, deviceId, version, updatedAt, revision, isSynced } = leadline;
+  const time = parseDatetime(toText(updatedAt));
+  if (formatVersion !== STAMP_FORMAT_VERSION || !time || typeof revision !== "number") return undefined;
+  return {
+    deviceId: toText(deviceId),
+    version: toText(version),
+    updatedAt: time,
+    revision,
+    isSynced: isSynced === true,
+  };
+}
+
+function toObject(value: unknown): JsonObject {
+  return isJsonObject(value) ? value : {};
+}
+
+function toArray(value: unknown): unknown[] {
+  return Array.isArray(value) ? value : [];
+}
+
+function toText(value: unknown): string {
+  return typeof value === "string" ? value : "";
+}

@@ -1,0 +1,64 @@
+import type { TaskOptions } from "@/gpx/task";
+import { getServices } from "@/platform/services";
+import { routeStore, trackStore, waypointStore } from "@/records/stores";
+import { trackGeometryStore } from "@/tracks/geometryStore";
+
+import { recordLocalSync } from "./actions";
+import { syncThroughCloud } from "./cloudResults";
+import { classifyInterruption, exchangeWithPlotter } from "./exchange/exchange";
+import { PhoneRecords } from "./exchange/phoneRecords";
+import type { ExchangeReport, ItemResult } from "./exchange/results";
+import { createPlotterClient, setPairing } from "./pairing";
+import { getVesselId } from "./signalK/client";
+import { deviceSecrets, getPairing } from "./state";
+
+const stores = { waypointStore, routeStore, trackStore, trackGeometryStore };
+
+export type DeviceSyncReport = ExchangeReport &
+  ({ path: "wifi" } | { path: "cloud"; reason: "unpaired" | "unreachable" | "otherVessel" });
+
+/** Two exchanges at once would overwrite each other's baselines. */
+let previousRun: Promise<unknown> = Promise.resolve();
+
+/** Syncs over the boat's Wi-Fi when the paired plotter answers, and otherwise with the cloud copy. */
+export function syncDevice(deviceId: string, options: TaskOptions): Promise<DeviceSyncReport> {
+  const run = previousRun.then(() => runSync(deviceId, options));
+  previousRun = run.catch(() => undefined);
+  return run;
+}
+
+async function runSync(deviceId: string, options: TaskOptions): Promise<DeviceSyncReport> {
+  const { clock, storage } = getServices();
+  const pairing = getPairing(deviceId);
+  if (!pairing) return syncWithCloud("unpaired");
+  const http = createPlotterClient(pairing.baseUrl, deviceSecrets.plotterTokens[deviceId] ?? null);
+  try {
+    // Many boats' servers have the same address.
+    if ((await getVesselId(http, options.signal)) !== pairing.vesselId) return await syncWithCloud("otherVessel");
+  } catch (error) {
+    const interruption = classifyInterruption(error, options.signal);
+    if (interruption === "unreachable") return syncWithCloud("unreachable");
+    return { path: "wifi", items: [], skippedKinds: [], interruption };
+  }
+
+  const report = await exchangeWithPlotter({ ...options, deviceId, http, stores, storage });
+  if (!report.interruption && getPairing(deviceId)) {
+    setPairing({ ...pairing, lastSyncAt: new Date(clock.now()).toISOString() });
+    // A boat's Wi-Fi often has no internet; this phone then shows its own time.
+    recordLocalSync(deviceId).catch(() => undefined);
+  }
+  return { ...report, path: "wifi" };
+}
+
+async function syncWithCloud(reason: "unpaired" | "unreachable" | "otherVessel"): Promise<DeviceSyncReport> {
+  const { items, isComplete } = await syncThroughCloud();
+  return { path: "cloud", reason, items, skippedKinds: [], interruption: isComplete ? undefined : "unreachable" };
+}
+
+/** Brings back an item that a sync has deleted. It gets a new id, because the delete may have reached the cloud. */
+export async function restoreItem({ kind, deletedRecord }: ItemResult): Promise<void> {
+  if (!deletedRecord) return;
+  const records = new PhoneRecords(kind, stores);
+  const copy = await records.prepareCommit(records.buildCopy(await records.readFull(deletedRecord)));
+  await records.store.commit(() => ({ upserts: [copy] }));
+}
