@@ -13,7 +13,11 @@ const CREDITS = [
     subtitle: "© OpenStreetMap contributors, ODbL",
     url: "https://www.openstreetmap.org/copyright",
   },
-  { title: "World overview", subtitle: "Natural Earth, GeoNames and NOAA", url: "https://www.naturalearthdata.com" },
+  {
+    title: "World overview",
+    subtitle: "Natural Earth, NOAA ETOPO5, GeoNames (CC BY 4.0) and sea-ports",
+    url: "https://www.naturalearthdata.com",
+  },
   { title: "Forecasts", subtitle: "NOAA NCEP: GFS and GFS-Wave", url: "https://www.ncep.noaa.gov" },
   {
     title: "Tide stations",

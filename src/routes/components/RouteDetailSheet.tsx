@@ -24,11 +24,15 @@ import { SpeedRow } from "@/settings/components/BoatSettings";
 import { ActionTiles } from "@/ui/ActionTiles";
 import { Card, RowGroup } from "@/ui/Card";
 import { Sheet } from "@/ui/Sheet";
-import { closeAllSheets, pushSheet } from "@/ui/sheets";
+import { closeAllSheets, openSheet, pushSheet } from "@/ui/sheets";
 import { Text } from "@/ui/Text";
 import { useNow } from "@/ui/time";
 import { showSaveError } from "@/ui/toast";
 import { RouteWeather } from "@/weather/components/RouteWeather";
+
+export function openRouteDetail(routeId: string): void {
+  openSheet(<RouteDetailSheet routeId={routeId} />);
+}
 
 export function RouteDetailSheet({ routeId }: { routeId: string }) {
   const route = useOpenedRecord(routeStore, routeId);
@@ -68,7 +72,7 @@ function RouteDetail({ route }: { route: Route }) {
           {
             label: "Edit",
             icon: Pencil,
-            onPress: () => pushSheet(<RouteEditorSheet initialFields={route} routeId={id} />),
+            onPress: () => pushSheet(<RouteEditorSheet initialFields={route} routeId={id} onSaved={openRouteDetail} />),
           },
           { label: "Share", icon: Share, onPress: () => shareRecords({ routeIds: [id] }) },
           { label: "Delete", icon: Trash, onPress: deleteRoute },

@@ -12,7 +12,6 @@ import { MIN_ROUTE_POINTS, type RecordFields, type Route } from "@/records/types
 import { getEditedRouteFields } from "@/routes/actions";
 import { useRouteCheck } from "@/routes/api";
 import { CheckStatus } from "@/routes/components/CheckStatus";
-import { RouteDetailSheet } from "@/routes/components/RouteDetailSheet";
 import { createUnsafeMarks } from "@/routes/shapes";
 import { useRouteEditor } from "@/routes/useRouteEditor";
 import { useFormatters } from "@/settings/formatters";
@@ -21,14 +20,14 @@ import { DiscardPrompt } from "@/ui/DiscardPrompt";
 import { IconButton } from "@/ui/IconButton";
 import { Notice } from "@/ui/Notice";
 import { Sheet } from "@/ui/Sheet";
-import { closeSheet, openSheet } from "@/ui/sheets";
+import { closeSheet } from "@/ui/sheets";
 import { TextField } from "@/ui/TextField";
 import { showSaveError } from "@/ui/toast";
 
 /** Without `routeId`, the sheet creates a route. */
-type Props = { initialFields: RecordFields<Route>; routeId?: string };
+type Props = { initialFields: RecordFields<Route>; routeId?: string; onSaved(routeId: string): void };
 
-export function RouteEditorSheet({ initialFields, routeId }: Props) {
+export function RouteEditorSheet({ initialFields, routeId, onSaved }: Props) {
   const { points, selectedIndex, isEdited, removeSelected, reverse, undo } = useRouteEditor(initialFields.points);
   const [name, setName] = useState(initialFields.name);
   const [stage, setStage] = useState<"editing" | "saving" | "closing">("editing");
@@ -49,7 +48,7 @@ export function RouteEditorSheet({ initialFields, routeId }: Props) {
         ...(isEdited && getEditedRouteFields(points)),
       });
       getServices().system.playHaptic("success");
-      openSheet(<RouteDetailSheet routeId={id} />);
+      onSaved(id);
     } catch (error) {
       showSaveError(error);
       setStage("editing");

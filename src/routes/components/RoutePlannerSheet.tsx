@@ -4,6 +4,7 @@ import PencilLine from "lucide-react-native/icons/pencil-line";
 import { truncateText } from "@/records/names";
 import { useAutoroute } from "@/routes/api";
 import { DepartureRow } from "@/routes/components/DepartureRow";
+import { openRouteDetail } from "@/routes/components/RouteDetailSheet";
 import { RouteEditorSheet } from "@/routes/components/RouteEditorSheet";
 import { RouteSummary, RouteWarnings } from "@/routes/components/RouteSummary";
 import { SaveRouteSheet } from "@/routes/components/SaveRouteSheet";
@@ -94,7 +95,7 @@ export function RoutePlannerSheet() {
           hasChevron
           icon={PencilLine}
           title={route ? "Edit by hand" : "Draw by hand"}
-          onPress={() => pushSheet(<RouteEditorSheet initialFields={fields} />)}
+          onPress={() => pushSheet(<RouteEditorSheet initialFields={fields} onSaved={openRouteDetail} />)}
         />
       </RowGroup>
       <BoatSettings />

@@ -6,11 +6,10 @@ import { getServices } from "@/platform/services";
 import { getNameError } from "@/records/names";
 import { routeStore } from "@/records/stores";
 import type { RecordFields, Route } from "@/records/types";
-import { RouteDetailSheet } from "@/routes/components/RouteDetailSheet";
+import { openRouteDetail } from "@/routes/components/RouteDetailSheet";
 import { createRouteLine } from "@/routes/shapes";
 import { Button } from "@/ui/Button";
 import { Sheet } from "@/ui/Sheet";
-import { openSheet } from "@/ui/sheets";
 import { TextField } from "@/ui/TextField";
 import { showSaveError } from "@/ui/toast";
 
@@ -27,7 +26,7 @@ export function SaveRouteSheet({ fields }: { fields: RecordFields<Route> }) {
     try {
       const { id } = await routeStore.create({ ...fields, name: name.trim() });
       getServices().system.playHaptic("success");
-      openSheet(<RouteDetailSheet routeId={id} />);
+      openRouteDetail(id);
     } catch (error) {
       showSaveError(error);
       setIsSaving(false);
