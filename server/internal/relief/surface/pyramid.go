@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"runtime"
+	"slices"
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/maptile"
@@ -17,6 +18,10 @@ const (
 	zoomSpan = 6
 	// pruningZoom is the first zoom at which a tile without detailed water proves that its children have none.
 	pruningZoom = 12
+	// Uncharted pixels within extrapolationWidth pixels of a source are relaxed down to maxExtrapolationZoom,
+	// so that the surface does not bend towards an arbitrary value at the edge of the chart.
+	extrapolationWidth   = 12
+	maxExtrapolationZoom = 11
 )
 
 // Extent is where a source has data, in world coordinates, and the last zoom at which that data adds detail.
@@ -61,53 +66,61 @@ type Pyramid struct {
 func (p Pyramid) Walk(ctx context.Context, visit func(*Grid) error) error {
 	group, ctx := errgroup.WithContext(ctx)
 	group.SetLimit(runtime.GOMAXPROCS(0))
-	var walkTile func(maptile.Tile, *Grid) error
-	walkTile = func(tile maptile.Tile, parent *Grid) error {
-		if ctx.Err() != nil || !p.hasSourceFor(tile) {
-			return ctx.Err()
-		}
-		grid, err := p.drawGrid(tile, parent)
-		if err != nil {
-			return fmt.Errorf("draw depth tile %d/%d/%d: %w", tile.Z, tile.X, tile.Y, err)
-		}
-		hasDetail := grid.hasDetail()
-		if !hasDetail && tile.Z >= pruningZoom {
-			return nil
-		}
-		grid.applySamples()
-		grid.relax()
-		if hasDetail {
-			if err := visit(grid); err != nil {
-				return err
-			}
-		}
-		for _, child := range tile.Children() {
-			if !group.TryGo(func() error { return walkTile(child, grid) }) {
-				if err := walkTile(child, grid); err != nil {
-					return err
-				}
-			}
-		}
-		return nil
-	}
-	group.Go(func() error { return walkTile(maptile.Tile{}, nil) })
+	walk := &pyramidWalk{Pyramid: p, group: group, visit: visit}
+	group.Go(func() error { return walk.walkTile(ctx, maptile.Tile{}, nil) })
 	return group.Wait()
 }
 
-func (p Pyramid) hasSourceFor(tile maptile.Tile) bool {
+type pyramidWalk struct {
+	Pyramid
+	group *errgroup.Group
+	visit func(*Grid) error
+}
+
+// walkTile computes tile and its descendants. parent is nil if no ancestor has data.
+func (w *pyramidWalk) walkTile(ctx context.Context, tile maptile.Tile, parent *Grid) error {
 	bound := getWorldBound(tile)
 	addsDetail := func(extent Extent) bool { return extent.MaxZoom >= tile.Z && extent.Bound.Intersects(bound) }
-	for _, source := range p.Charts {
-		if addsDetail(source.Extent) {
-			return true
+	if ctx.Err() != nil || !w.hasSource(addsDetail) {
+		return ctx.Err()
+	}
+	if parent == nil && !w.hasSource(func(extent Extent) bool { return extent.isDrawnIn(tile) }) {
+		return w.walkChildren(ctx, tile, nil)
+	}
+	grid, err := w.drawGrid(tile, parent)
+	if err != nil {
+		return fmt.Errorf("draw depth tile %d/%d/%d: %w", tile.Z, tile.X, tile.Y, err)
+	}
+	hasDetail := grid.hasDetail()
+	if !hasDetail && tile.Z >= pruningZoom {
+		return nil
+	}
+	grid.applySamples()
+	grid.relax()
+	if hasDetail {
+		if err := w.visit(grid); err != nil {
+			return err
 		}
 	}
-	for _, source := range p.Surveys {
-		if addsDetail(source.Extent) {
-			return true
+	return w.walkChildren(ctx, tile, grid)
+}
+
+// walkChildren hands each child to an idle worker, or walks it here, which bounds the number of live grids.
+func (w *pyramidWalk) walkChildren(ctx context.Context, tile maptile.Tile, grid *Grid) error {
+	for _, child := range tile.Children() {
+		walkChild := func() error { return w.walkTile(ctx, child, grid) }
+		if !w.group.TryGo(walkChild) {
+			if err := walkChild(); err != nil {
+				return err
+			}
 		}
 	}
-	return false
+	return nil
+}
+
+func (p Pyramid) hasSource(matches func(Extent) bool) bool {
+	return slices.ContainsFunc(p.Charts, func(source ChartSource) bool { return matches(source.Extent) }) ||
+		slices.ContainsFunc(p.Surveys, func(source SurveySource) bool { return matches(source.Extent) })
 }
 
 func (p Pyramid) drawGrid(tile maptile.Tile, parent *Grid) (*Grid, error) {
@@ -125,6 +138,7 @@ func (p Pyramid) drawGrid(tile maptile.Tile, parent *Grid) (*Grid, error) {
 			return nil, err
 		}
 		grid.Sources = append(grid.Sources, source)
+		grid.allowExtrapolation(source.Extent)
 		unownedCount -= grid.drawChart(chart, uint16(len(grid.Sources)), uint8(source.MaxZoom))
 	}
 	for _, source := range p.Surveys {
@@ -135,27 +149,45 @@ func (p Pyramid) drawGrid(tile maptile.Tile, parent *Grid) (*Grid, error) {
 		if err != nil {
 			return nil, err
 		}
+		grid.allowExtrapolation(source.Extent)
 		grid.drawSurvey(survey, source.Extent)
 	}
 	return grid, nil
 }
 
-// drawSurvey fixes each pixel that survey measured, except on charted land.
-func (g *Grid) drawSurvey(survey Survey, extent Extent) {
-	west, north := g.ToGrid(extent.Bound.Min)
-	east, south := g.ToGrid(extent.Bound.Max)
-	for row := int(max(north, 0)); row < int(min(south+1, GridSize)); row++ {
-		for column := int(max(west, 0)); column < int(min(east+1, GridSize)); column++ {
-			pixel := &g.Pixels[row*GridSize+column]
-			depthM, isMeasured := survey.GetDepthM(g.ToLonLat(float64(column)+0.5, float64(row)+0.5))
-			if !isMeasured || pixel.Cover == Land {
-				continue
-			}
-			pixel.Cover = max(pixel.Cover, Water)
-			pixel.maxZoom = max(pixel.maxZoom, uint8(extent.MaxZoom))
-			pixel.SoundingM, pixel.minM, pixel.maxM = min(pixel.SoundingM, depthM), depthM, depthM
+// visitBound calls visit with the centre of each pixel within padding pixels of the world box bound.
+func (g *Grid) visitBound(bound orb.Bound, padding float64, visit func(x, y float64, pixel *Pixel)) {
+	west, north := g.ToGrid(bound.Min)
+	east, south := g.ToGrid(bound.Max)
+	for row := int(max(north-padding, 0)); row < int(min(south+padding+1, GridSize)); row++ {
+		for column := int(max(west-padding, 0)); column < int(min(east+padding+1, GridSize)); column++ {
+			visit(float64(column)+0.5, float64(row)+0.5, &g.Pixels[row*GridSize+column])
 		}
 	}
+}
+
+func (g *Grid) allowExtrapolation(extent Extent) {
+	if g.Tile.Z > min(extent.MaxZoom, maxExtrapolationZoom) {
+		return
+	}
+	g.visitBound(extent.Bound, extrapolationWidth, func(_, _ float64, pixel *Pixel) {
+		if pixel.Owner == 0 {
+			pixel.maxZoom = max(pixel.maxZoom, uint8(g.Tile.Z))
+		}
+	})
+}
+
+// drawSurvey fixes each pixel that survey measured, except on charted land.
+func (g *Grid) drawSurvey(survey Survey, extent Extent) {
+	g.visitBound(extent.Bound, 0, func(x, y float64, pixel *Pixel) {
+		depthM, isMeasured := survey.GetDepthM(g.ToLonLat(x, y))
+		if !isMeasured || pixel.Cover == Land {
+			return
+		}
+		pixel.Cover = max(pixel.Cover, Water)
+		pixel.maxZoom = max(pixel.maxZoom, uint8(extent.MaxZoom))
+		pixel.SoundingM, pixel.minM, pixel.maxM = min(pixel.SoundingM, depthM), depthM, depthM
+	})
 }
 
 // hasDetail reports whether the tile, or the half of its margin that its children read, has water that this zoom refines.

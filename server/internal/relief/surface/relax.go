@@ -1,27 +1,38 @@
 package surface
 
+import "slices"
+
 const (
 	// tension blends minimum curvature (0), which is smooth but overshoots, with a membrane (1), which has cusps.
 	tension = 0.1
 	// sweepCount is the number of relaxation passes at each zoom.
-	sweepCount = 20
+	sweepCount = 16
 	// overRelaxation speeds up convergence; it must be below 2.
 	overRelaxation = 1.5
 	// colorCount is the number of pixel classes such that no two pixels of one class share a stencil.
 	colorCount = 5
-	// maxExtrapolationZoom is the last zoom at which uncharted pixels are relaxed. Later zooms change little there.
-	maxExtrapolationZoom = 11
 )
 
 // inheritDepths sets every depth from parent by quadratic B-spline subdivision.
 // renderer/relief/depthTile.ts enlarges tiles by the same rule.
 func (g *Grid) inheritDepths(parent *Grid) {
-	offsetX := Margin/2 + float64(g.Tile.X%2)*TileSize/2
-	offsetY := Margin/2 + float64(g.Tile.Y%2)*TileSize/2
+	// A pixel lies a quarter of a parent pixel from the nearest one, towards a second one.
+	findParents := func(index int, tileIndex uint32) (nearest, second int) {
+		nearest = (Margin + int(tileIndex%2)*TileSize + index) / 2
+		return nearest, nearest + 2*(index%2) - 1
+	}
+	firstColumn, _ := findParents(0, g.Tile.X)
+	var blendedM [GridSize/2 + 2]float32
 	for row := range GridSize {
-		for column := range GridSize {
-			depthM := parent.InterpolateDepthM(offsetX+(float64(column)+0.5)/2, offsetY+(float64(row)+0.5)/2)
-			g.Pixels[row*GridSize+column].DepthM = depthM
+		nearestRow, secondRow := findParents(row, g.Tile.Y)
+		nearest, second := parent.Pixels[nearestRow*GridSize+firstColumn-1:], parent.Pixels[secondRow*GridSize+firstColumn-1:]
+		for index := range blendedM {
+			blendedM[index] = nearest[index].DepthM + (second[index].DepthM-nearest[index].DepthM)/4
+		}
+		pixels := g.Pixels[row*GridSize:][:GridSize]
+		for column := range pixels {
+			nearestM, secondM := blendedM[column/2+1], blendedM[column/2+2*(column%2)]
+			pixels[column].DepthM = nearestM + (secondM-nearestM)/4
 		}
 	}
 }
@@ -33,8 +44,6 @@ func (g *Grid) applySamples() {
 		pixel := &g.Pixels[index]
 		isFixed := true
 		switch {
-		case pixel.Cover == Uncharted:
-			isFixed = zoom > maxExtrapolationZoom
 		case pixel.maxZoom < zoom:
 			// The inherited depth stays, so that it matches an adjacent tile that the client enlarges.
 		case pixel.sampleWeight > 0:
@@ -88,19 +97,21 @@ type freePixel struct {
 // listFreePixels orders the pixels by a colour that depends on their world position alone,
 // so that overlapping grids perform the same updates in the same order.
 func (g *Grid) listFreePixels() []freePixel {
-	freePixels := make([]freePixel, 0, pixelCount)
+	var pixelsByColor [colorCount][]freePixel
+	for color := range pixelsByColor {
+		pixelsByColor[color] = make([]freePixel, 0, pixelCount/colorCount)
+	}
 	phase := int(g.Tile.X+2*g.Tile.Y) * TileSize
-	for color := range colorCount {
-		for row := 2; row < GridSize-2; row++ {
-			for column := 2 + colorCount - 1 - (phase+2*row+color)%colorCount; column < GridSize-2; column += colorCount {
-				index := row*GridSize + column
-				if pixel := &g.Pixels[index]; pixel.minM < pixel.maxM {
-					freePixels = append(freePixels, freePixel{int32(index), pixel.minM, pixel.maxM})
-				}
+	for row := 2; row < GridSize-2; row++ {
+		for column := 2; column < GridSize-2; column++ {
+			index := row*GridSize + column
+			if pixel := &g.Pixels[index]; pixel.minM < pixel.maxM {
+				color := (phase + column + 2*row) % colorCount
+				pixelsByColor[color] = append(pixelsByColor[color], freePixel{int32(index), pixel.minM, pixel.maxM})
 			}
 		}
 	}
-	return freePixels
+	return slices.Concat(pixelsByColor[:]...)
 }
 
 // clamp avoids the built-in min and max, whose NaN handling is slow in the inner loop.
