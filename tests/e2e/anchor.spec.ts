@@ -6,7 +6,13 @@ import {
   offsetFromAnchorage,
   updateBoat,
 } from "@tests/support/boat";
-import { expect, test } from "@tests/support/phone";
+import { expect, type Phone, test } from "@tests/support/phone";
+
+/** Waits until the sheet has opened and the chart has framed the circle. */
+async function findAnchorPin(phone: Phone): Promise<{ x: number; y: number }> {
+  await phone.page.getByRole("button", { name: /^(Start watch|Move here)$/ }).tap({ trial: true });
+  return phone.project(ANCHORAGE);
+}
 
 test.beforeEach(({ phone }) => phone.open());
 
@@ -46,6 +52,7 @@ test("field case 2: the watch stays visible through a recording, a move and a re
   await phone.restart();
   await card.tap();
   await phone.press("Move anchor");
+  await findAnchorPin(phone);
   await phone.tapChart(offsetFromAnchorage(-10));
   await phone.press("Move here");
   await expect(page.getByRole("group", { name: /Distance from anchor (9|10|11) m/ })).toBeVisible();
@@ -60,9 +67,8 @@ test("arming with the boat outside the circle is pointed out", async ({ phone, p
   await updateBoat(phone, { position: ANCHORAGE });
   await phone.press("Anchor");
   await expect(page.getByRole("button", { name: "Start watch" })).toBeEnabled();
-  await phone.showChartAt(ANCHORAGE, 16);
 
-  await phone.tapChart(offsetFromAnchorage(0, 80));
+  await phone.swipe(await findAnchorPin(phone), await phone.project(offsetFromAnchorage(0, 45)));
 
   await expect(page.getByText("Your boat is outside this circle")).toBeVisible();
   await expect(page.getByRole("button", { name: "Start anyway" })).toBeVisible();

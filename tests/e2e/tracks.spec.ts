@@ -24,7 +24,7 @@ test("a recording is saved, renamed, listed and made into a route", async ({ pho
   await phone.press("Close");
   await phone.openMenuItem("Saved");
   await phone.choose("Tracks");
-  await phone.press(/Morning troll/);
+  await phone.press(/^Morning troll/);
   await expect(page.getByRole("group", { name: "Time 6 min" })).toBeVisible();
   await phone.press("Make route");
 

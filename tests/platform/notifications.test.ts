@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 
 import { createNativeNotifications } from "@/platform/notifications";
 
+jest.mock("expo-audio", () => ({}));
 jest.mock("expo-notifications", () => ({
   ...jest.requireActual("expo-notifications/build/Notifications.types"),
   ...jest.requireActual("expo-notifications/build/NotificationChannelManager.types"),

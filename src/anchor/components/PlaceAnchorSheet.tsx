@@ -1,20 +1,15 @@
 import Anchor from "lucide-react-native/icons/anchor";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
-import { useEffect, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 
 import { moveAnchor, setDraft, setRadius, startWatch, testAlarm } from "@/anchor/actions";
 import { NotificationWarning } from "@/anchor/components/NotificationWarning";
 import { RadiusRow } from "@/anchor/components/RadiusRow";
-import { frameCircle } from "@/anchor/frameCircle";
-import { createCircleShapes } from "@/anchor/shapes";
 import { useAnchorState, usePreferredRadiusM } from "@/anchor/state";
+import { useDraftCircle } from "@/anchor/useDraftCircle";
 import { isOutside } from "@/anchor/watch";
-import { useSheetFraming } from "@/chart/camera";
-import { useChartGestures } from "@/chart/gestures";
-import { useChartOverlay, Z_INDEX } from "@/chart/overlays";
 import { getDistanceM } from "@/geo/distance";
 import { toText } from "@/geo/units";
-import { createBoatShape } from "@/location/boatShapes";
 import { LocationProblemNotice } from "@/location/components/LocationProblemNotice";
 import { isAccurate } from "@/location/fix";
 import { useFreshFix } from "@/location/state";
@@ -39,22 +34,9 @@ export function PlaceAnchorSheet() {
   const radiusM = watch?.radiusM ?? preferredRadiusM;
   const circle = useMemo(() => center && { lat: center.lat, lon: center.lon, radiusM }, [center, radiusM]);
   const isBoatOutside = circle && boat && isOutside(circle, boat);
-  const hasWatch = watch !== null;
 
   useLocationNeed("anchorSetup", true);
-  useEffect(() => () => setDraft(null), []);
-  useChartGestures(({ position }) => setDraft(position));
-  useSheetFraming(circle && radiusM, () => {
-    if (circle) frameCircle(circle, null);
-  });
-  const shapes = useMemo(
-    () => [
-      ...(circle ? createCircleShapes(circle, boat, { color: "accent", isDraggable: true }) : []),
-      ...(boat && !hasWatch && draft ? [createBoatShape(boat)] : []),
-    ],
-    [circle, boat, hasWatch, draft],
-  );
-  useChartOverlay("anchor-draft", shapes, { zIndex: Z_INDEX.tool, onDrag: (_, position) => setDraft(position) });
+  useDraftCircle(circle, boat, watch === null && draft !== null);
 
   async function confirmPosition() {
     if (!circle) return;
