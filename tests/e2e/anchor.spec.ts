@@ -54,6 +54,7 @@ test("field case 2: the watch stays visible through a recording, a move and a re
   await phone.press("Move anchor");
   await findAnchorPin(phone);
   await phone.tapChart(offsetFromAnchorage(-10));
+  await expect(page.getByText(/^(9|10|11) m away$/)).toBeVisible();
   await phone.press("Move here");
   await expect(page.getByRole("group", { name: /Distance from anchor (9|10|11) m/ })).toBeVisible();
   await phone.restart();

@@ -26,13 +26,14 @@ import { closeSheet } from "@/ui/sheets";
 export function PlaceAnchorSheet() {
   const { watch, draft } = useAnchorState();
   const preferredRadiusM = usePreferredRadiusM();
-  const { formatDistance } = useFormatters();
+  const { formatLength } = useFormatters();
   const [isSaving, setIsSaving] = useState(false);
   const freshFix = useFreshFix();
   const boat = freshFix && isAccurate(freshFix) ? freshFix : null;
   const center = draft ?? boat;
   const radiusM = watch?.radiusM ?? preferredRadiusM;
   const circle = useMemo(() => center && { lat: center.lat, lon: center.lon, radiusM }, [center, radiusM]);
+  const distanceText = circle && boat ? toText(formatLength(getDistanceM(circle, boat), 0)) : undefined;
   const isBoatOutside = circle && boat && isOutside(circle, boat);
 
   useLocationNeed("anchorSetup", true);
@@ -66,14 +67,20 @@ export function PlaceAnchorSheet() {
         <Notice
           tone="danger"
           title="Your boat is outside this circle"
-          detail={`It is ${toText(formatDistance(getDistanceM(circle, boat)))} from the anchor, so the alarm would sound at once. Widen the radius or move the anchor.`}
+          detail={`It is ${distanceText} from the anchor, so the alarm would sound at once. Widen the radius or move the anchor.`}
         />
       )}
       {!boat && <Notice tone="warning" title="Waiting for GPS" detail="Your phone needs a clear view of the sky." />}
       <NotificationWarning />
       <RowGroup>
         {draft ? (
-          <Row icon={LocateFixed} title="Use my boat’s position" color="accent" onPress={() => setDraft(null)} />
+          <Row
+            icon={LocateFixed}
+            title="Set at my boat"
+            value={distanceText && `${distanceText} away`}
+            color="accent"
+            onPress={() => setDraft(null)}
+          />
         ) : (
           <Row icon={Anchor} title="Anchor" value="At my boat" />
         )}
