@@ -15,7 +15,7 @@ import { Text } from "@/ui/Text";
 import { useTheme } from "@/ui/theme";
 
 const STEPS_M = { m: 0.5, ft: METERS_PER_DEPTH_UNIT.ft };
-const MAX_SAFETY_DEPTH_M = 50;
+const MAX_SAFETY_DEPTH_M = 100;
 const MAX_HIGHLIGHT_DEPTH_M = 300;
 /** Beyond this many steps of depth, a step is five times as large. */
 const MAX_FINE_STEP_COUNT = 40;
@@ -76,7 +76,7 @@ export function ShadingSheet() {
       <RowGroup>
         <DepthRow
           title="Shallow limit"
-          valueM={shallowM}
+          valueM={Math.min(shallowM, safetyM)}
           minM={0}
           maxM={MAX_SAFETY_DEPTH_M}
           onChange={setShallowLimit}
