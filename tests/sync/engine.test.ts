@@ -1,4 +1,5 @@
 /** @jest-environment node */
+import { createPlotterStandIn } from "@dev/standIns/plotter";
 import { createMemoryStorage, createStorageStandIn } from "@dev/standIns/storage";
 import { type MemoryServer, SERVER_START_TIMEOUT_MS, startMemoryServer } from "@tests/sync/servers";
 import {
@@ -106,15 +107,38 @@ test("makes no conflict copy of an edit that follows a lost reply and a restart"
   expect(phoneB.describeWaypoints()).toEqual(["Second: synced"]);
 });
 
-test("field case 10: a delete reaches a phone that syncs 30 days later, and is purged", async () => {
-  const id = await shareWaypoint("Old mooring");
-  await phoneA.waypointStore.setDeleted([id], true);
-  await phoneA.sync();
+test.each(["the cloud", "the plotter"])(
+  "field case 10: a delete is gone everywhere when another phone reaches %s first, 30 days later",
+  async (firstTarget) => {
+    const plotter = createPlotterStandIn(() => phoneB.nowMs);
+    await shareWaypoint("Keeper");
+    const id = await shareWaypoint("Old mooring");
+    await phoneA.exchangeWith(plotter);
+    await phoneA.waypointStore.setDeleted([id], true);
+    await phoneA.sync();
 
-  phoneB.nowMs += 30 * DAY_MS;
-  await syncInTurn(phoneB, phoneA);
+    phoneB.nowMs += 30 * DAY_MS;
+    if (firstTarget === "the plotter") await phoneB.exchangeWith(plotter);
+    for (const phone of [phoneB, phoneB, phoneA]) {
+      await phone.sync();
+      await phone.exchangeWith(plotter);
+    }
 
-  expect([...phoneA.waypointStore.getAll(), ...phoneB.waypointStore.getAll()]).toEqual([]);
+    for (const phone of [phoneA, phoneB]) expect(phone.describeWaypoints()).toEqual(["Keeper: synced"]);
+    expect([...plotter.resources.waypoints.values()]).toMatchObject([{ name: "Keeper" }]);
+  },
+);
+
+test("a spot made on the plotter reaches the cloud once through two phones", async () => {
+  const plotter = createPlotterStandIn(() => phoneA.nowMs);
+  const feature = { type: "Feature", geometry: { type: "Point", coordinates: [-70.9, 42.3] }, properties: {} };
+  plotter.putResource("waypoints", phoneA.createUuid(), { name: "From the helm", feature });
+  phoneB.nowMs += HOUR_MS;
+
+  for (const phone of [phoneA, phoneB]) await phone.exchangeWith(plotter);
+  await syncInTurn(phoneA, phoneB, phoneA);
+
+  for (const phone of [phoneA, phoneB]) expect(phone.describeWaypoints()).toEqual(["From the helm: synced"]);
 });
 
 test("keeps an edit made during a push queued, and sends it without a conflict", async () => {

@@ -2,8 +2,10 @@ import { randomUUID } from "node:crypto";
 
 import { AxiosError, create } from "axios";
 
+import type { PlotterStandIn } from "@dev/standIns/plotter";
 import { createMemoryStorage } from "@dev/standIns/storage";
 import type { Schemas } from "@/api/client";
+import { exchangeWithPlotter } from "@/devices/exchange/exchange";
 import { type Clock, systemClock } from "@/platform/clock";
 import type { Storage } from "@/platform/storage";
 import { RecordStore } from "@/records/recordStore";
@@ -73,6 +75,12 @@ export class SimulatedPhone {
 
   async sync(client = this.account.client): Promise<void> {
     await runSync(this.localData, client, this.account.userId);
+  }
+
+  async exchangeWith(plotter: PlotterStandIn): Promise<void> {
+    const { waypointStore, routeStore, trackStore, geometryStore: trackGeometryStore, storage } = this;
+    const stores = { waypointStore, routeStore, trackStore, trackGeometryStore };
+    await exchangeWithPlotter({ deviceId: "plotter", http: plotter.createClient(), stores, storage });
   }
 
   async saveTrack(name: string, geometry: TrackGeometry): Promise<TrackSummary> {
