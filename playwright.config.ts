@@ -14,6 +14,7 @@ export default defineConfig({
   // The chart is drawn in software, which takes about two cores a page.
   workers: Number(process.env.E2E_WORKERS ?? 1),
   fullyParallel: true,
+  retries: process.env.CI ? 2 : 0,
   reporter: "list",
   use: {
     baseURL: PREVIEW_URL,

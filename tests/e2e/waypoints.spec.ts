@@ -67,6 +67,7 @@ test("dragging the selected pin moves the waypoint", async ({ phone, page }) => 
   await phone.showChartAt(WEED_EDGE, 13);
   await phone.tapChart(WEED_EDGE);
   await expect(page.getByRole("dialog", { name: "Weed edge" })).toBeInViewport({ ratio: 0.9 });
+  await expect.poll(async () => JSON.stringify(await phone.getDrawnFeatures())).toContain("selected-waypoint");
   const pin = await phone.project(WEED_EDGE);
   await phone.swipe(pin, { x: pin.x + 80, y: pin.y });
 
