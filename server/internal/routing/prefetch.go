@@ -2,7 +2,6 @@ package routing
 
 import (
 	"runtime"
-	"sync"
 	"sync/atomic"
 
 	"leadline/server/internal/routing/vector"
@@ -15,7 +14,8 @@ const (
 )
 
 // prefetchLine builds the tiles on and beside a line on other processors, which shortens the first request in an area.
-// The caller must call stop, which waits for the tiles in progress.
+// The caller must call stop, after which each worker ends with its current tile. stop does not wait for them,
+// because that would delay the reply on a busy server.
 func (v *view) prefetchLine(from, to vector.Point) (stop func()) {
 	var ids []vector.TileID
 	isListed := map[vector.TileID]bool{}
@@ -27,20 +27,17 @@ func (v *view) prefetchLine(from, to vector.Point) (stop func()) {
 			}
 		}
 	}
+	store, limits := v.store, v.limits
 	var nextIndex atomic.Int64
-	var workers sync.WaitGroup
 	for range min(runtime.GOMAXPROCS(0)-1, maxPrefetchWorkerCount) {
-		workers.Go(func() {
+		go func() {
 			for index := nextIndex.Add(1) - 1; index < int64(len(ids)); index = nextIndex.Add(1) - 1 {
 				// A failed load is not cached, so the search reports it if it needs the tile.
-				if tile, err := v.store.loadRasterTile(ids[index], v.limits); err == nil {
+				if tile, err := store.loadRasterTile(ids[index], limits); err == nil {
 					tile.GetGraph()
 				}
 			}
-		})
+		}()
 	}
-	return func() {
-		nextIndex.Store(int64(len(ids)))
-		workers.Wait()
-	}
+	return func() { nextIndex.Store(int64(len(ids))) }
 }
