@@ -28,7 +28,7 @@ function createTextPaint(color: string, haloColor: string): Paint {
 /** Text on the water turns light over the day theme's dark relief. */
 function createWaterTextPaint({ theme, layers }: ChartAppearance, color: string): Paint {
   const { halo, waterDeepest } = CHART_COLORS[theme];
-  return layers.relief && theme === "day"
+  return layers.relief && !layers.shading && theme === "day"
     ? createTextPaint(halo, "#12396699")
     : createTextPaint(color, `${waterDeepest}80`);
 }

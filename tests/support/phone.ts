@@ -133,7 +133,12 @@ export class Phone {
       };
       await session.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: [point] });
     }
-    await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+    // The finger rests before it lifts. Otherwise Chromium starts a fling, which swallows the next tap.
+    await session.send("Input.dispatchTouchEvent", {
+      type: "touchEnd",
+      touchPoints: [],
+      timestamp: Date.now() / 1000 + 0.2,
+    });
   }
 }
 
