@@ -5,7 +5,8 @@ import { GpxError, INVALID_FILE_TITLE } from "./errors";
 import type { Task } from "./task";
 import { LEADLINE_NAMESPACE } from "./types";
 import { isValidPosition, parseDatetime, parseDecimal } from "./values";
-import { getAttribute, scanXml, type XmlAttributes, type XmlHandler } from "./xmlScanner";
+import { getAttribute, type XmlAttributes, type XmlHandler } from "./xmlHandler";
+import { scanXml } from "./xmlScanner";
 
 const GPX_NAMESPACE = /^$|topografix\.com\/GPX\/1\/\d\/?$/i;
 const HUMMINBIRD_NAMESPACE = /humminbird\.com/i;
@@ -49,7 +50,7 @@ export function* parseDocument(source: string): Task<SourceItem[]> {
   return builder.items;
 }
 
-export function createSourceItem(kind: SourceItem["kind"]): SourceItem {
+function createSourceItem(kind: SourceItem["kind"]): SourceItem {
   return { kind, text: {}, points: [], pointTexts: [], segmentStarts: [], invalidPointCount: 0, invalidValueCount: 0 };
 }
 
@@ -106,7 +107,9 @@ class DocumentBuilder implements XmlHandler<Container, Field> {
     if (point && isValidPosition(point)) {
       if (this.isSegmentPending) item.segmentStarts.push(item.points.length);
       this.isSegmentPending = false;
-      item.points.push(point);
+      // A literal holds one point in a fraction of the memory that `push` reserves.
+      if (depth === 1) item.points = [point];
+      else item.points.push(point);
       if (item.kind === "route") item.pointTexts.push(this.ownerText ?? {});
     } else if (point) {
       item.invalidPointCount++;

@@ -141,10 +141,15 @@ export class ItemConverter {
   }
 }
 
+function cleanNote(text: string, fullName: string): string {
+  const note = text === fullName ? "" : cleanText(text);
+  return note.length === fullName.length && cleanName(note) === fullName ? "" : note;
+}
+
 /** Many exporters fill `desc` and `cmt` with copies of the name or of each other. */
 function getSourceNotes({ desc, cmt }: SourceText, fullName: string): string {
-  const description = desc && desc !== fullName ? cleanText(desc) : "";
-  const comment = cmt && cmt !== fullName && cmt !== desc ? cleanText(cmt) : "";
+  const description = desc ? cleanNote(desc, fullName) : "";
+  const comment = cmt && cmt !== desc ? cleanNote(cmt, fullName) : "";
   return description && comment ? `${description}\n${comment}` : description || comment;
 }
 

@@ -1,22 +1,10 @@
 import { GpxError, INVALID_FILE_TITLE } from "./errors";
 import type { Task } from "./task";
+import { getAttribute, type XmlAttributes, type XmlHandler } from "./xmlHandler";
 
-export const MAX_NESTING_DEPTH = 64;
+const MAX_NESTING_DEPTH = 64;
 const MAX_ATTRIBUTE_COUNT = 100;
 const TOKENS_PER_STEP = 400;
-
-/** Names and values in turn: `["lat", "42.3", "lon", "-70.9"]`. */
-export type XmlAttributes = readonly string[];
-
-/** The root has depth 0. An element with neither a container nor a field is checked but not reported. */
-export type XmlHandler<Container, Field> = {
-  /** Says how elements with this name are reported. The answer is cached, and the root is asked about first. */
-  classifyName(localName: string, namespace: string): { container?: Container; field?: Field };
-  openContainer(container: Container, attributes: XmlAttributes, depth: number): void;
-  closeContainer(depth: number): void;
-  /** `text` is all text in the element; markup inside it, such as HTML in a description, is dropped. */
-  setField(field: Field, text: string, depth: number): void;
-};
 
 type XmlName<Container, Field> = {
   qualified: string;
@@ -38,6 +26,7 @@ const REFERENCE = /&(?:#(\d{1,8})|#x([\da-fA-F]{1,8})|(amp|lt|gt|quot|apos));/y;
 // Memory cards pad files with NUL, and DOS tools end them with Ctrl-Z.
 const PADDING = /[\s\0\x1a]*/y;
 const PREDEFINED_ENTITIES: Record<string, string> = { amp: "&", lt: "<", gt: ">", quot: '"', apos: "'" };
+const SPACE = 32;
 const NO_ATTRIBUTES: XmlAttributes = [];
 const TRUNCATED = "the file is cut short. Copy or export it again.";
 
@@ -45,13 +34,6 @@ const TRUNCATED = "the file is cut short. Copy or export it again.";
 export function* scanXml<Container, Field>(source: string, handler: XmlHandler<Container, Field>): Task<void> {
   const scanner = new XmlScanner(source, handler);
   while (scanner.scanTokens(TOKENS_PER_STEP)) yield scanner.index / source.length;
-}
-
-export function getAttribute(attributes: XmlAttributes, name: string): string | undefined {
-  for (let index = 0; index < attributes.length; index += 2) {
-    if (attributes[index] === name) return attributes[index + 1];
-  }
-  return undefined;
 }
 
 class XmlScanner<Container, Field> {
@@ -130,18 +112,23 @@ class XmlScanner<Container, Field> {
         if (lastCharacter === "/") handler.closeContainer(depth);
         else depth = openNames.push(name);
         index = closeIndex + 1;
-      } else if (name.field === undefined) {
-        if (name.container !== undefined) handler.openContainer(name.container, NO_ATTRIBUTES, depth);
-        depth = openNames.push(name);
-        index = closeIndex + 1;
-      } else {
+        continue;
+      }
+      // An element that holds only text is taken whole.
+      if (name.container === undefined && (name.field !== undefined || source.charCodeAt(closeIndex + 1) > SPACE)) {
         const textEndIndex = source.indexOf("<", closeIndex);
         const endIndex = textEndIndex + name.endTag.length + 1;
         const isPlainText = textEndIndex < nextReferenceIndex && source[endIndex] === ">";
-        if (!isPlainText || source.slice(textEndIndex + 1, endIndex) !== name.endTag) break;
-        handler.setField(name.field, source.slice(closeIndex + 1, textEndIndex), depth);
-        index = endIndex + 1;
+        if (isPlainText && source.slice(textEndIndex + 1, endIndex) === name.endTag) {
+          if (name.field !== undefined) handler.setField(name.field, source.slice(closeIndex + 1, textEndIndex), depth);
+          index = endIndex + 1;
+          continue;
+        }
+        if (name.field !== undefined) break;
       }
+      if (name.container !== undefined) handler.openContainer(name.container, NO_ATTRIBUTES, depth);
+      depth = openNames.push(name);
+      index = closeIndex + 1;
     }
     this.index = index;
     return count;

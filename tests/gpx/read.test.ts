@@ -52,6 +52,11 @@ describe("text", () => {
     expect(waypoints[0]).toMatchObject({ name: "A & <B> é🐟", notes: "one two\nthree" });
   });
 
+  test("composes accents and turns a no-break space in a name into a space", async () => {
+    const { waypoints } = await readBody(wpt("<name>Cafe\u0301\u00a0reef</name><desc>Café reef</desc>"));
+    expect(waypoints.map(({ name, notes }) => [name, notes])).toEqual([["Café reef", undefined]]);
+  });
+
   test("decodes a character that spans two chunks", async () => {
     const { waypoints } = await readBody(wpt("<name>🐟🐟🐟🐟🐟🐟🐟🐟🐟é</name>").repeat(3000));
     expect(new Set(waypoints.map(({ name }) => name))).toEqual(new Set(["🐟🐟🐟🐟🐟🐟🐟🐟🐟é"]));

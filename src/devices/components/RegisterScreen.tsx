@@ -33,7 +33,8 @@ function useSupportedFamilyNames(): string[] {
 
 /** With `device`, edits its model and software version. */
 export function RegisterScreen({ device }: { device?: Device }) {
-  const [values, setValues] = useState<Record<Field, string>>(device ?? { model: "", serial: "", softwareVersion: "" });
+  const { model = "", serial = "", softwareVersion = "" } = device ?? {};
+  const [values, setValues] = useState({ model, serial, softwareVersion });
   const [invalidFields, setInvalidFields] = useState<Field[]>([]);
   const [problem, setProblem] = useState<string>();
   const [isBusy, setIsBusy] = useState(false);
