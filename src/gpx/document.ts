@@ -9,10 +9,11 @@ import { getAttribute, type XmlAttributes, type XmlHandler } from "./xmlHandler"
 import { scanXml } from "./xmlScanner";
 
 const GPX_NAMESPACE = /^$|topografix\.com\/GPX\/1\/\d\/?$/i;
-const HUMMINBIRD_NAMESPACE = /humminbird\.com/i;
+/** An undeclared prefix stands for its namespace. */
+const HUMMINBIRD_NAMESPACE = /humminbird\.com|^h$/i;
 
 type TextField = "name" | "cmt" | "desc" | "sym" | "icon" | "colour" | "cruiseSpeedKn" | "departureAt";
-type Field = TextField | "time" | "speed" | "depthM" | "depthCm";
+type Field = TextField | "time" | "speed" | "depthM" | "depthCm" | "shapingPoint";
 export type SourceText = Partial<Record<TextField, string>>;
 
 /** A wpt, rte or trk element, before any import rule. A wpt has one point, or none when its position is invalid. */
@@ -26,6 +27,8 @@ export type SourceItem = {
   invalidPointCount: number;
   /** Times, speeds and depths that could not be read. */
   invalidValueCount: number;
+  /** Whether Garmin's extension bends the legs between the route's points. */
+  hasShapingPoints?: true;
 };
 
 const CONTAINERS = ["wpt", "rte", "trk", "rtept", "trkpt", "trkseg"] as const;
@@ -40,6 +43,7 @@ const EXTENSION_FIELDS = new Map<string, Field>([
   ["depth", "depthM"],
   ["WaterDepth", "depthM"],
   ["speed", "speed"],
+  ["rpt", "shapingPoint"],
   ["planned_speed", "cruiseSpeedKn"],
 ]);
 
@@ -139,6 +143,9 @@ class DocumentBuilder implements XmlHandler<Container, Field> {
       case "desc":
       case "sym":
         if (ownerText && isChild) ownerText[field] = text;
+        break;
+      case "shapingPoint":
+        item.hasShapingPoints = true;
         break;
       default:
         if (ownerText) ownerText[field] = text;

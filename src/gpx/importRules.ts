@@ -79,6 +79,12 @@ export class ItemConverter {
       this.report("routeSplit", `${count} split into ${parts.length} routes of up to ${MAX_ROUTE_POINTS}.`);
     }
     const notes = this.createNotes(text, getPartName(this.name, parts.length - 1, parts.length));
+    if (this.item.hasShapingPoints) {
+      this.report(
+        "valuesSkipped",
+        "Garmin’s calculated path is left out, so the legs are straight. Check them for land.",
+      );
+    }
     const speedKn = parseDecimal(text.cruiseSpeedKn) ?? 0;
     const departureAt = parseDatetime(text.departureAt ?? "");
     const routes: GpxRoute[] = [];

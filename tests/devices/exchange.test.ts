@@ -139,6 +139,14 @@ function defineExchangeTests(getClient: () => AxiosInstance): void {
     });
   });
 
+  test("edits a resource with an upper-case id in place", async () => {
+    const id = await putPlotterWaypoint(http, "Spot", randomUUID().toUpperCase());
+    await phone.exchange();
+    await phone.waypointStore.update(id.toLowerCase(), { name: "Edited" });
+    await phone.exchange();
+    expect(await getPlotterNames(http)).toEqual(["Edited"]);
+  });
+
   test("sees no conflict in a resource that was written again unchanged", async () => {
     const { id } = await setUpSharedWaypoint();
     await putPlotterWaypoint(http, "Spot", id);

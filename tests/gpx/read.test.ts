@@ -155,6 +155,16 @@ describe("import rules", () => {
     expect(getAdjustmentKinds(preview)).toEqual(["pointsSkipped", "routeConverted"]);
   });
 
+  test("reports that Garmin's calculated path between route points is left out", async () => {
+    const path =
+      '<extensions><gpxx:RoutePointExtension><gpxx:rpt lat="1.5" lon="3"/></gpxx:RoutePointExtension></extensions>';
+    const preview = await readBody(
+      `<rte><name>R</name><rtept lat="1" lon="2">${path}</rtept><rtept lat="2" lon="2"/></rte>`,
+    );
+    expect(preview.routes[0]?.points).toHaveLength(2);
+    expect(getAdjustmentKinds(preview)).toEqual(["valuesSkipped"]);
+  });
+
   test("adds no distance between segments and drops empty ones", async () => {
     const segment = (lat: number) => `<trkseg><trkpt lat="${lat}" lon="0"/><trkpt lat="${lat + 1}" lon="0"/></trkseg>`;
     const { tracks } = await readBody(`<trk>${segment(0)}<trkseg/>${segment(10)}</trk>`);

@@ -77,9 +77,15 @@ export function RegisterScreen({ device }: { device?: Device }) {
       title={device ? "Edit device" : "Register device"}
       footer={<Button label={device ? "Save" : "Register"} isBusy={isBusy} onPress={submitForm} />}
     >
-      <Text variant="secondary">You’ll find these on the plotter, under Settings, System, About.</Text>
+      <Text variant="secondary">You’ll find these on the About page of the plotter’s settings.</Text>
       {problem && <Notice tone="danger" title={problem} />}
-      <TextField label="Model" placeholder="HDS-9 Live" maxLength={60} autoCapitalize="words" {...bindField("model")} />
+      <TextField
+        label="Model"
+        placeholder="e.g. HDS-9 Live"
+        maxLength={60}
+        autoCapitalize="words"
+        {...bindField("model")}
+      />
       {familyNames.length > 0 && (
         <Chips
           label="Models that sync"
@@ -93,7 +99,7 @@ export function RegisterScreen({ device }: { device?: Device }) {
       )}
       <TextField
         label="Software version"
-        placeholder="20.1"
+        placeholder="e.g. 20.1"
         maxLength={40}
         keyboardType="numbers-and-punctuation"
         onSubmitEditing={submitForm}

@@ -44,6 +44,8 @@ export class CollectionExchange {
   private readonly phone: PhoneRecords;
   private readonly checkpoint: () => Promise<void>;
   private readonly writes: PlotterWrite[] = [];
+  /** By record id, which is lower case. Some clients write upper-case ids, and the server tells the two apart. */
+  private readonly resourceIds = new Map<string, string>();
   private baselines: Baselines = new Map();
   private refillId: string | undefined;
 
@@ -60,7 +62,12 @@ export class CollectionExchange {
   async run(listing: JsonObject): Promise<void> {
     const { storage, deviceId, onProgress } = this.options;
     this.baselines = await loadBaselines(storage, deviceId, this.kind);
-    const steps = await this.planSteps(new Map(Object.entries(listing)));
+    const resources = new Map<string, unknown>();
+    for (const [resourceId, resource] of Object.entries(listing)) {
+      resources.set(resourceId.toLowerCase(), resource);
+      this.resourceIds.set(resourceId.toLowerCase(), resourceId);
+    }
+    const steps = await this.planSteps(resources);
     try {
       for (let index = 0; index < steps.length; index += RECORDS_PER_COMMIT) {
         await this.applyToPhone(steps.slice(index, index + RECORDS_PER_COMMIT));
@@ -205,6 +212,7 @@ export class CollectionExchange {
 
   private async applyToPlotter({ record, previous, result, outcome }: PlotterWrite): Promise<void> {
     const { http, deviceId } = this.options;
+    const resourceId = this.resourceIds.get(result.id) ?? result.id;
     try {
       if (record) {
         const item = await this.phone.readFull(record);
@@ -212,7 +220,7 @@ export class CollectionExchange {
         const refillId = this.refillId ?? getRefillId(previous);
         const { updatedAt, revision } = record;
         const stamp = { deviceId, version, updatedAt, revision, isSynced: isInCloud(record), refillId };
-        await putResource(http, this.kind, result.id, formatResource(this.kind, item, stamp, previous));
+        await putResource(http, this.kind, resourceId, formatResource(this.kind, item, stamp, previous));
         this.baselines.set(result.id, {
           phoneVersion: version,
           plotterVersion: version,
@@ -220,7 +228,7 @@ export class CollectionExchange {
           refillId,
         });
       } else {
-        await deleteResource(http, this.kind, result.id);
+        await deleteResource(http, this.kind, resourceId);
         this.baselines.delete(result.id);
       }
       result.outcome = outcome;

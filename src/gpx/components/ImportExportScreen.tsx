@@ -55,7 +55,7 @@ export function ImportExportScreen() {
           <EmptyState
             icon={FileDown}
             title="Bring your spots aboard"
-            detail="Import waypoints, routes and tracks from any plotter or app that saves GPX. You see what’s inside before anything is added."
+            detail="Import waypoints, routes and tracks from any plotter or app that saves GPX. You get a preview first."
           />
           <Button label="Choose a GPX file" onPress={previewPickedFile} />
         </Card>

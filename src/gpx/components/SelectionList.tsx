@@ -25,6 +25,9 @@ import type { Selection } from "./useSelection";
 
 export const KIND_GLYPHS = { waypoint: MapPin, route: RouteGlyph, track: Spline };
 
+/** On a narrow screen a position then wraps between its latitude and longitude. */
+const NO_BREAK_SPACE = "\u00a0";
+
 type ListedTrack = Pick<GpxTrack, "name" | "distanceM" | "startedAt">;
 
 function describeItem(
@@ -33,7 +36,10 @@ function describeItem(
 ) {
   if ("lat" in item) {
     const depth = item.depthM === undefined ? "" : ` · ${toText(formatDepth(item.depthM))}`;
-    return { icon: KIND_GLYPHS.waypoint, subtitle: formatPosition(item) + depth };
+    return {
+      icon: KIND_GLYPHS.waypoint,
+      subtitle: formatPosition(item).replace(/(?<![NS]) /g, NO_BREAK_SPACE) + depth,
+    };
   }
   if ("lengthM" in item) {
     const subtitle = `Route · ${toText(formatDistance(item.lengthM))} · ${formatCount(item.points.length, "point")}`;
