@@ -530,6 +530,21 @@ components:
       - lat
       - lon
       type: object
+    ProductList:
+      properties:
+        privacyUrl:
+          type: string
+        productIds:
+          items:
+            type: string
+          type: array
+        termsUrl:
+          type: string
+      required:
+      - productIds
+      - termsUrl
+      - privacyUrl
+      type: object
     RegionBounds:
       description: West, south, east, north in degrees. West exceeds east when the
         box crosses longitude 180.
@@ -727,6 +742,11 @@ components:
       - isNewAccount
       - wasPasswordRevoked
       type: object
+    StoreId:
+      enum:
+      - apple
+      - google
+      type: string
     Structure:
       description: Depths are in metres below chart datum; a negative depth dries.
       properties:
@@ -1361,6 +1381,113 @@ paths:
           $ref: '#/components/responses/Error'
       summary: Signs in with an e-mailed code or link token, and creates the account
         when the address is new.
+  /billing/notifications/apple:
+    post:
+      operationId: receiveAppleNotification
+      requestBody:
+        content:
+          application/json:
+            schema:
+              properties:
+                signedPayload:
+                  type: string
+              required:
+              - signedPayload
+              type: object
+        required: true
+      responses:
+        '200':
+          description: The notification was applied or needs no action.
+        default:
+          $ref: '#/components/responses/Error'
+      summary: Receives an App Store Server Notification, version 2. Its signature
+        authenticates it.
+  /billing/notifications/google:
+    post:
+      operationId: receiveGoogleNotification
+      requestBody:
+        content:
+          application/json:
+            schema:
+              properties:
+                message:
+                  properties:
+                    data:
+                      format: byte
+                      type: string
+                  required:
+                  - data
+                  type: object
+              required:
+              - message
+              type: object
+        required: true
+      responses:
+        '200':
+          description: The notification was applied or needs no action.
+        default:
+          $ref: '#/components/responses/Error'
+      summary: Receives a Play real-time developer notification. The OIDC bearer token
+        of the Pub/Sub push authenticates it.
+  /billing/products:
+    get:
+      description: Fails with 503 `store_not_configured`, so that the app never takes
+        a payment that the server cannot verify.
+      operationId: listProducts
+      parameters:
+      - in: query
+        name: store
+        required: true
+        schema:
+          $ref: '#/components/schemas/StoreId'
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProductList'
+          description: The products, in display order, and the documents that the
+            stores require beside them.
+        default:
+          $ref: '#/components/responses/Error'
+      summary: Lists the subscriptions that grant Premium.
+  /billing/purchases:
+    post:
+      description: Fails with 409 `purchase_owned` when the purchase was recorded
+        for another account, 422 `purchase_invalid`, 422 `purchase_pending`, 503 `store_not_configured`
+        or 503 `store_unavailable`.
+      operationId: submitPurchase
+      requestBody:
+        content:
+          application/json:
+            schema:
+              properties:
+                receipt:
+                  description: Apple's signed transaction (JWS), or Google's purchase
+                    token.
+                  maxLength: 16384
+                  minLength: 1
+                  type: string
+                store:
+                  $ref: '#/components/schemas/StoreId'
+              required:
+              - store
+              - receipt
+              type: object
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entitlement'
+          description: The caller's entitlement.
+        default:
+          $ref: '#/components/responses/Error'
+      security:
+      - sessionToken: []
+      summary: Verifies a store purchase and binds it to the caller. Repeating the
+        call changes nothing.
   /charts:
     get:
       operationId: getCharts
