@@ -8,6 +8,8 @@ import { isValidPosition, parseDatetime, parseDecimal } from "./values";
 import { getAttribute, type XmlAttributes, type XmlHandler } from "./xmlHandler";
 import { scanXml } from "./xmlScanner";
 
+/** Far more than a record keeps. It bounds the time spent on cleaning one text. */
+const MAX_TEXT_LENGTH = 10_000;
 const GPX_NAMESPACE = /^$|topografix\.com\/GPX\/1\/\d\/?$/i;
 /** An undeclared prefix stands for its namespace. */
 const HUMMINBIRD_NAMESPACE = /humminbird\.com|^h$/i;
@@ -142,7 +144,7 @@ class DocumentBuilder implements XmlHandler<Container, Field> {
       case "cmt":
       case "desc":
       case "sym":
-        if (ownerText && isChild) ownerText[field] = text;
+        if (ownerText && isChild) ownerText[field] = limitText(text);
         break;
       case "shapingPoint":
         item.hasShapingPoints = true;
@@ -152,6 +154,10 @@ class DocumentBuilder implements XmlHandler<Container, Field> {
     }
     if (!isValid && item.kind !== "route" && text.trim()) item.invalidValueCount++;
   }
+}
+
+function limitText(text: string): string {
+  return text.length > MAX_TEXT_LENGTH ? text.trimStart().slice(0, MAX_TEXT_LENGTH) : text;
 }
 
 function setTime(point: TrackPoint, text: string): boolean {

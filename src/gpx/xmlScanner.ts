@@ -4,6 +4,7 @@ import { getAttribute, type XmlAttributes, type XmlHandler } from "./xmlHandler"
 
 const MAX_NESTING_DEPTH = 64;
 const MAX_ATTRIBUTE_COUNT = 100;
+const MAX_ESCAPED_VALUE_LENGTH = 100_000;
 const TOKENS_PER_STEP = 400;
 
 type XmlName<Container, Field> = {
@@ -277,6 +278,7 @@ class XmlScanner<Container, Field> {
   }
 
   private resolveValue(value: string, sourceIndex: number): string {
+    if (value.length > MAX_ESCAPED_VALUE_LENGTH) this.fail(sourceIndex, "an attribute is too long.");
     return value.replace(/&[^;&]*;?/g, (reference) => this.resolveReference(reference, 0, sourceIndex));
   }
 
