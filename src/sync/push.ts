@@ -1,6 +1,6 @@
 import { isAxiosError } from "axios";
 
-import type { SyncedRecord } from "@/records/types";
+import type { SyncedRecord, TrackSummary } from "@/records/types";
 import { updateCheckpoint } from "@/sync/checkpoint";
 import type { RecordKind, SyncItem, SyncResult, SyncRun } from "@/sync/types";
 
@@ -11,6 +11,10 @@ const ESTIMATED_POINT_BYTES = 100;
 
 function estimateBytes({ content }: SyncItem): number {
   return ESTIMATED_ITEM_BYTES + (Array.isArray(content?.points) ? content.points.length * ESTIMATED_POINT_BYTES : 0);
+}
+
+function getTrackDistanceM(record: SyncedRecord | TrackSummary): number {
+  return "distanceM" in record ? record.distanceM : 0;
 }
 
 /** Pushes `items` and applies their results. Returns whether the cursor now covers every change on the server. */
@@ -62,7 +66,8 @@ export async function pushRecords(run: SyncRun, kind: RecordKind): Promise<boole
     batchBytes = 0;
   }
 
-  for (const record of collection.getSendable()) {
+  // Shortest first, so that a track too long for the signal does not hold back the others.
+  for (const record of collection.getSendable().sort((a, b) => getTrackDistanceM(a) - getTrackDistanceM(b))) {
     let item: SyncItem;
     try {
       item = { kind, ...(await collection.readItem(record)) };

@@ -72,6 +72,20 @@ test("copies a track of 43,200 points into storage that limits a value to 2 MB",
   expect(JSON.stringify(await phoneB.geometryStore.read(id))).toBe(JSON.stringify(geometry));
 });
 
+test("syncs everything else while a long track fails to upload", async () => {
+  const { id } = await phoneA.saveTrack("Long", createGeometry(5000));
+  await phoneA.trackStore.update(id, { distanceM: 90_000 });
+  await phoneA.saveTrack("Short", createGeometry(3));
+  await phoneA.waypointStore.create(createWaypointFields("Ledge"));
+  const { client } = phoneA.account;
+  const push: SyncClient["push"] = (request) =>
+    request.items.some((item) => item.id === id) ? Promise.reject(new Error("upload timed out")) : client.push(request);
+
+  await expect(phoneA.sync({ ...client, push })).rejects.toThrow("upload timed out");
+
+  expect((await client.pull("")).items.map(({ content }) => content?.name)).toEqual(["Ledge", "Short"]);
+});
+
 test("batches and pages a large library, and does not download its own push", async () => {
   const upserts = Array.from({ length: 2500 }, (_, index) =>
     phoneA.waypointStore.build(createWaypointFields(`${index}`)),

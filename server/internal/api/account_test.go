@@ -174,6 +174,15 @@ func TestMailSignIn(t *testing.T) {
 		require.Equal(t, http.StatusUnauthorized, getAccountStatus(t, server, user.Token))
 		require.Equal(t, http.StatusUnauthorized, sendLogIn(t, server, user.Email, user.Password).Status)
 	})
+	t.Run("revokes the device tokens made before the first proof", func(t *testing.T) {
+		user, registration := server.SignIn(t), api.DeviceRegistration{Serial: "1", Model: "HDS-9 Live", SoftwareVersion: "20.1"}
+		token := *apitest.Decode[api.Device](t, server.Send(t, http.MethodPost, "/devices", user.Token, registration), http.StatusOK).Token
+		require.Equal(t, http.StatusOK, server.Send(t, http.MethodGet, "/sync", token, nil).Status)
+
+		signInByMail(t, server, user.Email)
+
+		require.Equal(t, http.StatusUnauthorized, server.Send(t, http.MethodGet, "/sync", token, nil).Status)
+	})
 	t.Run("revokes nothing at a later proof", func(t *testing.T) {
 		first := signInByMail(t, server, "twice@example.com")
 		require.Equal(t, http.StatusNoContent, sendNewPassword(t, server, first.Token, "", "long enough").Status)
