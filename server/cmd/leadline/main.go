@@ -20,6 +20,8 @@ func main() {
 	root.AddCommand(newServeCommand(), newMigrateCommand(), newChartCommand(), newForecastCommand())
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	// A second signal ends the process at once.
+	context.AfterFunc(ctx, stop)
 	err := root.ExecuteContext(ctx)
 	stop()
 	if err != nil {

@@ -53,7 +53,10 @@ func authenticate(authenticator Authenticator, requirements openapi3.SecurityReq
 			if token == "" {
 				return apperror.New(apperror.Unauthenticated, "unauthenticated", "bearer token is missing")
 			}
-			principal, err := authenticator.Authenticate(request.Context(), token)
+			// An x-streaming request has no deadline of its own.
+			ctx, cancel := context.WithTimeout(request.Context(), requestTimeout)
+			principal, err := authenticator.Authenticate(ctx, token)
+			cancel()
 			if err != nil {
 				return err
 			}

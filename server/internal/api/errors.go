@@ -3,16 +3,21 @@ package api
 import (
 	"context"
 	"errors"
+	"fmt"
 	"log/slog"
 	"net/http"
 	"strings"
 
-	"github.com/getkin/kin-openapi/openapi3"
-	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/labstack/echo/v5"
 
 	"leadline/server/internal/apperror"
+	"leadline/server/internal/database"
 )
+
+// maxMessageLength keeps an error from echoing a long input.
+const maxMessageLength = 300
+
+var errDatabaseUnreachable = apperror.New(apperror.Unavailable, "database_unreachable", "database is unreachable")
 
 var statusByKind = map[apperror.Kind]int{
 	apperror.Invalid:         http.StatusBadRequest,
@@ -32,9 +37,10 @@ func writeError(c *echo.Context, err error) {
 		return
 	}
 	status, body := describeError(err)
-	if status == http.StatusInternalServerError {
-		slog.Error("request failed", "method", c.Request().Method, "route", c.Path(), "error", err)
+	if status >= http.StatusInternalServerError && !errors.Is(err, context.Canceled) {
+		slog.Error("request failed", "method", c.Request().Method, "route", c.Path(), "status", status, "error", err)
 	}
+	body.Message = fmt.Sprintf("%.*s", maxMessageLength, body.Message)
 	// A failed write means that the client has disconnected.
 	_ = c.JSON(status, body)
 }
@@ -51,6 +57,9 @@ func describeError(err error) (int, Error) {
 		return http.StatusServiceUnavailable, Error{Code: "timeout", Message: "request timed out or was cancelled"}
 	}
 	status := echo.StatusCode(err)
+	if status == 0 && database.IsUnavailable(err) {
+		return describeError(errDatabaseUnreachable)
+	}
 	if status == 0 || status >= http.StatusInternalServerError {
 		return http.StatusInternalServerError, Error{Code: "internal", Message: "internal server error"}
 	}
@@ -59,28 +68,4 @@ func describeError(err error) (int, Error) {
 		body.Message = httpError.Message
 	}
 	return status, body
-}
-
-// describeValidationError names the parameter or body field that failed schema validation.
-func describeValidationError(err *echo.HTTPError) error {
-	if errors.Is(err, echo.ErrStatusRequestEntityTooLarge) {
-		return echo.ErrStatusRequestEntityTooLarge
-	}
-	requestError, isRequestError := errors.AsType[*openapi3filter.RequestError](err)
-	if !isRequestError {
-		return err
-	}
-	field, reason := "body", requestError.Reason
-	if schemaError, isSchemaError := errors.AsType[*openapi3.SchemaError](requestError); isSchemaError {
-		reason = schemaError.Reason
-		if pointer := schemaError.JSONPointer(); len(pointer) > 0 {
-			field = strings.Join(pointer, ".")
-		}
-	} else if requestError.Err != nil {
-		reason = requestError.Err.Error()
-	}
-	if requestError.Parameter != nil {
-		field = requestError.Parameter.Name
-	}
-	return apperror.NewInvalidField(field, "%s", reason)
 }

@@ -2,11 +2,13 @@ package api
 
 import (
 	"context"
+	"errors"
+	"time"
 
 	"gorm.io/gorm"
-
-	"leadline/server/internal/apperror"
 )
+
+const healthTimeout = 5 * time.Second
 
 // HealthHandlers serves the readiness check.
 type HealthHandlers struct {
@@ -15,8 +17,10 @@ type HealthHandlers struct {
 
 // GetHealth implements GET /healthz.
 func (h HealthHandlers) GetHealth(ctx context.Context, _ GetHealthRequestObject) (GetHealthResponseObject, error) {
+	ctx, cancel := context.WithTimeout(ctx, healthTimeout)
+	defer cancel()
 	if err := h.DB.WithContext(ctx).Exec("SELECT 1").Error; err != nil {
-		return nil, apperror.New(apperror.Unavailable, "database_unreachable", "database is unreachable")
+		return nil, errors.Join(errDatabaseUnreachable, err)
 	}
 	return GetHealth200JSONResponse{Status: "ok"}, nil
 }

@@ -1,14 +1,15 @@
 package api
 
 import (
+	"compress/gzip"
 	"context"
+	"net/http"
 	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
-	"github.com/getkin/kin-openapi/openapi3filter"
+	"github.com/getkin/kin-openapi/routers"
 	"github.com/labstack/echo/v5"
 	"github.com/labstack/echo/v5/middleware"
-	validation "github.com/oapi-codegen/echo-v5-middleware"
 )
 
 const (
@@ -19,14 +20,17 @@ const (
 // buildOperationMiddleware derives each operation's guards from its entry in the specification,
 // so that the contract and its enforcement cannot differ. The result is keyed by operationId.
 func buildOperationMiddleware(specification *openapi3.T, options Options) map[string][]echo.MiddlewareFunc {
-	validateRequest := validation.OapiRequestValidatorWithOptions(specification, &validation.Options{
-		Options:      openapi3filter.Options{AuthenticationFunc: openapi3filter.NoopAuthenticationFunc},
-		ErrorHandler: func(_ *echo.Context, err *echo.HTTPError) error { return describeValidationError(err) },
-	})
+	limitRate := newRateLimit(options.RequestsPerMinute)
+	uploads := newUploadBudget(maxConcurrentUploadBytes, uploadWaitTimeout)
+	compressReply := middleware.GzipWithConfig(middleware.GzipConfig{Level: gzip.BestSpeed, MinLength: 1024})
 	chains := map[string][]echo.MiddlewareFunc{}
-	for _, pathItem := range specification.Paths.Map() {
-		for _, operation := range pathItem.Operations() {
+	for path, pathItem := range specification.Paths.Map() {
+		for method, operation := range pathItem.Operations() {
 			var chain []echo.MiddlewareFunc
+			// Tiles and region blocks are compressed already, and a client needs hundreds of them at once.
+			if hasJSONReply(operation) {
+				chain = append(chain, limitRate, compressReply)
+			}
 			if operation.Extensions["x-streaming"] != true {
 				chain = append(chain, limitDuration)
 			}
@@ -39,13 +43,21 @@ func buildOperationMiddleware(specification *openapi3.T, options Options) map[st
 			if operation.Extensions["x-premium"] == true {
 				chain = append(chain, requirePremium(options.PremiumGate))
 			}
+			if operation.RequestBody != nil {
+				chain = append(chain, requireContentType(operation.RequestBody.Value.Content), uploads.reserve(getMaxBodyBytes(operation)))
+			}
 			if operation.Extensions["x-handler-validates"] != true {
-				chain = append(chain, validateRequest)
+				chain = append(chain, validateRequest(&routers.Route{Spec: specification, Path: path, PathItem: pathItem, Method: method, Operation: operation}))
 			}
 			chains[operation.OperationID] = chain
 		}
 	}
 	return chains
+}
+
+func hasJSONReply(operation *openapi3.Operation) bool {
+	success := operation.Responses.Status(http.StatusOK)
+	return success != nil && success.Value.Content[echo.MIMEApplicationJSON] != nil
 }
 
 func getMaxBodyBytes(operation *openapi3.Operation) int64 {

@@ -4,6 +4,7 @@ package api
 import (
 	"context"
 	"fmt"
+	"log/slog"
 	"net"
 	"net/netip"
 
@@ -38,6 +39,8 @@ type Options struct {
 	PremiumGate   PremiumGate
 	// TrustedProxies lists the addresses whose X-Forwarded-For header is believed.
 	TrustedProxies []netip.Prefix
+	// RequestsPerMinute limits each client address, over all operations that reply with JSON. 0 turns the limit off.
+	RequestsPerMinute uint
 }
 
 // NewServer returns an Echo instance that serves handlers.
@@ -49,7 +52,8 @@ func NewServer(handlers StrictServerInterface, options Options) (*echo.Echo, err
 	e := echo.New()
 	e.HTTPErrorHandler = writeError
 	e.IPExtractor = newIPExtractor(options.TrustedProxies)
-	e.Use(middleware.Recover())
+	e.Logger = slog.Default()
+	e.Use(middleware.RecoverWithConfig(middleware.RecoverConfig{DisableStackAll: true}))
 	// The chart WebView has the origin "null". No credential is a cookie, so any origin may call.
 	e.Use(middleware.CORSWithConfig(middleware.CORSConfig{AllowOrigins: []string{"*"}, MaxAge: 86400}))
 	RegisterHandlersWithOptions(e, NewStrictHandler(handlers, []StrictMiddlewareFunc{exposeEchoContext}), RegisterHandlersOptions{

@@ -6,9 +6,6 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
-	"net"
-	"net/http"
-	"strconv"
 	"sync"
 	"time"
 
@@ -44,7 +41,7 @@ type App struct {
 	charts       *pack.Store
 	scheduler    *cron.Cron
 
-	// lifetime is cancelled by Close and ends the background tasks.
+	// lifetime ends the background tasks and WebSockets. Close or the context passed to New cancels it.
 	lifetime    context.Context
 	endLifetime context.CancelFunc
 	tasks       sync.WaitGroup
@@ -61,7 +58,7 @@ func New(ctx context.Context, configuration config.Config, dependencies Dependen
 		config:       configuration,
 		dependencies: dependencies,
 		handlers:     api.Handlers{HealthHandlers: api.HealthHandlers{DB: db}},
-		options:      api.Options{TrustedProxies: configuration.TrustedProxies},
+		options:      api.Options{TrustedProxies: configuration.TrustedProxies, RequestsPerMinute: configuration.RequestsPerMinute},
 		scheduler:    cron.New(cron.WithLocation(time.UTC)),
 	}
 	a.lifetime, a.endLifetime = context.WithCancel(ctx)
@@ -86,22 +83,6 @@ func (a *App) setUp(ctx context.Context) (err error) {
 	}
 	a.Echo, err = api.NewServer(a.handlers, a.options)
 	return err
-}
-
-// Serve answers requests until ctx is cancelled, then lets those in progress finish.
-func (a *App) Serve(ctx context.Context) error {
-	return echo.StartConfig{
-		Address:         net.JoinHostPort(a.config.Host, strconv.Itoa(a.config.Port)),
-		HideBanner:      true,
-		GracefulTimeout: 10 * time.Second,
-		BeforeServeFunc: func(server *http.Server) error {
-			server.ReadHeaderTimeout = 10 * time.Second
-			server.ReadTimeout = time.Minute
-			server.WriteTimeout = 2 * time.Minute
-			server.IdleTimeout = 2 * time.Minute
-			return nil
-		},
-	}.Start(ctx, a.Echo)
 }
 
 // Close stops the background tasks and closes the database.
