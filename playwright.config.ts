@@ -32,6 +32,7 @@ export default defineConfig({
   },
   projects: [
     { name: "e2e", testDir: "tests/e2e" },
+    { name: "bench", testDir: "bench" },
     {
       name: "screenshots",
       testDir: "tests/screenshots",

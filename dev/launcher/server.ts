@@ -3,7 +3,13 @@ import { resolve } from "node:path";
 import { setTimeout as delay } from "node:timers/promises";
 
 export const REPOSITORY_ROOT = resolve(__dirname, "../..");
-export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", BROWSER: "none" };
+/** Keeps Expo from contacting any outside host. Headless mode stops its DevTools download and its mDNS announcement. */
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: "1",
+  EXPO_UNSTABLE_HEADLESS: "1",
+  EXPO_NO_TELEMETRY: "1",
+  BROWSER: "none",
+};
 
 /** Builds and starts the server's dev entry point. The binary is run directly so that a signal reaches it. */
 export function startDevServer(environment: Record<string, string>): ChildProcess {
