@@ -1,3 +1,4 @@
+import { LinearGradient } from "expo-linear-gradient";
 import X from "lucide-react-native/icons/x";
 import { useEffect } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -12,7 +13,7 @@ import { IconButton } from "@/ui/IconButton";
 import { Notice } from "@/ui/Notice";
 import { goBack } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
-import { GUTTER } from "@/ui/theme";
+import { GUTTER, useTheme } from "@/ui/theme";
 import { useNow } from "@/ui/time";
 
 const MIN_PICTURE_HEIGHT = 120;
@@ -27,6 +28,7 @@ function PlanStatus() {
 
 export function PaywallScreen() {
   const insets = useSafeAreaInsets();
+  const { colors } = useTheme();
   useEffect(() => void refreshEntitlement(), []);
   return (
     <View style={styles.fill}>
@@ -48,6 +50,11 @@ export function PaywallScreen() {
           <PaywallActions />
         </SafeAreaView>
       </ScrollView>
+      {/* Keeps the dark status bar readable above the picture and above scrolled text. */}
+      <LinearGradient
+        colors={[colors.background, `${colors.background}B3`, `${colors.background}00`]}
+        style={[styles.scrim, { height: insets.top * 1.6 }]}
+      />
       <View style={[styles.close, { top: insets.top + 8, right: insets.right + 8 }]}>
         <IconButton icon={X} label="Close" color="secondaryText" background="card" onPress={goBack} />
       </View>
@@ -60,5 +67,6 @@ const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1, paddingBottom: GUTTER.small },
   picture: { flexGrow: 1, marginBottom: -8 },
   column: { width: "100%", maxWidth: 640, alignSelf: "center", paddingHorizontal: 20, gap: GUTTER.small },
+  scrim: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "none" },
   close: { position: "absolute" },
 });
