@@ -36,11 +36,10 @@ const styles = StyleSheet.create({
   tile: {
     flex: 1,
     minHeight: 62,
-    paddingVertical: 8,
+    paddingVertical: 10,
     gap: 3,
     borderRadius: RADIUS.card,
     alignItems: "center",
-    justifyContent: "center",
   },
   label: { textAlign: "center" },
 });

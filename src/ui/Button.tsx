@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { createContext, type ReactNode, use } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { Icon, type IconGlyph } from "@/ui/Icon";
@@ -23,8 +23,11 @@ type Props = {
   isBusy?: boolean;
 };
 
+const IsInsideRowContext = createContext(false);
+
 export function Button({ label, onPress, variant = "primary", icon, isDisabled, isBusy }: Props) {
   const { colors } = useTheme();
+  const isInsideRow = use(IsInsideRowContext);
   const { background, foreground } = VARIANTS[variant];
   return (
     <Touchable
@@ -32,21 +35,25 @@ export function Button({ label, onPress, variant = "primary", icon, isDisabled, 
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={[styles.button, background ? { backgroundColor: colors[background] } : styles.plain]}
+      style={[
+        styles.button,
+        background ? { backgroundColor: colors[background] } : styles.plain,
+        isInsideRow && styles.stretched,
+      ]}
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
         icon && <Icon glyph={icon} color={foreground} size={20} />
       )}
-      <Text variant="headline" color={foreground} style={styles.label}>
+      <Text variant="headline" color={foreground} maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}
       </Text>
     </Touchable>
   );
 }
 
-/** Lays out buttons side by side at equal width, and wraps them when they do not fit. */
+/** Lays out buttons side by side at equal size, and wraps them when they do not fit. */
 export function ButtonRow({ children }: { children: ReactNode[] }) {
   return (
     <View style={styles.row}>
@@ -54,7 +61,7 @@ export function ButtonRow({ children }: { children: ReactNode[] }) {
         (child, index) =>
           child && (
             <View key={index} style={styles.cell}>
-              {child}
+              <IsInsideRowContext value>{child}</IsInsideRowContext>
             </View>
           ),
       )}
@@ -74,6 +81,7 @@ const styles = StyleSheet.create({
     gap: 8,
   },
   plain: { minHeight: TOUCH_TARGET, paddingHorizontal: 8 },
+  stretched: { flexGrow: 1 },
   label: { flexShrink: 1, textAlign: "center" },
   row: { flexDirection: "row", flexWrap: "wrap", gap: GUTTER.small },
   cell: { flexGrow: 1, flexBasis: 120 },

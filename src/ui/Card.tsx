@@ -1,6 +1,7 @@
-import { Children, Fragment, type ReactNode } from "react";
+import { Children, Fragment, type ReactNode, use } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
+import { IsCompactContext } from "@/ui/layout";
 import { Text } from "@/ui/Text";
 import { GUTTER, RADIUS, useFloatingStyle, useTheme } from "@/ui/theme";
 
@@ -14,7 +15,8 @@ export function Card({ children, style }: Props) {
 
 /** A card above the chart, such as the recording card. */
 export function FloatingCard({ children, style }: Props) {
-  return <View style={[useFloatingStyle(), styles.floating, style]}>{children}</View>;
+  const isCompact = use(IsCompactContext);
+  return <View style={[useFloatingStyle(), styles.floating, isCompact && styles.compact, style]}>{children}</View>;
 }
 
 export function Separator() {
@@ -52,6 +54,7 @@ const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.card, overflow: "hidden" },
   padded: { paddingHorizontal: GUTTER.large - 2, paddingVertical: GUTTER.small, gap: 8 },
   floating: { paddingHorizontal: GUTTER.large, paddingVertical: 10, gap: 8 },
+  compact: { paddingVertical: 6, gap: 4, borderRadius: RADIUS.card },
   separator: { height: 1, marginHorizontal: GUTTER.large - 2 },
   group: { gap: 6 },
   note: { paddingHorizontal: 4 },

@@ -22,7 +22,11 @@ export function EmptyState({ icon, title, detail, action }: Props) {
           {detail}
         </Text>
       )}
-      {action && <Button variant="secondary" label={action.label} onPress={action.onPress} />}
+      {action && (
+        <View style={styles.action}>
+          <Button variant="secondary" label={action.label} onPress={action.onPress} />
+        </View>
+      )}
     </View>
   );
 }
@@ -41,5 +45,6 @@ export function LoadingState({ label }: { label: string }) {
 const styles = StyleSheet.create({
   container: { alignItems: "center", gap: GUTTER.small, padding: 24 },
   disc: { width: 64, height: 64, borderRadius: 32, alignItems: "center", justifyContent: "center" },
+  action: { minWidth: 200, maxWidth: "100%", marginTop: 4 },
   centered: { textAlign: "center" },
 });

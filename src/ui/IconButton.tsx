@@ -5,6 +5,8 @@ import type { ColorRole } from "@/ui/palette";
 import { TOUCH_TARGET, useFloatingStyle, useTheme } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 
+export const FLOATING_BUTTON_SIZE = 48;
+
 type Props = {
   icon: IconGlyph;
   label: string;
@@ -40,5 +42,10 @@ export function FloatingButton({ icon, label, onPress, color = "text", backgroun
 const styles = StyleSheet.create({
   target: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: "center", justifyContent: "center" },
   disc: { width: 34, height: 34, borderRadius: 17, alignItems: "center", justifyContent: "center" },
-  floating: { width: 48, height: 48, alignItems: "center", justifyContent: "center" },
+  floating: {
+    width: FLOATING_BUTTON_SIZE,
+    height: FLOATING_BUTTON_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+  },
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon, type IconGlyph } from "@/ui/Icon";
+import { useWindowClass } from "@/ui/layout";
 import type { ColorRole } from "@/ui/palette";
 import { Text } from "@/ui/Text";
 import { GUTTER, useTheme } from "@/ui/theme";
@@ -24,6 +25,7 @@ type Props = {
 };
 
 function RowContent({ title, subtitle, value, icon, leading, hasChevron, color }: Props) {
+  const { hasLargeText } = useWindowClass();
   return (
     <>
       {icon && <Icon glyph={icon} color={color} />}
@@ -33,8 +35,9 @@ function RowContent({ title, subtitle, value, icon, leading, hasChevron, color }
           {title}
         </Text>
         {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
+        {value !== undefined && hasLargeText && <Text variant="secondary">{value}</Text>}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !hasLargeText && (
         <Text variant="secondary" style={styles.value}>
           {value}
         </Text>

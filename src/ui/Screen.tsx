@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { Icon } from "@/ui/Icon";
+import { useWindowClass } from "@/ui/layout";
 import { Text } from "@/ui/Text";
 import { GUTTER, TOUCH_TARGET, useTheme } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
@@ -27,7 +28,10 @@ export function goBack(): void {
   else router.replace("/");
 }
 
-/** A full screen with a large title. Children are stacked with the standard gap. */
+/**
+ * A full screen with a large title, which moves beside the back button in landscape.
+ * Children are stacked with the standard gap.
+ */
 export function Screen({
   title,
   backLabel = "Back",
@@ -37,20 +41,23 @@ export function Screen({
   isScrollable = true,
   children,
 }: Props) {
+  const { isWide, isShort } = useWindowClass();
+  const isTitleInHeader = isWide && isShort;
+  const heading = title !== undefined && (
+    <Text role="heading" variant={isTitleInHeader ? "title" : "largeTitle"} maxFontSizeMultiplier={1.4}>
+      {title}
+    </Text>
+  );
   const content = (
     <>
-      {title !== undefined && (
-        <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.4}>
-          {title}
-        </Text>
-      )}
+      {!isTitleInHeader && heading}
       {children}
     </>
   );
   return (
     <SafeAreaView style={[styles.fill, { backgroundColor: useTheme().colors.background }]}>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, styles.column]}>
-        <View style={styles.header}>
+        <View style={[styles.header, !isShort && styles.tallHeader]}>
           {backLabel !== null && (
             <Touchable aria-label={backLabel} onPress={() => onBack()} style={styles.back}>
               <Icon glyph={ChevronLeft} size={24} />
@@ -59,7 +66,7 @@ export function Screen({
               </Text>
             </Touchable>
           )}
-          <View style={styles.fill} />
+          <View style={styles.headerTitle}>{isTitleInHeader && heading}</View>
           {headerAction}
         </View>
         {isScrollable ? (
@@ -82,7 +89,9 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: "100%", maxWidth: 640, alignSelf: "center" },
-  header: { minHeight: 48, flexDirection: "row", alignItems: "center", paddingHorizontal: 8 },
+  header: { minHeight: GUTTER.small, flexDirection: "row", alignItems: "center", paddingHorizontal: 8 },
+  tallHeader: { minHeight: 48 },
+  headerTitle: { flex: 1, paddingHorizontal: 8 },
   back: { minHeight: TOUCH_TARGET, flexDirection: "row", alignItems: "center", gap: 2, paddingRight: GUTTER.large },
   content: { paddingHorizontal: GUTTER.large, gap: GUTTER.small },
   scrollEnd: { paddingBottom: 24 },

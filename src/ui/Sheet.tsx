@@ -1,19 +1,17 @@
 import BottomSheet from "@gorhom/bottom-sheet";
 import { useFocusEffect } from "expo-router";
-import X from "lucide-react-native/icons/x";
-import { type ReactNode, useCallback, useEffect, useState } from "react";
-import { BackHandler, type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from "react-native";
+import { type ReactNode, useCallback, useEffect } from "react";
+import { BackHandler, StyleSheet, useWindowDimensions, View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { IconButton } from "@/ui/IconButton";
+import { useLayoutHeight, useWindowClass } from "@/ui/layout";
 import { closeSheet, IsInsideSheetContext, sheetState } from "@/ui/sheets";
-import { Text } from "@/ui/Text";
+import { SheetTitle } from "@/ui/SheetTitle";
 import { GUTTER, RADIUS, useTheme } from "@/ui/theme";
 
 const SIDE_PANEL_WIDTH = 390;
-const MIN_SIDE_PANEL_WINDOW_WIDTH = 560;
 const HANDLE_HEIGHT = 14;
 /** The share of the window that a sheet takes at first; the user can drag a longer one higher. */
 const HEIGHT_SHARES = { short: 0.36, half: 0.52, tall: 0.78, full: 1 };
@@ -33,12 +31,6 @@ type Props = {
   children?: ReactNode;
 };
 
-function useLayoutHeight(): [number, (event: LayoutChangeEvent) => void] {
-  const [height, setHeight] = useState(0);
-  // A sheet under another screen can report a height of zero.
-  return [height, ({ nativeEvent: { layout } }) => setHeight((previous) => Math.ceil(layout.height) || previous)];
-}
-
 /** A sheet above the chart that fits its content; a side panel in a wide window. Children are stacked with a gap. */
 export function Sheet({ title, subtitle, size = "tall", onClose, headerAction, header, footer, children }: Props) {
   const { colors } = useTheme();
@@ -46,11 +38,12 @@ export function Sheet({ title, subtitle, size = "tall", onClose, headerAction, h
   const insets = useSafeAreaInsets();
   const [headerHeight, measureHeader] = useLayoutHeight();
   const [contentHeight, measureContent] = useLayoutHeight();
-  const [footerHeight, measureFooter] = useLayoutHeight();
+  const [lastFooterHeight, measureFooter] = useLayoutHeight();
+  const footerHeight = footer ? lastFooterHeight : 0;
   const stopIndex = useSharedValue(0);
   const close = onClose ?? closeSheet;
 
-  const isSidePanel = windowSize.width >= MIN_SIDE_PANEL_WINDOW_WIDTH;
+  const { isWide: isSidePanel } = useWindowClass();
   const topInset = insets.top + 8;
   const maxHeight = windowSize.height - topInset;
   const fixedHeight = HANDLE_HEIGHT + headerHeight + footerHeight;
@@ -60,7 +53,9 @@ export function Sheet({ title, subtitle, size = "tall", onClose, headerAction, h
   const restingHeight = hasTwoStops ? preferredHeight : fullHeight;
   const panelWidth = Math.min(SIDE_PANEL_WIDTH, windowSize.width * 0.55);
   const panelLeft = insets.left + GUTTER.small;
-  const isMeasured = headerHeight > 0 && footerHeight > 0;
+  const isMeasured = headerHeight > 0 && contentHeight > 0 && (!footer || footerHeight > 0);
+  const isOverflowing = fixedHeight + contentHeight > restingHeight;
+  const bottomPadding = { paddingBottom: Math.max(insets.bottom, GUTTER.large) };
 
   // The box ends at the window's edge at either stop, so that the footer stays on screen.
   const boxStyle = useAnimatedStyle(
@@ -100,42 +95,32 @@ export function Sheet({ title, subtitle, size = "tall", onClose, headerAction, h
       handleComponent={SheetHandle}
       backgroundComponent={null}
       style={[styles.sheet, { backgroundColor: colors.background, boxShadow: `0 -2px 16px ${colors.shadow}` }]}
-      containerStyle={isSidePanel && { left: panelLeft, width: panelWidth }}
+      containerStyle={isSidePanel && { marginLeft: panelLeft, width: panelWidth }}
     >
       <IsInsideSheetContext value>
         <Animated.View role="dialog" aria-label={title} style={[styles.fill, boxStyle]}>
           <View onLayout={measureHeader} style={styles.header}>
-            <View style={styles.titleRow}>
-              <View style={styles.titles}>
-                <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-                  {title}
-                </Text>
-                {!!subtitle && (
-                  <Text variant="secondary" maxFontSizeMultiplier={1.3}>
-                    {subtitle}
-                  </Text>
-                )}
-              </View>
-              {headerAction}
-              <IconButton icon={X} label="Close" color="text" background="separator" onPress={close} />
-            </View>
+            <SheetTitle title={title} subtitle={subtitle} action={headerAction} onClose={close} />
             {header}
           </View>
           {/* BottomSheetScrollView would scroll only at the higher stop. The header drags the sheet. */}
           <ScrollView keyboardShouldPersistTaps="handled">
-            <View onLayout={measureContent} style={styles.content}>
+            <View onLayout={measureContent} style={[styles.content, !footer && bottomPadding]}>
               {children}
             </View>
           </ScrollView>
-          <View
-            onLayout={measureFooter}
-            style={[
-              styles.footer,
-              { paddingTop: footer ? GUTTER.small : 0, paddingBottom: Math.max(insets.bottom, GUTTER.large) },
-            ]}
-          >
-            {footer}
-          </View>
+          {!!footer && (
+            <View
+              onLayout={measureFooter}
+              style={[
+                styles.footer,
+                bottomPadding,
+                { borderColor: isOverflowing ? colors.separator : colors.background },
+              ]}
+            >
+              {footer}
+            </View>
+          )}
         </Animated.View>
       </IsInsideSheetContext>
     </BottomSheet>
@@ -156,8 +141,6 @@ const styles = StyleSheet.create({
   handle: { height: HANDLE_HEIGHT, alignItems: "center", justifyContent: "flex-end" },
   grip: { width: 36, height: 5, borderRadius: 3, opacity: 0.4 },
   header: { paddingHorizontal: GUTTER.large, paddingBottom: GUTTER.small, gap: 8 },
-  titleRow: { flexDirection: "row", alignItems: "flex-start", marginRight: -5 },
-  titles: { flex: 1, gap: 1, paddingTop: 7 },
-  content: { paddingHorizontal: GUTTER.large, gap: GUTTER.small },
-  footer: { paddingHorizontal: GUTTER.large, gap: 8 },
+  content: { paddingHorizontal: GUTTER.large, paddingBottom: 6, gap: GUTTER.small },
+  footer: { paddingHorizontal: GUTTER.large, paddingTop: 8, borderTopWidth: 1, gap: 8 },
 });

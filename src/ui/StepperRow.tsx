@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { IconGlyph } from "@/ui/Icon";
 import { IconButton } from "@/ui/IconButton";
+import { useWindowClass } from "@/ui/layout";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 
@@ -22,6 +23,7 @@ type Props = {
 const TOLERANCE = 1e-6;
 
 export function StepperRow({ title, icon, value, valueText, step, min, max, onChange }: Props) {
+  const { hasLargeText } = useWindowClass();
   const lowerValue = Math.max(min, (Math.ceil(value / step - TOLERANCE) - 1) * step);
   const higherValue = Math.min(max, (Math.floor(value / step + TOLERANCE) + 1) * step);
   const stepper = (
@@ -33,7 +35,7 @@ export function StepperRow({ title, icon, value, valueText, step, min, max, onCh
         isDisabled={value <= min}
         onPress={() => onChange(lowerValue)}
       />
-      <Text variant="headline" aria-live="polite" maxFontSizeMultiplier={1.3} style={styles.value}>
+      <Text variant="headline" aria-live="polite" style={styles.value}>
         {valueText}
       </Text>
       <IconButton
@@ -45,10 +47,17 @@ export function StepperRow({ title, icon, value, valueText, step, min, max, onCh
       />
     </View>
   );
-  return <Row title={title} icon={icon} trailing={stepper} />;
+  if (!hasLargeText) return <Row title={title} icon={icon} trailing={stepper} />;
+  return (
+    <View>
+      <Row title={title} icon={icon} />
+      <View style={styles.ownLine}>{stepper}</View>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: "row", alignItems: "center" },
+  stepper: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  ownLine: { paddingHorizontal: 8, paddingBottom: 8 },
   value: { minWidth: 60, textAlign: "center", fontVariant: ["tabular-nums"] },
 });

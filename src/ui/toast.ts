@@ -8,7 +8,17 @@ export type Toast = { message: string; action?: ToastAction; isError: boolean };
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
 
-export const toastState = proxy<{ toast: Toast | null }>({ toast: null });
+type Margins = { bottom: number; left: number; right: number };
+
+export const toastState = proxy<{ toast: Toast | null; chartMargins: Margins }>({
+  toast: null,
+  chartMargins: { bottom: 0, left: 0, right: 0 },
+});
+
+/** Sets the distances from the window's edges at which a toast covers none of the chart's controls. */
+export function setChartToastMargins(margins: Margins): void {
+  toastState.chartMargins = margins;
+}
 
 let cancelTimer: (() => void) | undefined;
 

@@ -1,6 +1,6 @@
 import { capture } from "@tests/support/capture";
 import { expect, test } from "@tests/support/phone";
-import { placeBoat, SAMPLE_BAY, saveWaypoints } from "@tests/support/sampleBay";
+import { openSearchResult, placeBoat, SAMPLE_BAY, saveWaypoints } from "@tests/support/sampleBay";
 
 const WAYPOINTS = [
   {
@@ -59,6 +59,46 @@ test("lists", async ({ phone, page }) => {
   await phone.press("Select");
   await page.getByRole("checkbox", { name: /^Weed edge/ }).tap();
   await capture(phone, "lists-select");
+});
+
+test("swiped row and Undo", async ({ phone, page }) => {
+  await phone.open();
+  await saveWaypoints(phone, WAYPOINTS);
+  await phone.openMenuItem("Saved");
+  const y = ((await page.getByRole("button", { name: /^Weed edge/ }).boundingBox())?.y ?? 0) + 25;
+  await phone.swipe({ x: 320, y }, { x: 150, y });
+  await capture(phone, "lists-swiped");
+  await phone.press("Delete Weed edge");
+  await expect(page.getByRole("button", { name: "Undo" })).toBeVisible();
+  // Setting the clock back keeps the toast on screen for every layout.
+  await phone.advanceClock(-600_000);
+  await capture(phone, "lists-undo");
+});
+
+test("deleted record and error boundary", async ({ phone, page }) => {
+  await phone.open();
+  await saveWaypoints(phone, WAYPOINTS);
+  await openSearchResult(phone, "Weed edge");
+  await page.evaluate(() => {
+    const { waypointStore } = window.leadline;
+    return waypointStore.setDeleted(
+      waypointStore.getVisible().map(({ id }) => id),
+      true,
+    );
+  });
+  await expect(page.getByText("This waypoint was deleted")).toBeVisible();
+  await capture(phone, "waypoint-deleted");
+  await phone.press("Close");
+  await page.evaluate(() => {
+    Object.assign(window.leadline.routeStore, {
+      getVisible: () => {
+        throw new Error("Injected render failure");
+      },
+    });
+  });
+  await phone.openMenuItem("Saved");
+  await expect(page.getByText("Something went wrong")).toBeVisible();
+  await capture(phone, "error-boundary");
 });
 
 test("search", async ({ phone, page }) => {

@@ -1,7 +1,9 @@
 import { ANCHORAGE, armAnchorWatch, deliverFixes, offsetFromAnchorage, updateBoat } from "@tests/support/boat";
 import { capture } from "@tests/support/capture";
+import { startAllCards } from "@tests/support/chartCards";
 import { expect, test } from "@tests/support/phone";
 import { openWithTraffic, SAMPLE_DREDGER } from "@tests/support/traffic";
+import { getDefaultSettings } from "@/settings/state";
 
 const SWING = Array.from({ length: 40 }, (_, index) => {
   const angleRad = 3 + 0.9 * Math.sin(index / 4);
@@ -42,10 +44,9 @@ test("anchor alert", async ({ phone, page }) => {
   await phone.press("Silence alarm");
   await updateBoat(phone, { hasSignal: true });
   await phone.restart();
-  await page.setViewportSize({ width: 320, height: 568 });
   await phone.press("Anchor");
   await expect(page.getByText("The watch had a gap")).toBeVisible();
-  await capture(phone, "anchor-warnings-320");
+  await capture(phone, "anchor-warnings");
 });
 
 test("tracks", async ({ phone, page }) => {
@@ -56,9 +57,6 @@ test("tracks", async ({ phone, page }) => {
   await deliverFixes(phone, TRIP, 5000);
   await updateBoat(phone, { hasSignal: true, speedKn: 14.2, courseDeg: 30 });
   await capture(phone, "track-recording");
-  await page.setViewportSize({ width: 320, height: 568 });
-  await capture(phone, "track-recording-320");
-  await page.setViewportSize({ width: 390, height: 844 });
   await updateBoat(phone, { hasSignal: false });
   await phone.advanceClock(2 * 3_600_000);
   await phone.restart();
@@ -90,4 +88,17 @@ test("live position and traffic", async ({ phone, page }) => {
   await updateBoat(phone, { hasSignal: false });
   await phone.advanceClock(4 * 60_000);
   await capture(phone, "position-lost-traffic-offline");
+});
+
+test("all cards at once", async ({ phone }) => {
+  await startAllCards(phone);
+  await capture(phone, "chart-all-cards");
+  await phone.updateSettings({
+    layers: { ...getDefaultSettings(true).layers, traffic: true, weather: true, relief: true },
+  });
+  await phone.press("Mark my position");
+  await expect(phone.page.getByText(/^Saved “/)).toBeVisible();
+  // Setting the clock back keeps the toast on screen for every layout.
+  await phone.advanceClock(-120_000);
+  await capture(phone, "chart-all-cards-and-layers");
 });

@@ -3,6 +3,8 @@ import { capture } from "@tests/support/capture";
 import { expect, type Phone, test } from "@tests/support/phone";
 import { openSearchResult, placeBoat, SAMPLE_BAY } from "@tests/support/sampleBay";
 
+const NORTH_OF_BRIDGE = { lat: 42.3895, lon: -70.517 };
+
 async function planToCodLedge(phone: Phone): Promise<void> {
   await placeBoat(phone, SAMPLE_BAY.channelInnerEnd);
   await openSearchResult(phone, "Cod Ledge");
@@ -29,6 +31,30 @@ test("planner", async ({ phone, page }) => {
   await capture(phone, "planner-offline");
 });
 
+test("planner working and failed", async ({ phone, page }) => {
+  await phone.open();
+  await placeBoat(phone, SAMPLE_BAY.channelInnerEnd);
+  await openSearchResult(phone, "Cod Ledge");
+  await page.route("**/route", () => undefined);
+  await phone.press("Route here");
+  await expect(page.getByText("Finding safe water…")).toBeVisible();
+  await capture(phone, "planner-working");
+  await page.route("**/route", (route) => route.fulfill({ status: 500, json: { code: "internal", message: "" } }));
+  await phone.updateSettings({ safetyM: 2 });
+  await expect(page.getByText("Autoroute didn’t work")).toBeVisible();
+  await capture(phone, "planner-failed");
+});
+
+test("planner warnings", async ({ phone, page }) => {
+  await phone.open();
+  await placeBoat(phone, NORTH_OF_BRIDGE);
+  await openSearchResult(phone, "Driftwood Beach");
+  await phone.press("Route here");
+  await expect(page.getByText(/^Fixed bridge/)).toBeVisible();
+  await expect(page.getByText(/is not checked$/).first()).toBeVisible();
+  await capture(phone, "planner-warnings");
+});
+
 test("saved route and editor", async ({ phone, page }) => {
   await phone.open();
   await planToCodLedge(phone);
@@ -37,6 +63,11 @@ test("saved route and editor", async ({ phone, page }) => {
   await phone.press("Save");
   await expect(page.getByText("Stays in charted safe water")).toBeVisible();
   await capture(phone, "route-detail");
+  await phone.press("Close");
+  await phone.openMenuItem("Saved");
+  await phone.choose("Routes");
+  await capture(phone, "route-list");
+  await phone.press(/^To Cod Ledge/);
   await phone.press("Edit");
   await phone.tapChart({ lat: 42.408, lon: -70.497 });
   await expect(page.getByText("Crosses land or a structure")).toBeVisible();

@@ -2,8 +2,8 @@ import { findAccessibilityViolations } from "@tests/support/accessibility";
 import { scaleText } from "@tests/support/largeText";
 import { expect, type Phone } from "@tests/support/phone";
 
-const STANDARD_SIZE = { width: 390, height: 844 };
-const OTHER_SIZES = { narrow: { width: 320, height: 568 }, landscape: { width: 844, height: 390 } };
+export const STANDARD_SIZE = { width: 390, height: 844 };
+export const OTHER_SIZES = { narrow: { width: 320, height: 568 }, landscape: { width: 844, height: 390 } };
 
 /** Writes the picture once two consecutive frames are equal, or a spinner has had its time. */
 async function takeSettledScreenshot(phone: Phone, name: string): Promise<void> {

@@ -41,16 +41,16 @@ function WatchCard({ watch }: { watch: AnchorWatch }) {
         <Icon glyph={Anchor} color={color} size={26} />
         <View style={styles.content}>
           <View style={styles.texts}>
-            <Text variant="headline" color={color === "accent" ? "text" : color}>
+            <Text variant="headline" maxFontSizeMultiplier={1.3} color={color === "accent" ? "text" : color}>
               {title}
             </Text>
-            <Text variant="headline" style={styles.distance}>
+            <Text variant="headline" maxFontSizeMultiplier={1.3} style={styles.distance}>
               {distanceText}
             </Text>
           </View>
           <GaugeBar distanceM={distanceM} radiusM={watch.radiusM} color={color} />
           {warning !== "" && (
-            <Text variant="caption" color="warning">
+            <Text variant="caption" maxFontSizeMultiplier={1.3} color="warning">
               {warning}
             </Text>
           )}
@@ -62,8 +62,8 @@ function WatchCard({ watch }: { watch: AnchorWatch }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 12, paddingRight: 10 },
-  content: { flex: 1, gap: 6 },
+  card: { flexDirection: "row", alignItems: "center", gap: 12, paddingRight: 10 },
+  content: { flex: 1, gap: 4, paddingBottom: 3 },
   texts: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: 8 },
   distance: { fontVariant: ["tabular-nums"] },
 });

@@ -3,13 +3,14 @@ import Layers from "lucide-react-native/icons/layers";
 import MapPinPlus from "lucide-react-native/icons/map-pin-plus";
 import Ruler from "lucide-react-native/icons/ruler";
 import Search from "lucide-react-native/icons/search";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { AnchorButton } from "@/anchor/components/AnchorButton";
 import { setControlInsets } from "@/chart/camera";
 import { CompassButton, ZoomControl } from "@/chart/components/CameraControls";
 import { ScaleBar } from "@/chart/components/ScaleBar";
+import type { Insets } from "@/chart/messages";
 import { LayerLegend } from "@/layers/components/LayerLegend";
 import { LayersSheet } from "@/layers/components/LayersSheet";
 import { PositionButton } from "@/location/components/PositionButton";
@@ -17,59 +18,60 @@ import { requestPosition } from "@/location/position";
 import { MeasureSheet } from "@/measure/components/MeasureSheet";
 import { SearchSheet } from "@/search/components/SearchSheet";
 import { RecordButton } from "@/tracks/components/RecordButton";
-import { FloatingButton } from "@/ui/IconButton";
-import { openSheet, useIsSheetOpen } from "@/ui/sheets";
+import { FLOATING_BUTTON_SIZE, FloatingButton } from "@/ui/IconButton";
+import { useLayoutHeight, useWindowClass } from "@/ui/layout";
+import { openSheet } from "@/ui/sheets";
 import { GUTTER, useFloatingStyle } from "@/ui/theme";
+import { setChartToastMargins } from "@/ui/toast";
 import { ToolbarButton } from "@/ui/ToolbarButton";
 import { saveWaypoint } from "@/waypoints/actions";
 import { WeatherLayer } from "@/weather/components/WeatherLayer";
 import { WeatherSheet } from "@/weather/components/WeatherSheet";
-
-/** Below this window height the buttons form a row, so that the cards at the top do not cover them. */
-const MIN_COLUMN_WINDOW_HEIGHT = 640;
 
 async function markBoatPosition(): Promise<void> {
   const fix = await requestPosition();
   if (fix) await saveWaypoint({ lat: fix.lat, lon: fix.lon });
 }
 
-/** Hidden, but still mounted, while a sheet is open. */
-export function BottomControls() {
-  const insets = useSafeAreaInsets();
-  const isSheetOpen = useIsSheetOpen();
+/** `margins` is the distance from each edge of the window. In a short window the buttons form a row. */
+export function BottomControls({ margins: { bottom, left, right } }: { margins: Insets }) {
   const floatingStyle = useFloatingStyle();
-  const isRow = useWindowDimensions().height < MIN_COLUMN_WINDOW_HEIGHT;
-  const bottom = Math.max(insets.bottom, GUTTER.small);
+  const { isWide, isShort: isRow } = useWindowClass();
+  const [toolsHeight, measureTools] = useLayoutHeight();
+
+  useEffect(() => {
+    const buttonClearance = FLOATING_BUTTON_SIZE + 8;
+    setControlInsets({ bottom: bottom + toolsHeight });
+    setChartToastMargins({
+      bottom: bottom + toolsHeight + GUTTER.small + (isRow ? buttonClearance : 0),
+      left,
+      right: right + buttonClearance,
+    });
+  }, [bottom, left, right, toolsHeight, isRow]);
+
   return (
-    <View
-      style={[
-        styles.container,
-        { bottom, left: insets.left + GUTTER.small, right: insets.right + GUTTER.small },
-        isSheetOpen && styles.hidden,
-      ]}
-    >
+    <View style={[styles.container, isWide && styles.column]}>
       <View style={styles.sides}>
         <View style={styles.legends}>
           <LayerLegend />
           <ScaleBar />
         </View>
-        <View style={[styles.buttons, isRow && styles.buttonRow]}>
+        <View style={styles.buttons}>
           <CompassButton />
-          <ZoomControl isRow={isRow} />
-          <PositionButton />
-          <FloatingButton
-            icon={MapPinPlus}
-            label="Mark my position"
-            color="onAccent"
-            background="accent"
-            onPress={markBoatPosition}
-          />
+          <View style={[styles.buttons, isRow && styles.buttonRow]}>
+            <ZoomControl isRow={isRow} />
+            <PositionButton />
+            <FloatingButton
+              icon={MapPinPlus}
+              label="Mark my position"
+              color="onAccent"
+              background="accent"
+              onPress={markBoatPosition}
+            />
+          </View>
         </View>
       </View>
-      <View
-        style={styles.center}
-        onLayout={(event) => setControlInsets({ bottom: bottom + event.nativeEvent.layout.height })}
-      >
+      <View style={styles.tools} onLayout={measureTools}>
         <WeatherLayer />
         <View role="toolbar" aria-label="Chart tools" style={[floatingStyle, styles.toolbar]}>
           <ToolbarButton icon={Layers} label="Layers" onPress={() => openSheet(<LayersSheet />)} />
@@ -85,12 +87,12 @@ export function BottomControls() {
 }
 
 const styles = StyleSheet.create({
-  container: { position: "absolute", gap: GUTTER.small, pointerEvents: "box-none" },
-  hidden: { display: "none" },
+  container: { gap: GUTTER.small, pointerEvents: "box-none" },
+  column: { flex: 1, justifyContent: "flex-end", maxWidth: 420, marginLeft: "auto" },
   sides: { flexDirection: "row", alignItems: "flex-end", gap: 8, pointerEvents: "box-none" },
   legends: { flex: 1, alignItems: "flex-start", gap: 8, pointerEvents: "box-none" },
-  buttons: { gap: 10, pointerEvents: "box-none" },
+  buttons: { alignItems: "flex-end", gap: 10, pointerEvents: "box-none" },
   buttonRow: { flexDirection: "row", gap: 6 },
-  center: { width: "100%", maxWidth: 420, alignSelf: "flex-end", gap: 8, pointerEvents: "box-none" },
+  tools: { gap: 8, pointerEvents: "box-none" },
   toolbar: { flexDirection: "row", paddingHorizontal: 4 },
 });

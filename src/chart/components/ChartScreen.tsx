@@ -2,9 +2,8 @@ import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AnchorLayer } from "@/anchor/components/AnchorLayer";
-import { BottomControls } from "@/chart/components/BottomControls";
+import { ChartControls } from "@/chart/components/ChartControls";
 import { ChartView } from "@/chart/components/ChartView";
-import { TopControls } from "@/chart/components/TopControls";
 import { ChartObjectSheet } from "@/chartObjects/components/ChartObjectSheet";
 import type { Position } from "@/geo/position";
 import { PositionLayer } from "@/location/components/PositionLayer";
@@ -37,8 +36,7 @@ export function ChartScreen() {
       <ActiveRouteLayer />
       <WaypointLayer />
       <PositionLayer />
-      <BottomControls />
-      <TopControls />
+      <ChartControls />
       <TopSheet />
     </View>
   );

@@ -5,10 +5,11 @@ import { viewportState } from "@/chart/camera";
 import { getScale } from "@/chart/scale";
 import { useChartSummary } from "@/chart/summary";
 import { useSettings } from "@/settings/state";
+import { useWindowClass } from "@/ui/layout";
 import { Text } from "@/ui/Text";
 import { useTheme } from "@/ui/theme";
 
-const MAX_BAR_WIDTH = 84;
+const MAX_BAR_WIDTH = 72;
 
 /** The scale, the depth unit and the chart's source. */
 export function ScaleBar() {
@@ -16,8 +17,12 @@ export function ScaleBar() {
   const { units, depthUnit } = useSettings();
   const source = useChartSummary()?.isSample ? "Sample data" : "NOAA";
   const metersPerPoint = useSnapshot(viewportState).viewport?.metersPerPoint;
+  const { isWide, isShort } = useWindowClass();
   if (!metersPerPoint) return null;
 
+  // On a small phone the row of buttons leaves about 90 pt.
+  const isBesideButtonRow = isShort && !isWide;
+  const unitName = depthUnit === "ft" ? "feet" : "metres";
   const { label, lengthM } = getScale(MAX_BAR_WIDTH * metersPerPoint, units, depthUnit);
   return (
     <View style={[styles.container, { backgroundColor: `${colors.card}D0` }]}>
@@ -26,7 +31,7 @@ export function ScaleBar() {
       </Text>
       <View style={[styles.bar, { width: lengthM / metersPerPoint, borderColor: colors.text }]} />
       <Text variant="caption" color="text" maxFontSizeMultiplier={1.2} style={styles.credit}>
-        {`Depths in ${depthUnit === "ft" ? "feet" : "metres"} · ${source}`}
+        {isBesideButtonRow ? `Depths in ${depthUnit}\n${source}` : `Depths in ${unitName} · ${source}`}
       </Text>
     </View>
   );

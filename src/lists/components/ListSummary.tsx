@@ -14,7 +14,7 @@ const SORT_LABELS: Record<SortOrder, string> = { date: "Newest", name: "Name", d
 export function ListSummary({ text, children }: { text: string; children: ReactNode }) {
   return (
     <View style={styles.summary}>
-      <Text variant="secondary" style={styles.text}>
+      <Text variant="secondary" maxFontSizeMultiplier={1.4} style={styles.text}>
         {text}
       </Text>
       {children}
@@ -28,7 +28,7 @@ export function SortButton({ order, orders }: { order: SortOrder; orders: readon
   return (
     <Touchable aria-label={`Sort: ${SORT_LABELS[order]}`} onPress={() => setSortOrder(nextOrder)} style={styles.sort}>
       <Icon glyph={ArrowUpDown} size={16} />
-      <Text variant="label" color="accent">
+      <Text variant="label" color="accent" maxFontSizeMultiplier={1.4}>
         {SORT_LABELS[order]}
       </Text>
     </Touchable>

@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 
 import { getChartCenter } from "@/chart/camera";
@@ -60,7 +60,7 @@ export function RecordList<T extends SyncedRecord>({
     () => sortRecords(records, order, origin, getPosition),
     [records, order, origin, getPosition],
   );
-  if (records.length === 0) return emptyState;
+  if (records.length === 0) return <ScrollView>{emptyState}</ScrollView>;
 
   const selection = selectedIds ? records.filter(({ id }) => selectedIds.has(id)) : [];
   const isAllSelected = selection.length === records.length;

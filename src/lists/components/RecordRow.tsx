@@ -7,6 +7,7 @@ import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { Separator } from "@/ui/Card";
 import { Icon } from "@/ui/Icon";
+import { useWindowClass } from "@/ui/layout";
 import { Text } from "@/ui/Text";
 import { GUTTER, RADIUS, useTheme } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
@@ -38,6 +39,7 @@ export function RecordRow({
   onDelete,
 }: Props) {
   const { colors } = useTheme();
+  const { hasLargeText } = useWindowClass();
   const isSelecting = isSelected !== undefined;
   const renderDeleteButton = () => (
     <Touchable
@@ -50,7 +52,6 @@ export function RecordRow({
   );
   return (
     <View style={[styles.container, { backgroundColor: colors.card }, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <Separator />}
       {/* The key keeps a recycled row from inheriting another record's open swipe. */}
       <Swipeable
         key={id}
@@ -72,20 +73,28 @@ export function RecordRow({
           )}
           {leading}
           <View style={styles.texts}>
-            <Text variant="headline" numberOfLines={2}>
+            <Text variant="headline" numberOfLines={hasLargeText ? 4 : 2}>
               {title}
             </Text>
             <Text variant="secondary">{subtitle}</Text>
+            {value !== undefined && hasLargeText && <Text variant="secondary">{value}</Text>}
           </View>
-          {value !== undefined && <Text variant="secondary">{value}</Text>}
+          {value !== undefined && !hasLargeText && <Text variant="secondary">{value}</Text>}
         </Touchable>
       </Swipeable>
+      {/* Out of the flow: FlashList ignores a height change of 1 pt when a row stops being the first. */}
+      {!isFirst && (
+        <View style={styles.separator}>
+          <Separator />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { overflow: "hidden" },
+  separator: { position: "absolute", top: 0, left: 0, right: 0 },
   first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   row: {

@@ -22,9 +22,10 @@ export function SpeedCard() {
   return (
     <FloatingCard>
       <StatRow>
-        <Stat label="Speed" quantity={fix && fix.speedKn !== null ? formatSpeed(fix.speedKn) : null} />
-        <Stat label="Course" quantity={courseDeg === null ? null : formatBearing(courseDeg)} />
+        <Stat isLabelOptional label="Speed" quantity={fix && fix.speedKn !== null ? formatSpeed(fix.speedKn) : null} />
+        <Stat isLabelOptional label="Course" quantity={courseDeg === null ? null : formatBearing(courseDeg)} />
         <Stat
+          isLabelOptional
           label="GPS"
           quantity={accuracy && { ...accuracy, value: `±${accuracy.value}` }}
           color={fix && isAccurate(fix) ? "text" : "warning"}

@@ -6,6 +6,7 @@ export function SearchField({ query, onChange }: { query: string; onChange(query
     <TextField
       label="Search"
       isLabelHidden
+      maxFontSizeMultiplier={1.4}
       placeholder="Spots, places or coordinates"
       value={query}
       onChangeText={onChange}

@@ -1,5 +1,6 @@
 import Pause from "lucide-react-native/icons/pause";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { RecorderButtons } from "@/tracks/components/RecorderButtons";
 import { RecordingNotices } from "@/tracks/components/RecordingNotices";
@@ -8,19 +9,19 @@ import { pauseRecording, useRecorder } from "@/tracks/recorder";
 import { FloatingCard } from "@/ui/Card";
 import { IconButton } from "@/ui/IconButton";
 
-/** In a narrower window the figures need the whole row, and Pause is in the recorder sheet only. */
-const MIN_WIDTH_FOR_PAUSE_BUTTON = 370;
+/** In a narrower card the figures need the whole row, and Pause is in the recorder sheet only. */
+const MIN_ROW_WIDTH_FOR_PAUSE_BUTTON = 314;
 
 export function RecordingCard() {
-  const { width } = useWindowDimensions();
+  const [rowWidth, setRowWidth] = useState(0);
   const { recording } = useRecorder();
   if (!recording) return null;
   const isPaused = recording.state === "paused";
   return (
     <FloatingCard>
-      <View style={styles.row}>
+      <View style={styles.row} onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}>
         <RecordingStats recording={recording} />
-        {!isPaused && width >= MIN_WIDTH_FOR_PAUSE_BUTTON && (
+        {!isPaused && rowWidth >= MIN_ROW_WIDTH_FOR_PAUSE_BUTTON && (
           <IconButton
             icon={Pause}
             label="Pause recording"

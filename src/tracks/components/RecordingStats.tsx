@@ -20,13 +20,14 @@ export function RecordingStats({ recording }: { recording: Recording }) {
     <StatRow>
       <Stat
         label={isPaused ? "Paused" : "Recording"}
+        isLabelOptional={!isPaused}
         labelPrefix={
           <View style={[styles.dot, { backgroundColor: isPaused ? colors.secondaryText : colors.danger }]} />
         }
         quantity={formatElapsedTime(getElapsedMs(recording, nowMs))}
       />
-      <Stat label="Distance" quantity={formatDistance(recording.distanceM)} />
-      <Stat label="Speed" quantity={speedKn === null ? null : formatSpeed(speedKn)} />
+      <Stat isLabelOptional label="Distance" quantity={formatDistance(recording.distanceM)} />
+      <Stat isLabelOptional label="Speed" quantity={speedKn === null ? null : formatSpeed(speedKn)} />
     </StatRow>
   );
 }

@@ -1,6 +1,6 @@
 import Share from "lucide-react-native/icons/share";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { revealPosition, useSheetFraming } from "@/chart/camera";
 import { useChartGestures } from "@/chart/gestures";
@@ -31,11 +31,14 @@ import {
 } from "@/waypoints/form";
 import { toWaypointPin } from "@/waypoints/overlay";
 
+const COORDINATE_FIELD_WIDTH = 165;
+
 /** Without `waypointId`, the sheet creates a waypoint. */
 type Props = { initialFields: NewWaypointFields; waypointId?: string };
 
 export function WaypointEditSheet({ initialFields, waypointId }: Props) {
   const settings = useSettings();
+  const { fontScale } = useWindowDimensions();
   const [initialForm] = useState(() =>
     createWaypointForm({ name: createNumberedName("Mark", waypointStore.getVisible()), ...initialFields }, settings),
   );
@@ -127,7 +130,7 @@ export function WaypointEditSheet({ initialFields, waypointId }: Props) {
       />
       <View style={styles.pair}>
         {(["lat", "lon"] as const).map((axis) => (
-          <View key={axis} style={styles.half}>
+          <View key={axis} style={{ flexGrow: 1, flexBasis: COORDINATE_FIELD_WIDTH * fontScale, maxWidth: "100%" }}>
             <TextField
               {...coordinateProps}
               label={axis === "lat" ? "Latitude" : "Longitude"}
@@ -159,5 +162,4 @@ export function WaypointEditSheet({ initialFields, waypointId }: Props) {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-  half: { flexGrow: 1, flexBasis: 165 },
 });
