@@ -47,7 +47,9 @@ export function OfferPicker({ catalog, defaultOffer, action }: Props) {
                   : { backgroundColor: colors.card, borderColor: colors.separator },
               ]}
             >
-              <Text variant="caption">{getPlanName(offer)}</Text>
+              <Text variant="caption" color="text">
+                {getPlanName(offer)}
+              </Text>
               <Text variant="headline">{formatPrice(offer)}</Text>
             </Touchable>
           ))}
