@@ -112,7 +112,7 @@ const config: ExpoConfig = {
   android,
   extra: { apiUrl: process.env.API_URL, hasCriticalAlerts },
   plugins: [
-    ["expo-router", { root: "./src/app" }],
+    ["expo-router", { root: "./src/app", sitemap: false }],
     ["expo-splash-screen", { image: "./assets/splash-icon.png", imageWidth: 160, backgroundColor: BRAND_COLOR }],
     [
       "expo-location",
@@ -126,7 +126,11 @@ const config: ExpoConfig = {
         isAndroidForegroundServiceEnabled: true,
       },
     ],
-    ["expo-notifications", { color: BRAND_COLOR, sounds: ["./assets/anchor_alarm.wav"] }],
+    // Without a white-on-transparent icon, Android shows a blank shape. The location service uses it too.
+    [
+      "expo-notifications",
+      { icon: "./assets/splash-icon.png", color: BRAND_COLOR, sounds: ["./assets/anchor_alarm.wav"] },
+    ],
     ["expo-audio", { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true }],
     ["expo-secure-store", { faceIDPermission: false }],
     // Signal K servers on a boat's network speak plain HTTP, and Android cannot allow that by address range.

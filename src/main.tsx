@@ -1,10 +1,11 @@
 import { registerRootComponent } from "expo";
 
-import { defineBackgroundTasks } from "@/location/backgroundTask";
+import { handleFixes } from "@/location/handleFixes";
+import { defineLocationTask } from "@/platform/location";
 import { createNativeServices } from "@/platform/nativeServices";
 import { Root } from "@/shell/Root";
 import { startApplication } from "@/shell/startApplication";
 
 const started = startApplication(createNativeServices());
-defineBackgroundTasks(started);
+defineLocationTask(handleFixes);
 registerRootComponent(() => <Root started={started} />);

@@ -16,7 +16,9 @@ export type Files = {
 
 function openFile(uri: string, name?: string): OpenedFile {
   const file = new File(uri);
-  return { name: name ?? file.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+  // An Android content URL often ends in a row number instead of a name.
+  const displayName = name ?? (file.extension ? file.name : "Shared file");
+  return { name: displayName, sizeBytes: file.size, readBytes: () => file.bytes() };
 }
 
 export function createNativeFiles(): Files {

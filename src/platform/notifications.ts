@@ -50,9 +50,12 @@ async function createChannel(): Promise<void> {
 
 /** A notification that is allowed but silent is of no use to an alarm, and counts as denied. */
 async function getAccess(): Promise<NotificationAccess> {
-  const { status, ios } = await Native.getPermissionsAsync();
+  const { status, canAskAgain, ios } = await Native.getPermissionsAsync();
   if (status === Native.PermissionStatus.UNDETERMINED) return "undetermined";
   const channel = Platform.OS === "android" ? await Native.getNotificationChannelAsync(CHANNEL_ID) : null;
+  // Android 13 reports "denied" before the first prompt. The channel exists from that prompt on.
+  if (Platform.OS === "android" && !channel && canAskAgain && status === Native.PermissionStatus.DENIED)
+    return "undetermined";
   const isSilent = ios?.allowsSound === false || (channel && channel.importance < Native.AndroidImportance.DEFAULT);
   return status === Native.PermissionStatus.GRANTED && !isSilent ? "granted" : "denied";
 }

@@ -1,12 +1,12 @@
-import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import { Component, type ReactNode } from "react";
 
-import { EmptyState } from "@/ui/EmptyState";
-import { Screen } from "@/ui/Screen";
+import { FailureScreen } from "@/shell/FailureScreen";
 import { closeAllSheets } from "@/ui/sheets";
 
+type Props = { onReset?(): void; children: ReactNode };
+
 /** Replaces only the screens. The anchor watch and the recording live outside React and keep running. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
+export class ErrorBoundary extends Component<Props, { hasFailed: boolean }> {
   state = { hasFailed: false };
 
   static getDerivedStateFromError() {
@@ -15,20 +15,18 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFaile
 
   private readonly reset = () => {
     closeAllSheets();
+    this.props.onReset?.();
     this.setState({ hasFailed: false });
   };
 
   render() {
     if (!this.state.hasFailed) return this.props.children;
     return (
-      <Screen backLabel={null}>
-        <EmptyState
-          icon={LifeBuoy}
-          title="Something went wrong"
-          detail="Your spots are safe, and an anchor watch or a recording is still running."
-          action={{ label: "Back to the chart", onPress: this.reset }}
-        />
-      </Screen>
+      <FailureScreen
+        title="Something went wrong"
+        detail="Your spots are safe."
+        action={{ label: "Back to the chart", onPress: this.reset }}
+      />
     );
   }
 }

@@ -96,6 +96,10 @@ describe("Android manifest", () => {
     expect(application?.service?.map(({ $ }) => $["android:foregroundServiceType"])).toContain("mediaPlayback");
   });
 
+  test("declares a notification icon", () => {
+    expect(application?.["meta-data"]?.map(({ $ }) => $["android:resource"])).toContain("@drawable/notification_icon");
+  });
+
   test("allows plain HTTP for Signal K", () => {
     expect(application?.$["android:usesCleartextTraffic"]).toBe("true");
   });

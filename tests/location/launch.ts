@@ -1,12 +1,19 @@
 import type { StandIns } from "@dev/standIns";
 import { setUpServices } from "@tests/support/services";
 
-import { startLocationFeatures } from "@/location/start";
+import { startAnchorWatch, startRecorder } from "@/location/start";
+import { createLocationState, locationState } from "@/location/state";
 import type { Fix } from "@/platform/location";
 
 /** Lets pending promise callbacks run. */
 export function flushPromises(): Promise<void> {
   return new Promise((resolve) => setImmediate(resolve));
+}
+
+/** The location steps of a launch, from the state of a new process. */
+export async function startLocationFeatures(): Promise<void> {
+  Object.assign(locationState, createLocationState());
+  await Promise.all([startAnchorWatch(), startRecorder()]);
 }
 
 /** Launches with location allowed. Fixes arrive only through `location.emitFixes`. */

@@ -1,10 +1,17 @@
 import type { StandIns } from "@dev/standIns";
-import { advanceClock, deliverFixes, flushPromises, launchApp, offsetNorth, relaunchApp } from "@tests/location/launch";
+import {
+  advanceClock,
+  deliverFixes,
+  flushPromises,
+  launchApp,
+  offsetNorth,
+  relaunchApp,
+  startLocationFeatures,
+} from "@tests/location/launch";
 import { setUpServices } from "@tests/support/services";
 
 import { startWatch } from "@/anchor/actions";
 import { getPosition, requestPosition } from "@/location/position";
-import { startLocationFeatures } from "@/location/start";
 import { locationState } from "@/location/state";
 import { refreshLocationUpdates, setIsForeground, setLocationNeed } from "@/location/updates";
 import { entitlementState } from "@/premium/entitlement";

@@ -69,6 +69,16 @@ describe("on Android", () => {
     expect(library.scheduleNotificationAsync.mock.calls[0]?.[0].trigger).toEqual({ channelId });
   });
 
+  test.each([
+    ["undetermined", "before the first prompt", null],
+    ["denied", "after a refusal", { importance: Native.AndroidImportance.MAX } as Native.NotificationChannel],
+  ])("access is %s %s", async (expectedAccess, _, channel) => {
+    setPermission({ status: "denied", canAskAgain: true });
+    library.getNotificationChannelAsync.mockResolvedValue(channel);
+
+    expect(await createNativeNotifications().getAccess()).toBe(expectedAccess);
+  });
+
   test("a channel that the user has silenced counts as denied", async () => {
     const channel = { importance: Native.AndroidImportance.LOW } as Native.NotificationChannel;
     library.getNotificationChannelAsync.mockResolvedValue(channel);

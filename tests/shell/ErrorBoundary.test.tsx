@@ -1,10 +1,10 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Text } from "react-native";
 
+import { startLocationFeatures } from "@tests/location/launch";
 import { setUpServices } from "@tests/support/services";
 import { startWatch } from "@/anchor/actions";
 import { anchorState } from "@/anchor/state";
-import { startLocationFeatures } from "@/location/start";
 import { ErrorBoundary } from "@/shell/ErrorBoundary";
 import { recorderState, startRecording } from "@/tracks/recorder";
 

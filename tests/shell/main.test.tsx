@@ -1,11 +1,14 @@
 /** Loads the production entry point with the real adapters. Only the libraries' native halves are mocked. */
 import { act, fireEvent, renderAsync, screen } from "@testing-library/react-native";
 import { registerRootComponent } from "expo";
+import { getLinkingURL } from "expo-linking";
+import { router } from "expo-router";
 import { isTaskDefined } from "expo-task-manager";
-import { BackHandler, Platform } from "react-native";
+import { BackHandler, Linking, Platform } from "react-native";
 
 import { noticeState } from "@/about/noticeState";
 import { apiClient } from "@/api/client";
+import { getServices } from "@/platform/services";
 
 jest.mock("expo", () => ({
   ...jest.requireActual("expo"),
@@ -21,6 +24,7 @@ jest.mock("expo-constants", () => {
     default: { ...constants.default, executionEnvironment: "bare", expoConfig },
   };
 });
+jest.mock("expo-linking", () => ({ ...jest.requireActual("expo-linking"), getLinkingURL: jest.fn() }));
 jest.mock("expo-network", () => ({
   ...jest.requireActual("expo-network"),
   getNetworkStateAsync: async () => ({ isConnected: true }),
@@ -47,16 +51,30 @@ jest.mock("@/shell/routeContext", () => ({
     .default(`${process.cwd()}/src/app`),
 }));
 
+const ACCEPTED_AT = "2027-06-05T12:00:00.000Z";
+
 async function renderApp(): Promise<void> {
   const App = jest.mocked(registerRootComponent).mock.calls[0]?.[0] as () => React.JSX.Element;
   await renderAsync(<App />);
 }
 
 async function renderChart(): Promise<void> {
-  noticeState.acceptedAt = "2027-06-05T12:00:00.000Z";
+  noticeState.acceptedAt = ACCEPTED_AT;
   await renderApp();
   await screen.findByRole("button", { name: "Menu" });
 }
+
+/** iOS reports the launch link through expo-linking, and Android through React Native. */
+function setLaunchUrl(url: string | null): void {
+  jest.mocked(getLinkingURL).mockReturnValue(url);
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
+}
+
+async function receiveUrl(url: string): Promise<void> {
+  await act(async () => jest.mocked(Linking.addEventListener).mock.lastCall?.[1]({ url }));
+}
+
+beforeEach(() => setLaunchUrl(null));
 
 beforeAll(() => {
   jest.useFakeTimers();
@@ -100,4 +118,67 @@ it("closes the top sheet on the hardware back button", async () => {
   await act(async () => void addEventListener.mock.lastCall?.[1]({ type: "hardwareBackPress", timeStamp: 0 }));
 
   expect(screen.queryByText("Tap the chart or a spot to start")).toBeNull();
+});
+
+describe("links", () => {
+  const fileUrl = Platform.OS === "ios" ? "file:///Inbox/My%20trip.gpx" : "content://mail/attachments/7?name=a%2Fb";
+  const emptyFileText = "The file is empty.";
+  let openFile: jest.SpyInstance;
+
+  beforeEach(() => {
+    const emptyFile = { name: "trip.gpx", sizeBytes: 0, readBytes: async () => new Uint8Array() };
+    openFile = jest.spyOn(getServices().files, "openFile").mockReset().mockReturnValue(emptyFile);
+  });
+
+  it("reads the file that launched the app, once, above the chart", async () => {
+    setLaunchUrl(fileUrl);
+    noticeState.acceptedAt = ACCEPTED_AT;
+    await renderApp();
+    await screen.findByText(emptyFileText);
+
+    expect(openFile.mock.calls).toEqual([[fileUrl]]);
+    expect(router.canGoBack()).toBe(true);
+  });
+
+  it("reads a file that is opened while the app runs", async () => {
+    await renderChart();
+    await receiveUrl(fileUrl);
+    await screen.findByText(emptyFileText);
+
+    expect(openFile.mock.calls).toEqual([[fileUrl]]);
+  });
+
+  it("shows the file that launched the app only after the first-run notice", async () => {
+    setLaunchUrl(fileUrl);
+    noticeState.acceptedAt = null;
+    await renderApp();
+    await screen.findByText(emptyFileText, { includeHiddenElements: true });
+    expect(screen.queryByText(emptyFileText)).toBeNull();
+
+    await act(async () => void (noticeState.acceptedAt = ACCEPTED_AT));
+    expect(screen.getByText(emptyFileText)).toBeOnTheScreen();
+  });
+
+  it("shows the one chart for a link that leads nowhere", async () => {
+    await renderChart();
+    await receiveUrl("leadline://no-such-screen");
+
+    expect(await screen.findByRole("button", { name: "Menu" })).toBeOnTheScreen();
+    expect(screen.getAllByLabelText("Chart", { includeHiddenElements: true })).toHaveLength(1);
+  });
+
+  it("returns to the chart after the screen of the launch link failed", async () => {
+    jest.spyOn(console, "error").mockImplementation(() => {});
+    const system = getServices().system;
+    const { appVersion } = system;
+    // An object is not a valid child, so the About screen fails to render.
+    Object.assign(system, { appVersion: Object.create(null) });
+    setLaunchUrl("leadline://about");
+    noticeState.acceptedAt = ACCEPTED_AT;
+    await renderApp();
+    fireEvent.press(await screen.findByRole("button", { name: "Back to the chart" }));
+
+    expect(await screen.findByRole("button", { name: "Menu" })).toBeOnTheScreen();
+    Object.assign(system, { appVersion });
+  });
 });

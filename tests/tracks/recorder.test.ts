@@ -3,6 +3,7 @@ import { advanceClock, deliverFixes, launchApp, offsetNorth, relaunchApp } from 
 
 import { formatDistance } from "@/geo/units";
 import { trackStore } from "@/records/stores";
+import { removeOrphanedPoints } from "@/tracks/actions";
 import { trackGeometryStore } from "@/tracks/geometryStore";
 import {
   getRecordedPoints,
@@ -234,12 +235,13 @@ describe("long tracks", () => {
 });
 
 describe("points of purged tracks", () => {
-  test("are removed at launch", async () => {
+  test("are removed", async () => {
     await deliverFixes(phone, createPath(3));
     const id = (await stopRecording()) ?? "";
     await trackStore.commit(() => ({ purgedIds: [id] }));
 
     phone = await relaunchApp(phone);
+    await removeOrphanedPoints();
 
     await expect(trackGeometryStore.read(id)).rejects.toThrow("missing");
   });
@@ -250,6 +252,7 @@ describe("points of purged tracks", () => {
     await phone.storage.setMany([[`track:${id}`, JSON.stringify({ version: 99 })]]);
 
     phone = await relaunchApp(phone);
+    await removeOrphanedPoints();
 
     expect((await trackGeometryStore.read(id)).points).toHaveLength(3);
   });
