@@ -1,10 +1,9 @@
 import { create } from "axios";
 import { proxy, subscribe } from "valtio";
 
+import type { StandInContext } from "@dev/standIns/context";
+import { createPlotterStandIn } from "@dev/standIns/plotter";
 import type { Discovery } from "@/platform/discovery";
-
-import type { StandInContext } from "./context";
-import { createPlotterStandIn } from "./plotter";
 
 const SAMPLE_SERVER = { name: "Sample plotter", baseUrl: "http://plotter.invalid:3000" };
 

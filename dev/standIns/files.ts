@@ -1,6 +1,5 @@
+import type { StandInContext } from "@dev/standIns/context";
 import type { Files, OpenedFile } from "@/platform/files";
-
-import type { StandInContext } from "./context";
 
 function pickBrowserFile(): Promise<OpenedFile | null> {
   const input = Object.assign(document.createElement("input"), { type: "file" });

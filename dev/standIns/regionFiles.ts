@@ -2,9 +2,8 @@ import { fromBase64, toBase64 } from "@exodus/bytes/base64.js";
 import { toHex } from "@exodus/bytes/hex.js";
 import { proxy } from "valtio";
 
+import type { StandInContext } from "@dev/standIns/context";
 import type { Bytes, RegionFiles } from "@/platform/regionFiles";
-
-import type { StandInContext } from "./context";
 
 export type RegionFilesStandIn = RegionFiles & { state: { isFull: boolean } };
 

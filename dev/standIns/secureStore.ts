@@ -1,6 +1,5 @@
+import type { StandInContext } from "@dev/standIns/context";
 import type { SecureStore } from "@/platform/secureStore";
-
-import type { StandInContext } from "./context";
 
 /** Applies the key rule of expo-secure-store. */
 function getStorageKey(key: string): string {

@@ -1,8 +1,8 @@
 import { apiClient, getApiFailure, type Schemas } from "@/api/client";
 import { showError, showToast } from "@/ui/toast";
 
-import { forgetPairing, savePairing } from "./pairing";
-import { deviceSecrets, devicesState, getPairing, type Device } from "./state";
+import { forgetPairing, savePairing } from "@/devices/pairing";
+import { deviceSecrets, devicesState, getPairing, type Device } from "@/devices/state";
 
 /** A reply that arrives after a change of account is dropped. */
 function storeDevice({ token, ...device }: Schemas["Device"]): Device {

@@ -2,9 +2,9 @@ import { routeStore, trackStore, waypointStore } from "@/records/stores";
 import type { SyncedRecord } from "@/records/types";
 import { syncNow } from "@/sync/scheduler";
 
-import { isInCloud } from "./exchange/decide";
-import type { ItemResult, Outcome } from "./exchange/results";
-import type { ItemKind } from "./signalK/client";
+import { isInCloud } from "@/devices/exchange/decide";
+import type { ItemResult, Outcome } from "@/devices/exchange/results";
+import type { ItemKind } from "@/devices/signalK/client";
 
 type Snapshot = Map<string, { kind: ItemKind; record: SyncedRecord }>;
 

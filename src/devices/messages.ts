@@ -1,10 +1,10 @@
 import { formatCount } from "@/gpx/text";
 import { formatDate, formatTime } from "@/ui/time";
 
-import type { Outcome } from "./exchange/results";
-import type { AccessFailure } from "./signalK/access";
-import type { Device, Pairing } from "./state";
-import type { DeviceSyncReport } from "./syncDevice";
+import type { Outcome } from "@/devices/exchange/results";
+import type { AccessFailure } from "@/devices/signalK/access";
+import type { Device, Pairing } from "@/devices/state";
+import type { DeviceSyncReport } from "@/devices/syncDevice";
 
 export const UPDATE_MESSAGE = "Update device software to 20.0 or later";
 

@@ -3,10 +3,10 @@ import type { AxiosInstance } from "axios";
 import { throwIfCancelled } from "@/gpx/task";
 import { getServices } from "@/platform/services";
 
-import { removeBaselines } from "./exchange/baselines";
-import { pollAccess, requestAccess, type AccessFailure } from "./signalK/access";
-import { getClientConfig, getFailureStatus, getVesselId } from "./signalK/client";
-import { deviceSecrets, devicesState, getPairing, type Pairing } from "./state";
+import { removeBaselines } from "@/devices/exchange/baselines";
+import { pollAccess, requestAccess, type AccessFailure } from "@/devices/signalK/access";
+import { getClientConfig, getFailureStatus, getVesselId } from "@/devices/signalK/client";
+import { deviceSecrets, devicesState, getPairing, type Pairing } from "@/devices/state";
 
 const POLL_INTERVAL_MS = 2000;
 

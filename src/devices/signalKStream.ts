@@ -1,6 +1,6 @@
 import { useSnapshot } from "valtio";
 
-import { deviceSecrets, devicesState } from "./state";
+import { deviceSecrets, devicesState } from "@/devices/state";
 
 /** The paired Signal K server that the traffic layer can read while on the boat's Wi-Fi. */
 export function usePairedSignalKServer(): { baseUrl: string; token: string | null } | null {

@@ -4,8 +4,8 @@ import { sessionState } from "@/account/session";
 import { persistState } from "@/records/persistState";
 import { showSaveError } from "@/ui/toast";
 
-import { forgetPairing, loadPlotterTokens } from "./pairing";
-import { deviceSecrets, devicesState } from "./state";
+import { forgetPairing, loadPlotterTokens } from "@/devices/pairing";
+import { deviceSecrets, devicesState } from "@/devices/state";
 
 /** Sign-out removes the account's records. A baseline that outlived them would read as the deletion of each. */
 async function followAccount(): Promise<void> {

@@ -3,14 +3,14 @@ import { getServices } from "@/platform/services";
 import { routeStore, trackStore, waypointStore } from "@/records/stores";
 import { trackGeometryStore } from "@/tracks/geometryStore";
 
-import { recordLocalSync } from "./actions";
-import { syncThroughCloud } from "./cloudResults";
-import { classifyInterruption, exchangeWithPlotter } from "./exchange/exchange";
-import { PhoneRecords } from "./exchange/phoneRecords";
-import type { ExchangeReport, ItemResult } from "./exchange/results";
-import { createPlotterClient, setPairing } from "./pairing";
-import { getVesselId } from "./signalK/client";
-import { deviceSecrets, getPairing } from "./state";
+import { recordLocalSync } from "@/devices/actions";
+import { syncThroughCloud } from "@/devices/cloudResults";
+import { classifyInterruption, exchangeWithPlotter } from "@/devices/exchange/exchange";
+import { PhoneRecords } from "@/devices/exchange/phoneRecords";
+import type { ExchangeReport, ItemResult } from "@/devices/exchange/results";
+import { createPlotterClient, setPairing } from "@/devices/pairing";
+import { getVesselId } from "@/devices/signalK/client";
+import { deviceSecrets, getPairing } from "@/devices/state";
 
 const stores = { waypointStore, routeStore, trackStore, trackGeometryStore };
 

@@ -1,7 +1,7 @@
 import { routeStore, trackStore, waypointStore } from "@/records/stores";
 import type { Route, TrackSummary, Waypoint } from "@/records/types";
 
-import { formatCount } from "./text";
+import { formatCount } from "@/gpx/text";
 
 /** Items of the three kinds. */
 export type Collection<W = unknown, R = unknown, T = unknown> = {

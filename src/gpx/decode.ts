@@ -1,7 +1,7 @@
 import { getBOMEncoding, isomorphicDecode, normalizeEncoding, TextDecoder } from "@exodus/bytes/encoding.js";
 
-import { GpxError, INVALID_FILE_TITLE } from "./errors";
-import type { Task } from "./task";
+import { GpxError, INVALID_FILE_TITLE } from "@/gpx/errors";
+import type { Task } from "@/gpx/task";
 
 const CHUNK_BYTES = 64 * 1024;
 const MAX_DECLARATION_BYTES = 256;

@@ -1,9 +1,9 @@
 import type { Schemas } from "@/api/client";
 
-import { splitPath, splitTrack } from "./split";
-import type { Task } from "./task";
-import { appendSuffix, shortenText } from "./text";
-import type { GpxItems, GpxRoute, GpxTrack, GpxWaypoint } from "./types";
+import { splitPath, splitTrack } from "@/gpx/split";
+import type { Task } from "@/gpx/task";
+import { appendSuffix, shortenText } from "@/gpx/text";
+import type { GpxItems, GpxRoute, GpxTrack, GpxWaypoint } from "@/gpx/types";
 
 export type GpxLimits = Schemas["GpxLimits"];
 

@@ -3,14 +3,14 @@ import { getServices } from "@/platform/services";
 import { trackGeometryStore } from "@/tracks/geometryStore";
 import { showError, showSaveError } from "@/ui/toast";
 
-import { getSavedRecords } from "./collection";
-import type { SavedItems } from "./duplicates";
-import { GpxError } from "./errors";
-import { importState, setImportStep } from "./importState";
-import { importItems, IncompleteImportError } from "./importTransaction";
-import { checkFileSize, readGpx } from "./read";
-import { CancelledError, type TaskOptions } from "./task";
-import type { GpxItems } from "./types";
+import { getSavedRecords } from "@/gpx/collection";
+import type { SavedItems } from "@/gpx/duplicates";
+import { GpxError } from "@/gpx/errors";
+import { importState, setImportStep } from "@/gpx/importState";
+import { importItems, IncompleteImportError } from "@/gpx/importTransaction";
+import { checkFileSize, readGpx } from "@/gpx/read";
+import { CancelledError, type TaskOptions } from "@/gpx/task";
+import type { GpxItems } from "@/gpx/types";
 
 let controller = new AbortController();
 

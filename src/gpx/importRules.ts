@@ -9,13 +9,13 @@ import {
   type TrackPoint,
 } from "@/records/types";
 
-import type { SourceItem, SourceText } from "./document";
-import { getPartName, getSegments, splitPath } from "./split";
-import { getIconForSymbol, isWaypointIcon } from "./symbols";
-import type { Task } from "./task";
-import { cleanName, cleanText, formatCount, shortenText } from "./text";
-import type { Adjustment, AdjustmentKind, GpxRoute, GpxTrack, GpxWaypoint } from "./types";
-import { parseDatetime, parseDecimal } from "./values";
+import type { SourceItem, SourceText } from "@/gpx/document";
+import { getPartName, getSegments, splitPath } from "@/gpx/split";
+import { getIconForSymbol, isWaypointIcon } from "@/gpx/symbols";
+import type { Task } from "@/gpx/task";
+import { cleanName, cleanText, formatCount, shortenText } from "@/gpx/text";
+import type { Adjustment, AdjustmentKind, GpxRoute, GpxTrack, GpxWaypoint } from "@/gpx/types";
+import { parseDatetime, parseDecimal } from "@/gpx/values";
 
 export const DEFAULT_CRUISE_SPEED_KN = 15;
 const MAX_CRUISE_SPEED_KN = 100;

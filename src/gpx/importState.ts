@@ -1,6 +1,6 @@
 import { proxy, ref } from "valtio";
 
-import type { GpxItems, ImportPreview } from "./types";
+import type { GpxItems, ImportPreview } from "@/gpx/types";
 
 export type ImportStep =
   | { name: "idle" }

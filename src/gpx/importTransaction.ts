@@ -9,9 +9,9 @@ import { routeStore, trackStore, waypointStore } from "@/records/stores";
 import type { SyncedRecord } from "@/records/types";
 import { trackGeometryStore } from "@/tracks/geometryStore";
 
-import { countItems, type RecordCollection } from "./collection";
-import { throwIfCancelled, yieldToUi, type TaskOptions } from "./task";
-import type { GpxItems } from "./types";
+import { countItems, type RecordCollection } from "@/gpx/collection";
+import { throwIfCancelled, yieldToUi, type TaskOptions } from "@/gpx/task";
+import type { GpxItems } from "@/gpx/types";
 
 const BATCH_KEY_PREFIX = "gpx-import:batch:";
 const COMMIT_KEY = "gpx-import:committed";

@@ -1,9 +1,9 @@
-import { decodeXml } from "./decode";
-import { parseDocument, type SourceItem } from "./document";
-import { loadComparableTracks, SavedItemIndex, type SavedItems } from "./duplicates";
-import { GpxError } from "./errors";
-import { getSourceName, ItemConverter } from "./importRules";
-import { runTask, type Task, type TaskOptions } from "./task";
+import { decodeXml } from "@/gpx/decode";
+import { parseDocument, type SourceItem } from "@/gpx/document";
+import { loadComparableTracks, SavedItemIndex, type SavedItems } from "@/gpx/duplicates";
+import { GpxError } from "@/gpx/errors";
+import { getSourceName, ItemConverter } from "@/gpx/importRules";
+import { runTask, type Task, type TaskOptions } from "@/gpx/task";
 import {
   MAX_FILE_BYTES,
   type Adjustment,
@@ -13,7 +13,7 @@ import {
   type GpxTrack,
   type GpxWaypoint,
   type ImportPreview,
-} from "./types";
+} from "@/gpx/types";
 
 const ITEMS_PER_STEP = 100;
 const NO_ITEMS: SavedItems = { waypoints: [], routes: [], tracks: [] };

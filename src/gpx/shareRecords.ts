@@ -2,12 +2,12 @@ import { getServices } from "@/platform/services";
 import { trackGeometryStore } from "@/tracks/geometryStore";
 import { showError, showToast } from "@/ui/toast";
 
-import { countItems, filterCollection, getSavedRecords, type RecordCollection } from "./collection";
-import { fitToLimits, type FittedItems, type GpxLimits } from "./fitToLimits";
-import { CancelledError, runTask, throwIfCancelled, type TaskOptions } from "./task";
-import { formatCount } from "./text";
-import type { GpxTrack } from "./types";
-import { writeGpx } from "./write";
+import { countItems, filterCollection, getSavedRecords, type RecordCollection } from "@/gpx/collection";
+import { fitToLimits, type FittedItems, type GpxLimits } from "@/gpx/fitToLimits";
+import { CancelledError, runTask, throwIfCancelled, type TaskOptions } from "@/gpx/task";
+import { formatCount } from "@/gpx/text";
+import type { GpxTrack } from "@/gpx/types";
+import { writeGpx } from "@/gpx/write";
 
 export type RecordSelection = {
   waypointIds?: readonly string[];

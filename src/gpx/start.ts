@@ -1,4 +1,4 @@
-import { recoverImport } from "./importTransaction";
+import { recoverImport } from "@/gpx/importTransaction";
 
 /** Recovers from an interrupted import. It must run before orphaned track points are removed. */
 export function startGpx(): Promise<void> {

@@ -1,6 +1,6 @@
-import { GpxError, INVALID_FILE_TITLE } from "./errors";
-import type { Task } from "./task";
-import { getAttribute, type XmlAttributes, type XmlHandler } from "./xmlHandler";
+import { GpxError, INVALID_FILE_TITLE } from "@/gpx/errors";
+import type { Task } from "@/gpx/task";
+import { getAttribute, type XmlAttributes, type XmlHandler } from "@/gpx/xmlHandler";
 
 const MAX_NESTING_DEPTH = 64;
 const MAX_ATTRIBUTE_COUNT = 100;

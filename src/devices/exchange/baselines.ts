@@ -1,7 +1,7 @@
 import type { Storage } from "@/platform/storage";
 import { decodeStoredValue, encodeStoredValue } from "@/records/storedValue";
 
-import type { ItemKind } from "../signalK/client";
+import type { ItemKind } from "@/devices/signalK/client";
 
 /** One item as this phone last saw it on both sides. Signal K keeps no history, so changes are found against this. */
 export type Baseline = {

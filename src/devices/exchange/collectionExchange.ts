@@ -11,13 +11,19 @@ import {
   putResource,
   type ItemKind,
   type JsonObject,
-} from "../signalK/client";
-import { loadBaselines, saveBaselines, type Baseline, type Baselines } from "./baselines";
-import { decideAction, isInCloud, type Decision } from "./decide";
-import { getVersion, hashSharedContent } from "./fingerprints";
-import { PhoneRecords, type ExchangeStores } from "./phoneRecords";
-import { formatResource, getRefillId, getResourceName, parseResource, type PlotterItem } from "./resources";
-import type { ItemResult, Outcome } from "./results";
+} from "@/devices/signalK/client";
+import { loadBaselines, saveBaselines, type Baseline, type Baselines } from "@/devices/exchange/baselines";
+import { decideAction, isInCloud, type Decision } from "@/devices/exchange/decide";
+import { getVersion, hashSharedContent } from "@/devices/exchange/fingerprints";
+import { PhoneRecords, type ExchangeStores } from "@/devices/exchange/phoneRecords";
+import {
+  formatResource,
+  getRefillId,
+  getResourceName,
+  parseResource,
+  type PlotterItem,
+} from "@/devices/exchange/resources";
+import type { ItemResult, Outcome } from "@/devices/exchange/results";
 
 /** A plotter that has lost this many items and kept none has been reset, not tidied. */
 const MIN_RESET_ITEM_COUNT = 5;

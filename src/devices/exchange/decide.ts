@@ -1,7 +1,7 @@
 import type { SyncedRecord } from "@/records/types";
 
-import type { Baseline } from "./baselines";
-import type { PlotterItem } from "./resources";
+import type { Baseline } from "@/devices/exchange/baselines";
+import type { PlotterItem } from "@/devices/exchange/resources";
 
 /** `isLoserKept` saves the version that is replaced or deleted as a conflict copy. */
 export type Decision = {

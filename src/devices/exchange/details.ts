@@ -2,7 +2,7 @@
 import { cleanName } from "@/gpx/text";
 import { parseDatetime } from "@/gpx/values";
 
-import type { ItemKind, JsonObject } from "../signalK/client";
+import type { ItemKind, JsonObject } from "@/devices/signalK/client";
 
 type Rules = Record<string, (value: unknown) => boolean>;
 

@@ -1,8 +1,8 @@
 import { CancelledError } from "@/gpx/task";
 
-import { getFailureStatus, listResources, type ItemKind } from "../signalK/client";
-import { CollectionExchange, isFatal, type ExchangeOptions } from "./collectionExchange";
-import type { ExchangeReport, Interruption } from "./results";
+import { getFailureStatus, listResources, type ItemKind } from "@/devices/signalK/client";
+import { CollectionExchange, isFatal, type ExchangeOptions } from "@/devices/exchange/collectionExchange";
+import type { ExchangeReport, Interruption } from "@/devices/exchange/results";
 
 export const ITEM_KINDS: readonly ItemKind[] = ["waypoint", "route", "track"];
 

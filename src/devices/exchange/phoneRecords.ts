@@ -6,10 +6,10 @@ import type { RecordStore } from "@/records/recordStore";
 import type { Route, SyncedRecord, TrackSummary, Waypoint } from "@/records/types";
 import type { TrackGeometryStore } from "@/tracks/geometryStore";
 
-import type { ItemKind } from "../signalK/client";
-import { pickDetails } from "./details";
-import { hashGeometry } from "./fingerprints";
-import type { PlotterItem } from "./resources";
+import type { ItemKind } from "@/devices/signalK/client";
+import { pickDetails } from "@/devices/exchange/details";
+import { hashGeometry } from "@/devices/exchange/fingerprints";
+import type { PlotterItem } from "@/devices/exchange/resources";
 
 const CONFLICT_SUFFIX = " (conflict)";
 

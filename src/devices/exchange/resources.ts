@@ -15,9 +15,9 @@ import {
   type TrackPoint,
 } from "@/records/types";
 
-import { isJsonObject, type ItemKind, type JsonObject } from "../signalK/client";
-import { pickDetails, pickPointDetails } from "./details";
-import { hashSharedContent } from "./fingerprints";
+import { isJsonObject, type ItemKind, type JsonObject } from "@/devices/signalK/client";
+import { pickDetails, pickPointDetails } from "@/devices/exchange/details";
+import { hashSharedContent } from "@/devices/exchange/fingerprints";
 
 const STAMP_FORMAT_VERSION = 1;
 

@@ -1,6 +1,6 @@
 import type { SyncedRecord } from "@/records/types";
 
-import type { ItemKind } from "../signalK/client";
+import type { ItemKind } from "@/devices/signalK/client";
 
 /** In the order in which they need the user's attention. */
 export const OUTCOMES = [

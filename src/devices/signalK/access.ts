@@ -1,6 +1,6 @@
 import type { AxiosInstance } from "axios";
 
-import { getFailureStatus, hasWaypointCollection, isJsonObject } from "./client";
+import { getFailureStatus, hasWaypointCollection, isJsonObject } from "@/devices/signalK/client";
 
 export type AccessFailure = "unreachable" | "notSignalK" | "noResources" | "requestsDisabled" | "denied" | "expired";
 
