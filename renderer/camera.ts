@@ -1,5 +1,7 @@
 import type { Camera, Insets, Viewport } from "@/chart/messages";
-import { wrapLongitude, type Bounds, type Position } from "@/geo/position";
+import { getLonScale } from "@/geo/angles";
+import { METERS_PER_DEGREE } from "@/geo/distance";
+import { type Bounds, type Position, wrapBounds } from "@/geo/position";
 import { Point, type MapLibreMap } from "maplibre-gl";
 import { sendMessage } from "./bridge";
 import { projectPosition, toLngLat, unprojectPoint, unwrapBounds } from "./coordinates";
@@ -9,7 +11,6 @@ const STEP_DURATION_MS = 250;
 const MARGIN_PT = 32;
 const MIN_UNCOVERED_PT = 120;
 const MAX_FIT_ZOOM = 16;
-const EQUATOR_LENGTH_M = 2 * Math.PI * 6_371_000;
 const WORLD_SIZE_PT = 512;
 
 /** Moves the map relative to the part of the page that the app's controls leave uncovered, and reports the viewport. */
@@ -111,9 +112,8 @@ export class CameraController {
   private getViewport(): Viewport {
     const camera = this.getCamera();
     const [[west, south], [east, north]] = this.map.getBounds().toArray();
-    const bounds: Bounds =
-      east - west >= 360 ? [-180, south, 180, north] : [wrapLongitude(west), south, wrapLongitude(east), north];
-    const parallelLengthM = EQUATOR_LENGTH_M * Math.cos((camera.center.lat * Math.PI) / 180);
+    const bounds = wrapBounds(west, south, east, north);
+    const parallelLengthM = 360 * METERS_PER_DEGREE * getLonScale(camera.center.lat);
     return { ...camera, bounds, metersPerPoint: parallelLengthM / (WORLD_SIZE_PT * 2 ** camera.zoom) };
   }
 

@@ -4,6 +4,7 @@ import { proxy } from "valtio";
 
 import type { StandInContext } from "@dev/standIns/context";
 import type { Bytes, RegionFiles } from "@/platform/regionFiles";
+import { listStoredKeys } from "@/records/storedValue";
 
 export type RegionFilesStandIn = RegionFiles & { state: { isFull: boolean } };
 
@@ -33,13 +34,11 @@ export function createRegionFilesStandIn({ storage }: StandInContext): RegionFil
     return content.slice(start, start + length);
   }
 
-  const listKeys = async (prefix: string) => (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
-
   const state = proxy({ isFull: false });
   return {
     state,
     listNames: async () =>
-      (await listKeys(KEY_PREFIX))
+      (await listStoredKeys(storage, KEY_PREFIX))
         .filter((key) => key.endsWith(":0"))
         .map((key) => key.slice(KEY_PREFIX.length, -":0".length)),
     read: (name) => readRange(name, 0, Infinity),
@@ -51,7 +50,7 @@ export function createRegionFilesStandIn({ storage }: StandInContext): RegionFil
       );
       await storage.setMany(chunks.map((chunk, index) => [getChunkKey(name, index), toBase64(chunk)]));
     },
-    remove: async (name) => storage.removeMany(await listKeys(`${KEY_PREFIX}${name}:`)),
+    remove: async (name) => storage.removeMany(await listStoredKeys(storage, `${KEY_PREFIX}${name}:`)),
     getFreeBytes: async () => (state.isFull ? 0 : FREE_BYTES),
     computeSha256: async (content) => toHex(new Uint8Array(await crypto.subtle.digest("SHA-256", content))),
   };

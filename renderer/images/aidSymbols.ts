@@ -25,14 +25,14 @@ const BEACON_BODIES = new Map<string, Body>([
   ["cairn", { pathData: "M-5.5 5Q-5-5 0-5T5.5 5Z", top: -5, bottom: 5 }],
 ]);
 
-const CONE_UP = (y: number) => `M-2.6 ${y}L0 ${y - 3.8} 2.6 ${y}Z`;
-const CONE_DOWN = (y: number) => `M-2.6 ${y - 3.8}L0 ${y} 2.6 ${y - 3.8}Z`;
+const getUpConePath = (y: number) => `M-2.6 ${y}L0 ${y - 3.8} 2.6 ${y}Z`;
+const getDownConePath = (y: number) => `M-2.6 ${y - 3.8}L0 ${y} 2.6 ${y - 3.8}Z`;
 /** Drawn upwards from the origin. */
 const TOPMARKS = new Map([
-  ["north", CONE_UP(-1) + CONE_UP(-5.3)],
-  ["south", CONE_DOWN(-1) + CONE_DOWN(-5.3)],
-  ["east", CONE_DOWN(-1) + CONE_UP(-5.3)],
-  ["west", CONE_UP(-1) + CONE_DOWN(-5.3)],
+  ["north", getUpConePath(-1) + getUpConePath(-5.3)],
+  ["south", getDownConePath(-1) + getDownConePath(-5.3)],
+  ["east", getDownConePath(-1) + getUpConePath(-5.3)],
+  ["west", getUpConePath(-1) + getDownConePath(-5.3)],
   ["isolated_danger", getEllipsePath(1.8, 1.8, 0, -2.8) + getEllipsePath(1.8, 1.8, 0, -7)],
 ]);
 

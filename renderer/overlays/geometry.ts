@@ -1,8 +1,8 @@
+import { toDegrees, toRadians } from "@/geo/angles";
+import { EARTH_RADIUS_M } from "@/geo/distance";
 import { unwrapLongitude, type Position } from "@/geo/position";
 
-const EARTH_RADIUS_M = 6_371_000;
 const CIRCLE_SEGMENT_COUNT = 96;
-const DEGREES_PER_RADIAN = 180 / Math.PI;
 
 /** Returns GeoJSON coordinates whose longitudes continue past 180, so that each leg takes the short way. */
 export function unwrapPath(positions: readonly Position[]): number[][] {
@@ -16,12 +16,12 @@ export function unwrapPath(positions: readonly Position[]): number[][] {
 /** Returns the closed ring of points that are `radiusM` from `center` on the sphere. */
 export function createCircleRing(center: Position, radiusM: number): number[][] {
   const { sin, cos, asin, atan2 } = Math;
-  const centerLat = center.lat / DEGREES_PER_RADIAN;
+  const centerLat = toRadians(center.lat);
   const arc = radiusM / EARTH_RADIUS_M;
   return Array.from({ length: CIRCLE_SEGMENT_COUNT + 1 }, (_, index) => {
     const bearing = (2 * Math.PI * (index % CIRCLE_SEGMENT_COUNT)) / CIRCLE_SEGMENT_COUNT;
     const lat = asin(sin(centerLat) * cos(arc) + cos(centerLat) * sin(arc) * cos(bearing));
     const lonOffset = atan2(sin(bearing) * sin(arc) * cos(centerLat), cos(arc) - sin(centerLat) * sin(lat));
-    return [center.lon + lonOffset * DEGREES_PER_RADIAN, lat * DEGREES_PER_RADIAN];
+    return [center.lon + toDegrees(lonOffset), toDegrees(lat)];
   });
 }

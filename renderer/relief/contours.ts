@@ -2,7 +2,7 @@
 import { type DepthUnit, METERS_PER_DEPTH_UNIT } from "@/geo/units";
 import type { Feature } from "@maplibre/vt-pbf";
 import maplibreContour from "maplibre-contour";
-import type { TileAddress } from "../tiles/loader";
+import type { TileAddress } from "../tiles/address";
 import { BORDER, type DepthTile, ROW_LENGTH, TILE_SIZE } from "./depthTile";
 import type { DepthSurface } from "./surface";
 

@@ -1,6 +1,6 @@
 /** Converts a depth tile to the RGBA pixels of MapLibre's sources. */
 import type { ThemeName } from "@/ui/palette";
-import type { TileAddress } from "../tiles/loader";
+import type { TileAddress } from "../tiles/address";
 import { BORDER, type DepthTile, ROW_LENGTH, TILE_SIZE } from "./depthTile";
 
 type Pixels = Uint8ClampedArray<ArrayBuffer>;

@@ -2,7 +2,7 @@
 import type { ChartAppearance } from "@/chart/messages";
 import { type Feature, fromGeojsonVt } from "@maplibre/vt-pbf";
 import { addProtocol, type MapLibreMap, type RasterTileSource, type VectorTileSource } from "maplibre-gl";
-import type { TileAddress } from "../tiles/loader";
+import { parseTileUrl, type TileAddress } from "../tiles/address";
 import { CONTOUR_EXTENT, CONTOUR_LAYER, listContours, MAX_CONTOUR_ZOOM, MIN_CONTOUR_ZOOM } from "./contours";
 import { type DepthTile, TILE_SIZE } from "./depthTile";
 import { DEM_ENCODING, encodeDem, paintHillshade } from "./rasters";
@@ -82,11 +82,11 @@ export class ReliefSources {
 
   private addProtocol(sourceId: string, load: (address: TileAddress) => Promise<ImageBitmap | ArrayBuffer>): void {
     addProtocol(sourceId, async ({ url }) => {
-      const [z = 0, x = 0, y = 0] = url.split("/").slice(-3).map(Number);
+      const address = parseTileUrl(url);
       try {
-        return { data: await load({ z, x, y }) };
+        return { data: await load(address) };
       } catch (error) {
-        this.failedTiles.set(sourceId, [...(this.failedTiles.get(sourceId) ?? []), { z, x, y }]);
+        this.failedTiles.set(sourceId, [...(this.failedTiles.get(sourceId) ?? []), address]);
         throw error;
       }
     });

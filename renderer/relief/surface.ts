@@ -1,4 +1,5 @@
-import type { TileAddress, TileLoader } from "../tiles/loader";
+import { formatTileAddress, type TileAddress } from "../tiles/address";
+import type { TileLoader } from "../tiles/loader";
 import { decodeDepthTile, type DepthTile, enlargeDepthTile } from "./depthTile";
 
 export const MIN_ZOOM = 6;
@@ -15,7 +16,7 @@ export class DepthSurface {
 
   /** Returns null where nothing is charted. Rejects if a tile cannot be loaded; a later call tries again. */
   loadTile(address: TileAddress): Promise<DepthTile | null> {
-    const key = `${address.z}/${address.x}/${address.y}`;
+    const key = formatTileAddress(address);
     let tile = this.cache.get(key);
     if (!tile) {
       tile = this.createTile(address);

@@ -4,7 +4,7 @@ import type { ExpressionSpecification, LayerSpecification } from "maplibre-gl";
 import { getChartImageId } from "../images/resolver";
 import { ANCHORS, createAnchorLayer } from "./anchors";
 import { CHART_COLORS, type ChartColors } from "./chartColors";
-import { bindLayer, interpolateByZoom, IS_POINT, IS_POLYGON, matchKind } from "./expressions";
+import { bindLayer, interpolateByZoom, IS_DANGEROUS, IS_LINE, IS_POINT, IS_POLYGON, matchKind } from "./expressions";
 
 /** Just below NOAA's 6, 18 and 30 ft contours and its 2, 5 and 10 m contours. */
 const BAND_LIMITS_M = { shallowest: 1.7, shallow: 4.9, deep: 9 };
@@ -132,7 +132,7 @@ export function createWaterLayers({ theme, safetyM, layers }: ChartAppearance): 
     {
       ...bindLayer("hazard_areas"),
       type: "fill",
-      filter: ["all", IS_POLYGON, ["to-boolean", ["get", "isDangerous"]]],
+      filter: ["all", IS_POLYGON, IS_DANGEROUS],
       paint: { "fill-color": colors.waterShallowest, "fill-opacity": 0.35 },
     },
     {
@@ -201,7 +201,7 @@ export function createLandLayers({ theme }: ChartAppearance): LayerSpecification
     {
       ...bindLayer("structure_lines", "structures"),
       type: "line",
-      filter: ["==", ["geometry-type"], "LineString"],
+      filter: IS_LINE,
       paint: { "line-color": colors.coastline, "line-width": interpolateByZoom(12, 0.5, 15, 1.2, 18, 3.5) },
     },
     {
@@ -220,7 +220,7 @@ export function createLandLayers({ theme }: ChartAppearance): LayerSpecification
     {
       ...bindLayer("bridge_lines", "bridges"),
       type: "line",
-      filter: ["all", ["==", ["geometry-type"], "LineString"], matchKind("bridge")],
+      filter: ["all", IS_LINE, matchKind("bridge")],
       paint: { "line-color": colors.coastline, "line-width": interpolateByZoom(11, 1.2, 16, 4) },
     },
     {

@@ -1,14 +1,15 @@
 import type { ChartAppearance } from "@/chart/messages";
+import { MAX_DECIMAL_DEPTH_M, METERS_PER_DEPTH_UNIT } from "@/geo/units";
 import type { ExpressionSpecification } from "maplibre-gl";
 import { BASE_SOURCE_ID } from "../tiles/baseSource";
 
-const METERS_PER_FOOT = 0.3048;
 /** Keeps a value such as 2.3 m, which a float stores slightly low, from rounding down a whole step. */
 const ROUNDING_TOLERANCE = 1e-3;
-const MAX_DECIMAL_DEPTH_M = 31;
 
 export const IS_POINT: ExpressionSpecification = ["==", ["geometry-type"], "Point"];
+export const IS_LINE: ExpressionSpecification = ["==", ["geometry-type"], "LineString"];
 export const IS_POLYGON: ExpressionSpecification = ["==", ["geometry-type"], "Polygon"];
+export const IS_DANGEROUS: ExpressionSpecification = ["to-boolean", ["get", "isDangerous"]];
 
 /** Returns the fields that bind the style layer `id` to a layer of the base tiles. */
 export function bindLayer(id: string, sourceLayer = id) {
@@ -31,6 +32,6 @@ export function formatRoundedDown(property: string, unit: ChartAppearance["depth
     "floor",
     ["+", ["/", valueM, stepM], ROUNDING_TOLERANCE],
   ];
-  if (unit === "ft") return ["to-string", countSteps(METERS_PER_FOOT)];
+  if (unit === "ft") return ["to-string", countSteps(METERS_PER_DEPTH_UNIT.ft)];
   return ["to-string", ["case", ["<", valueM, MAX_DECIMAL_DEPTH_M], ["/", countSteps(0.1), 10], countSteps(1)]];
 }

@@ -3,13 +3,12 @@ import type { ChartAppearance } from "@/chart/messages";
 import type { ExpressionSpecification, LayerSpecification, SymbolLayerSpecification } from "maplibre-gl";
 import { getChartImageId } from "../images/resolver";
 import { CHART_COLORS } from "./chartColors";
-import { bindLayer, formatRoundedDown, interpolateByZoom, IS_POINT, matchKind } from "./expressions";
+import { bindLayer, formatRoundedDown, interpolateByZoom, IS_DANGEROUS, IS_POINT, matchKind } from "./expressions";
 import { FONTS } from "./fonts";
 
 type Layout = SymbolLayerSpecification["layout"];
 type Paint = SymbolLayerSpecification["paint"];
 
-const IS_DANGEROUS: ExpressionSpecification = ["to-boolean", ["get", "isDangerous"]];
 const IS_DRYING_ROCK: ExpressionSpecification = [
   "all",
   matchKind("rock"),

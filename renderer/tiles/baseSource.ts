@@ -1,7 +1,8 @@
 import type { RendererMessage } from "@/chart/messages";
 import { addProtocol, AJAXError, type MapLibreMap, type Tile, type VectorSourceSpecification } from "maplibre-gl";
 import { sendMessage } from "../bridge";
-import type { TileAddress, TileLoader } from "./loader";
+import { formatTileAddress, parseTileUrl, type TileAddress } from "./address";
+import type { TileLoader } from "./loader";
 
 type TileStatus = Extract<RendererMessage, { type: "tileStatusChanged" }>["status"];
 
@@ -20,15 +21,10 @@ export const BASE_SOURCE: VectorSourceSpecification = {
 
 export function registerBaseProtocol(loader: TileLoader): void {
   addProtocol("base", async ({ url }, { signal }) => {
-    const [z = 0, x = 0, y = 0] = url.slice("base://".length).split("/").map(Number);
-    const data = await loader.loadTile("base", { z, x, y }, signal);
+    const data = await loader.loadTile("base", parseTileUrl(url), signal);
     if (data === null) throw new AJAXError(404, "Not Found", url, new Blob());
     return { data };
   });
-}
-
-function getTileKey({ z, x, y }: TileAddress): string {
-  return `${z}/${x}/${y}`;
 }
 
 /** Reports the status of the base tiles in view, and loads the failed ones again. */
@@ -41,7 +37,7 @@ export function monitorBaseTiles(map: MapLibreMap, loader: TileLoader): void {
     const tiles = map
       .coveringTiles({ tileSize: TILE_SIZE_PT, maxzoom: MAX_TILE_ZOOM })
       .map(({ canonical }) => canonical);
-    return tiles.filter((tile) => failedKeys.has(getTileKey(tile)));
+    return tiles.filter((tile) => failedKeys.has(formatTileAddress(tile)));
   }
 
   function reportStatus(): void {
@@ -64,12 +60,12 @@ export function monitorBaseTiles(map: MapLibreMap, loader: TileLoader): void {
   map.on("error", (event) => {
     const { sourceId, tile } = event as { sourceId?: string; tile?: Tile };
     if (!tile) return console.error(event.error);
-    if (sourceId === BASE_SOURCE_ID) failedKeys.add(getTileKey(tile.tileID.canonical));
+    if (sourceId === BASE_SOURCE_ID) failedKeys.add(formatTileAddress(tile.tileID.canonical));
     // A failed tile schedules no frame, and the status is reported after one.
     map.triggerRepaint();
   });
   map.on("sourcedata", ({ sourceId, coord }) => {
-    if (sourceId === BASE_SOURCE_ID && coord) failedKeys.delete(getTileKey(coord.canonical));
+    if (sourceId === BASE_SOURCE_ID && coord) failedKeys.delete(formatTileAddress(coord.canonical));
   });
   map.on("render", reportStatus);
   loader.subscribe(retryMissingTiles);

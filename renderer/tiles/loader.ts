@@ -1,7 +1,6 @@
 import type { ChartSource } from "@/chart/messages";
+import { formatTileAddress, type TileAddress } from "./address";
 import type { RegionReader } from "./regionReader";
-
-export type TileAddress = { z: number; x: number; y: number };
 
 const FREE_TILE_SET = "base";
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -41,13 +40,9 @@ export class TileLoader {
     }
   }
 
-  private async fetchTile(
-    tileSet: string,
-    { z, x, y }: TileAddress,
-    signal?: AbortSignal,
-  ): Promise<ArrayBuffer | null> {
+  private async fetchTile(tileSet: string, tile: TileAddress, signal?: AbortSignal): Promise<ArrayBuffer | null> {
     signal?.throwIfAborted();
-    const path = `/tiles/${tileSet}/${z}/${x}/${y}`;
+    const path = `/tiles/${tileSet}/${formatTileAddress(tile)}`;
     if (!this.source?.isOnline) throw new Error(`Cannot fetch ${path} while offline`);
     const { apiUrl, packId, premiumToken } = this.source;
     const needsToken = tileSet !== FREE_TILE_SET;

@@ -3,13 +3,13 @@ import type { Bounds } from "@/geo/position";
 import { MercatorCoordinate } from "maplibre-gl";
 import { PMTiles, SharedPromiseCache } from "pmtiles";
 import { sendMessage } from "../bridge";
-import type { TileAddress } from "./loader";
+import { formatTileAddress, type TileAddress } from "./address";
 
 /** `absent`: a region covers the tile, and the chart has none there. `unknown`: no region can tell. */
 export type StoredTile = ArrayBuffer | "absent" | "unknown";
 
-function getBlockKey(tileSet: string, { z, x, y }: TileAddress): string {
-  return `${tileSet}/${z}/${x}/${y}`;
+function getBlockKey(tileSet: string, tile: TileAddress): string {
+  return `${tileSet}/${formatTileAddress(tile)}`;
 }
 
 function intersectsTile([west, south, east, north]: Bounds, { z, x, y }: TileAddress): boolean {

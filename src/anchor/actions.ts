@@ -80,7 +80,7 @@ async function updateNotificationAccess(method: "getAccess" | "requestAccess"): 
   }
 }
 
-export function requestNotificationAccess(): Promise<void> {
+function requestNotificationAccess(): Promise<void> {
   return updateNotificationAccess("requestAccess");
 }
 

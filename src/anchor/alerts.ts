@@ -1,8 +1,8 @@
 /** Makes the sound, the vibration and the notifications match the watch. Each works when the others fail. */
 import { type AlarmCause, type AnchorWatch, GPS_TIMEOUT_MS } from "@/anchor/watch";
-import { createSerialQueue } from "@/location/serialQueue";
 import type { AlarmNotification, Notifications } from "@/platform/notifications";
 import { getServices } from "@/platform/services";
+import { createSerialQueue } from "@/utils/serialQueue";
 
 export type AlertKind = AlarmCause | "test";
 

@@ -1,28 +1,26 @@
 import type { TrailPoint } from "@/anchor/trail";
 import type { AnchorWatch } from "@/anchor/watch";
-import { createSerialQueue } from "@/location/serialQueue";
 import { getServices } from "@/platform/services";
-import { decodeStoredValue, encodeStoredValue } from "@/records/storedValue";
+import { encodeStoredValue, readStoredValue } from "@/records/storedValue";
+import { createSerialQueue } from "@/utils/serialQueue";
 
 const WATCH_KEY = "anchor-watch";
 const TRAIL_KEY = "anchor-trail";
 
 const enqueue = createSerialQueue();
 
-async function readValue<T>(key: string): Promise<T | null> {
-  const [text] = await getServices().storage.getMany([key]);
-  return text ? decodeStoredValue<T>(text) : null;
-}
-
 export function readWatch(): Promise<AnchorWatch | null> {
-  return readValue(WATCH_KEY);
+  return readStoredValue(getServices().storage, WATCH_KEY);
 }
 
 /** An unreadable trail must not cost the watch, so it reads as empty. */
 export async function readTrail(): Promise<readonly TrailPoint[]> {
-  return (
-    (await readValue<TrailPoint[]>(TRAIL_KEY).catch((error) => console.warn("unreadable anchor trail", error))) ?? []
-  );
+  try {
+    return (await readStoredValue<TrailPoint[]>(getServices().storage, TRAIL_KEY)) ?? [];
+  } catch (error) {
+    console.warn("unreadable anchor trail", error);
+    return [];
+  }
 }
 
 /** Stores `watch`, and `trail` if it is given. A null `watch` removes both. */

@@ -36,7 +36,7 @@ export type AnchorWatch = AnchorCircle & {
 
 export type WatchStatus = "holding" | "outside" | "waiting" | "gpsLost";
 
-export function clampRadiusM(radiusM: number): number {
+function clampRadiusM(radiusM: number): number {
   return Math.min(MAX_RADIUS_M, Math.max(MIN_RADIUS_M, radiusM));
 }
 

@@ -7,7 +7,7 @@ import { getBounds, type Position } from "@/geo/position";
 import { sheetState } from "@/ui/sheets";
 
 const MOVE_DURATION_MS = 450;
-export const DETAIL_ZOOM = 14;
+const DETAIL_ZOOM = 14;
 
 /** `viewport` follows every move; `settledViewport` changes only when a move ends. */
 export const viewportState = proxy<{ viewport: Viewport | null; settledViewport: Viewport | null }>({

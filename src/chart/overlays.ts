@@ -44,7 +44,7 @@ export function patchOverlay(
 }
 
 /** Makes `shapes` the overlay's content, sending only those that differ. A shape with the same identity is not compared. */
-export function setOverlay(overlayId: string, options: OverlayOptions, shapes: readonly OverlayShape[]): void {
+function setOverlay(overlayId: string, options: OverlayOptions, shapes: readonly OverlayShape[]): void {
   const previousShapes = overlays.get(overlayId)?.shapes ?? new Map<string, OverlayShape>();
   const ids = new Set(shapes.map((shape) => shape.id));
   const changedShapes = shapes.filter((shape) => {

@@ -1,5 +1,4 @@
 import {
-  capitalize,
   createFact,
   createHeading,
   type Description,
@@ -10,6 +9,7 @@ import {
 import { describeLight } from "@/chartObjects/lights";
 import { toText } from "@/geo/units";
 import type { Formatters } from "@/settings/formatters";
+import { capitalize } from "@/utils/text";
 
 const SHAPE_NAMES: Record<string, string> = {
   cone: "nun",

@@ -28,10 +28,6 @@ export function getNumber(properties: Properties, name: string): number | undefi
   return typeof value === "number" ? value : undefined;
 }
 
-export function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 /** Returns no fact for an unknown value. */
 export function createFact(label: string, text: string | undefined, url?: string): Fact[] {
   return text === undefined ? [] : [{ label, text, url }];

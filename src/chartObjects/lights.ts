@@ -15,12 +15,12 @@ const CHARACTERISTIC_PATTERN = new RegExp(
   `^(?<rhythm>[A-Za-z]+)(?<longFlash>\\+LFl)?(?:\\((?<group>[\\w+]*)\\))?(?: (?<colors>(?:${COLOR_CODES})+))?(?: (?<periodS>[\\d.]+)s)?$`,
 );
 
-function formatCount(count: string): string {
+function formatRepetitions(count: string): string {
   return count === "1" ? "once" : count === "2" ? "twice" : `${count} times`;
 }
 
 function describeRhythm(rhythm: string, color: string, group: string): string | null {
-  const counts = group === "" || group === "1" ? "" : ` ${group.split("+").map(formatCount).join(", then ")}`;
+  const counts = group === "" || group === "1" ? "" : ` ${group.split("+").map(formatRepetitions).join(", then ")}`;
   switch (rhythm) {
     case "F":
       return `Steady ${color}`;

@@ -11,6 +11,7 @@ import type { ExchangeReport, ItemResult } from "@/devices/exchange/results";
 import { createPlotterClient, setPairing } from "@/devices/pairing";
 import { getVesselId } from "@/devices/signalK/client";
 import { deviceSecrets, getPairing } from "@/devices/state";
+import { createSerialQueue } from "@/utils/serialQueue";
 
 const stores = { waypointStore, routeStore, trackStore, trackGeometryStore };
 
@@ -18,13 +19,11 @@ export type DeviceSyncReport = ExchangeReport &
   ({ path: "wifi" } | { path: "cloud"; reason: "unpaired" | "unreachable" | "otherVessel" });
 
 /** Two exchanges at once would overwrite each other's baselines. */
-let previousRun: Promise<unknown> = Promise.resolve();
+const enqueue = createSerialQueue();
 
 /** Syncs over the boat's Wi-Fi when the paired plotter answers, and otherwise with the cloud copy. */
 export function syncDevice(deviceId: string, options: TaskOptions): Promise<DeviceSyncReport> {
-  const run = previousRun.then(() => runSync(deviceId, options));
-  previousRun = run.catch(() => undefined);
-  return run;
+  return enqueue(() => runSync(deviceId, options));
 }
 
 async function runSync(deviceId: string, options: TaskOptions): Promise<DeviceSyncReport> {

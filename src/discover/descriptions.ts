@@ -4,6 +4,7 @@ import { toText } from "@/geo/units";
 import { truncateText } from "@/records/names";
 import type { WaypointIconName } from "@/records/types";
 import type { Formatters } from "@/settings/formatters";
+import { capitalize } from "@/utils/text";
 import type { NewWaypointFields } from "@/waypoints/actions";
 
 type DepthFormatters = Pick<Formatters, "formatDepth" | "formatLength">;
@@ -52,8 +53,7 @@ export function getSummary(structure: Structure, formatters: DepthFormatters): s
     describeDepths(structure, formatters),
     getBottomLabel(structure),
   ];
-  const summary = parts.filter(Boolean).join(" · ");
-  return summary.charAt(0).toUpperCase() + summary.slice(1);
+  return capitalize(parts.filter(Boolean).join(" · "));
 }
 
 export type Danger = { title: string; detail: string };

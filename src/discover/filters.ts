@@ -1,6 +1,7 @@
 import type { Schemas } from "@/api/client";
 import { type Bounds, containsPosition } from "@/geo/position";
 import { type DepthUnit, METERS_PER_DEPTH_UNIT } from "@/geo/units";
+import { removeDuplicates } from "@/utils/removeDuplicates";
 
 export type Structure = Schemas["Structure"];
 
@@ -48,6 +49,7 @@ export function selectStructures(structures: readonly Structure[], query: Struct
     const { surroundingDepthM, depthM = surroundingDepthM } = structure;
     return Math.max(depthM, surroundingDepthM) >= minDepthM && Math.min(depthM, surroundingDepthM) <= maxDepthM;
   });
-  const distinctMatches = [...new Map(matches.map((structure) => [structure.id, structure])).values()];
-  return distinctMatches.sort((a, b) => b.score - a.score).slice(0, limit);
+  return removeDuplicates(matches)
+    .sort((a, b) => b.score - a.score)
+    .slice(0, limit);
 }

@@ -1,5 +1,5 @@
 import type { Viewport } from "@/chart/messages";
-import { type Bounds, wrapLongitude } from "@/geo/position";
+import { type Bounds, getLonSpanDeg, wrapLongitude } from "@/geo/position";
 
 /** The shares of the window that a sheet or a margin covers, each from 0 to 1. */
 export type CoveredShares = { top: number; right: number; bottom: number; left: number };
@@ -13,7 +13,7 @@ export function getVisibleBounds(
 ): Bounds {
   if (Math.abs(wrapLongitude(bearingDeg)) > MAX_NORTH_UP_BEARING_DEG) return bounds;
   const [west, south, east, north] = bounds;
-  const widthDeg = east >= west ? east - west : east - west + 360;
+  const widthDeg = getLonSpanDeg(bounds);
   const heightDeg = north - south;
   const visibleNorth = north - heightDeg * covered.top;
   return [

@@ -1,8 +1,11 @@
 import { computeDestinationPoint, getDistance, getGreatCircleBearing } from "geolib";
 
+import { getLonScale } from "@/geo/angles";
 import { type Position, wrapLongitude } from "@/geo/position";
 
 export const EARTH_RADIUS_M = 6_371_000;
+/** Of latitude, and of longitude at the equator. */
+export const METERS_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
 export const METERS_PER_NAUTICAL_MILE = 1852;
 export const METERS_PER_SECOND_PER_KNOT = 0.5144;
 
@@ -56,12 +59,11 @@ export function getTravelTimeS(lengthM: number, speedKn: number): number {
  * It is many times cheaper than getDistanceM, and is for ordering thousands of positions, never for display.
  */
 export function createDistanceEstimator(origin: Position): (position: Position) => number {
-  const metersPerDegree = (EARTH_RADIUS_M * Math.PI) / 180;
-  const lonScale = Math.cos((origin.lat * Math.PI) / 180);
+  const lonScale = getLonScale(origin.lat);
   return ({ lat, lon }) => {
     const lonDelta = lon > origin.lon ? lon - origin.lon : origin.lon - lon;
     const east = (lonDelta > 180 ? 360 - lonDelta : lonDelta) * lonScale;
     const north = lat - origin.lat;
-    return Math.sqrt(east * east + north * north) * metersPerDegree;
+    return Math.sqrt(east * east + north * north) * METERS_PER_DEGREE;
   };
 }

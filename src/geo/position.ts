@@ -14,6 +14,15 @@ export function unwrapLongitude(lon: number, referenceLon: number): number {
   return lon + 360 * Math.round((referenceLon - lon) / 360);
 }
 
+/** Returns the box from `west` to `east`, which may lie beyond longitude 180, as Bounds. */
+export function wrapBounds(west: number, south: number, east: number, north: number): Bounds {
+  return east - west >= 360 ? [-180, south, 180, north] : [wrapLongitude(west), south, wrapLongitude(east), north];
+}
+
+export function getLonSpanDeg([west, , east]: Bounds): number {
+  return west <= east ? east - west : east - west + 360;
+}
+
 /** Returns the box around the path through `positions`, which must not be empty. */
 export function getBounds(positions: readonly Position[]): Bounds {
   let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
@@ -25,7 +34,7 @@ export function getBounds(positions: readonly Position[]): Bounds {
     south = Math.min(south, position.lat);
     north = Math.max(north, position.lat);
   }
-  return east - west >= 360 ? [-180, south, 180, north] : [wrapLongitude(west), south, wrapLongitude(east), north];
+  return wrapBounds(west, south, east, north);
 }
 
 export function containsPosition([west, south, east, north]: Bounds, { lat, lon }: Position): boolean {

@@ -7,6 +7,8 @@ export type DepthUnit = "m" | "ft";
 export type Quantity = { value: string; unit: string };
 
 export const METERS_PER_DEPTH_UNIT: Record<DepthUnit, number> = { m: 1, ft: 0.3048 };
+/** From this depth on, metres are shown without decimals. */
+export const MAX_DECIMAL_DEPTH_M = 31;
 
 export const DISTANCE_UNITS: Record<UnitSystem, { symbol: string; speedSymbol: string; meters: number }> = {
   metric: { symbol: "km", speedSymbol: "km/h", meters: 1000 },
@@ -38,7 +40,7 @@ export function formatSpeed(speedKn: number, units: UnitSystem, decimalCount = 1
 
 /** Rounds down, so that a depth or a clearance is never overstated. */
 export function formatDepth(depthM: number, unit: DepthUnit): Quantity {
-  const stepsPerUnit = unit === "m" && depthM < 31 ? 10 : 1;
+  const stepsPerUnit = unit === "m" && depthM < MAX_DECIMAL_DEPTH_M ? 10 : 1;
   const stepCount = Math.floor((depthM / METERS_PER_DEPTH_UNIT[unit]) * stepsPerUnit + 1e-6);
   return { value: String(stepCount / stepsPerUnit), unit };
 }

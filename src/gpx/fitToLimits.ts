@@ -4,6 +4,7 @@ import { splitPath, splitTrack } from "@/gpx/split";
 import type { Task } from "@/gpx/task";
 import { appendSuffix, shortenText } from "@/gpx/text";
 import type { GpxItems, GpxRoute, GpxTrack, GpxWaypoint } from "@/gpx/types";
+import { capitalize } from "@/utils/text";
 
 export type GpxLimits = Schemas["GpxLimits"];
 
@@ -50,7 +51,7 @@ class NameAllocator {
 /** Joins the words and shortens the longest first, since the last word often tells two spots apart: "NorReeEast". */
 function abbreviateName(name: string, maxLength: number): string {
   if (shortenText(name, maxLength) === name) return name;
-  const words = name.split(/\s+/).map((word) => [...(word.charAt(0).toUpperCase() + word.slice(1))]);
+  const words = name.split(/\s+/).map((word) => [...capitalize(word)]);
   for (let length = words.flat().length; length > maxLength; length--) {
     words.reduce((longest, word) => (word.length > longest.length ? word : longest)).pop();
   }

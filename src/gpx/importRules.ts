@@ -1,6 +1,9 @@
 import { getPathLengthM } from "@/geo/distance";
 import {
+  DEFAULT_CRUISE_SPEED_KN,
   DEFAULT_WAYPOINT_COLOUR,
+  isWaypointColour,
+  isWaypointIcon,
   MAX_NAME_LENGTH,
   MAX_NOTES_LENGTH,
   MAX_ROUTE_POINTS,
@@ -10,14 +13,14 @@ import {
 } from "@/records/types";
 
 import type { SourceItem, SourceText } from "@/gpx/document";
-import { getPartName, getSegments, splitPath } from "@/gpx/split";
-import { getIconForSymbol, isWaypointIcon } from "@/gpx/symbols";
+import { getPartName, splitPath } from "@/gpx/split";
+import { getIconForSymbol } from "@/gpx/symbols";
 import type { Task } from "@/gpx/task";
 import { cleanName, cleanText, formatCount, shortenText } from "@/gpx/text";
 import type { Adjustment, AdjustmentKind, GpxRoute, GpxTrack, GpxWaypoint } from "@/gpx/types";
 import { parseDatetime, parseDecimal } from "@/gpx/values";
+import { getSegments } from "@/tracks/segments";
 
-export const DEFAULT_CRUISE_SPEED_KN = 15;
 const MAX_CRUISE_SPEED_KN = 100;
 const MAX_SYMBOL_LENGTH = 100;
 const POINTS_PER_STEP = 500;
@@ -62,7 +65,7 @@ export class ItemConverter {
       lat,
       lon,
       icon: isWaypointIcon(icon) ? icon : getIconForSymbol(sym),
-      colour: colour && /^#[\da-f]{6}$/i.test(colour) ? colour : DEFAULT_WAYPOINT_COLOUR,
+      colour: isWaypointColour(colour) ? colour : DEFAULT_WAYPOINT_COLOUR,
     };
     if (notes) waypoint.notes = notes;
     if (depthM !== undefined) waypoint.depthM = depthM;

@@ -4,7 +4,7 @@
  */
 import { getServices } from "@/platform/services";
 import type { RecordStore } from "@/records/recordStore";
-import { decodeStoredValue, encodeStoredValue } from "@/records/storedValue";
+import { decodeStoredValue, writeStoredValue } from "@/records/storedValue";
 import { routeStore, trackStore, waypointStore } from "@/records/stores";
 import type { SyncedRecord } from "@/records/types";
 import { trackGeometryStore } from "@/tracks/geometryStore";
@@ -34,14 +34,14 @@ export async function importItems(items: GpxItems, { signal, onProgress }: TaskO
     let batchCount = 0;
     let stagedCount = 0;
     for (const { batch, writeAttachments } of createBatches(items)) {
-      await storage.setMany([[BATCH_KEY_PREFIX + batchCount++, encodeStoredValue(batch)]]);
+      await writeStoredValue(storage, BATCH_KEY_PREFIX + batchCount++, batch);
       await writeAttachments?.();
       stagedCount += Object.values(batch).flat().length;
       onProgress?.((stagedCount / countItems(items)) * COMMIT_PROGRESS);
       await yieldToUi();
       throwIfCancelled(signal);
     }
-    await storage.setMany([[COMMIT_KEY, encodeStoredValue(true)]]);
+    await writeStoredValue(storage, COMMIT_KEY, true);
   } catch (error) {
     await recoverImport();
     throw error;

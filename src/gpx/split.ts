@@ -22,10 +22,6 @@ export function splitTrack({ points, segmentStarts }: TrackGeometry, maxPointCou
   });
 }
 
-export function getSegments({ points, segmentStarts }: TrackGeometry): TrackGeometry["points"][] {
-  return segmentStarts.map((start, index) => points.slice(start, segmentStarts[index + 1]));
-}
-
 /** Returns, for example, "Harbour run (2/3)", or `name` itself when there is one part. */
 export function getPartName(name: string, partIndex: number, partCount: number): string {
   return partCount === 1 ? name : appendSuffix(name, ` (${partIndex + 1}/${partCount})`);

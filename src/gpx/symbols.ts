@@ -1,4 +1,4 @@
-import { DEFAULT_WAYPOINT_ICON, type WaypointIconName } from "@/records/types";
+import { DEFAULT_WAYPOINT_ICON, isWaypointIcon, type WaypointIconName } from "@/records/types";
 
 /** Garmin's symbol names, which other brands also read. */
 const SYMBOL_BY_ICON: Record<WaypointIconName, string> = {
@@ -42,10 +42,6 @@ export function getIconForSymbol(sym: string | undefined): WaypointIconName {
     iconsBySymbol.set(sym, icon);
   }
   return icon;
-}
-
-export function isWaypointIcon(icon: string | undefined): icon is WaypointIconName {
-  return icon !== undefined && Object.hasOwn(SYMBOL_BY_ICON, icon);
 }
 
 export function getSymbolForIcon(icon: string): string {

@@ -20,7 +20,7 @@ export function yieldToUi(): Promise<void> {
 }
 
 /** For asynchronous loops: the returned function yields to the UI when a time slice has been used up. */
-export function createCheckpoint(signal?: AbortSignal): () => Promise<void> {
+export function createTimeSlicer(signal?: AbortSignal): () => Promise<void> {
   let sliceEndMs = performance.now() + TIME_SLICE_MS;
   return async () => {
     throwIfCancelled(signal);

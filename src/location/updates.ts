@@ -1,9 +1,9 @@
 /** Runs the one location task while any feature needs it. */
 import { useEffect } from "react";
 
-import { createSerialQueue } from "@/location/serialQueue";
 import { locationState } from "@/location/state";
 import { getServices } from "@/platform/services";
+import { createSerialQueue } from "@/utils/serialQueue";
 
 export type LocationNeed = "recording" | "anchorWatch" | "anchorSetup" | "livePosition";
 

@@ -8,7 +8,7 @@ import { type Quantity, toText } from "@/geo/units";
 export const MAX_REGION_COUNT = 20;
 export const MAX_TOTAL_BYTES = 2e9;
 export const MAX_RESUME_COUNT = 3;
-export const REGION_LIFETIME_MS = 90 * 24 * 3600 * 1000;
+const REGION_LIFETIME_MS = 90 * 24 * 3600 * 1000;
 
 export type Manifest = Snapshot<Schemas["RegionManifest"]>;
 

@@ -9,6 +9,7 @@ import { useOfflineState } from "@/offline/state";
 import { getServices } from "@/platform/services";
 import { useHasPremium } from "@/premium/entitlement";
 import { showError } from "@/ui/toast";
+import { removeDuplicates } from "@/utils/removeDuplicates";
 
 type Catalog = Schemas["RegionCatalog"];
 
@@ -21,10 +22,6 @@ let requestedKey = "";
 function useUsableCopies() {
   const { regions } = useOfflineState();
   return listCopies(useHasPremium() ? regions : []);
-}
-
-function removeDuplicates<T extends { id: string }>(items: T[]): T[] {
-  return [...new Map(items.map((item) => [item.id, item])).values()];
 }
 
 async function loadCatalogs(key: string): Promise<void> {

@@ -7,6 +7,7 @@ import type { Bytes } from "@/platform/regionFiles";
 import { getServices } from "@/platform/services";
 import { decodeStoredValue, encodeStoredValue } from "@/records/storedValue";
 import { showError } from "@/ui/toast";
+import { createSerialQueue } from "@/utils/serialQueue";
 
 const RECORD_SUFFIX = ".json";
 
@@ -14,13 +15,7 @@ const RECORD_SUFFIX = ".json";
 const retainedRegions = new Set<Region>();
 /** False while a record is unread, since its objects would look unused. */
 let areAllRecordsLoaded = false;
-let lastChange: Promise<unknown> = Promise.resolve();
-
-function enqueueChange<T>(change: () => Promise<T>): Promise<T> {
-  const result = lastChange.then(change);
-  lastChange = result.catch(() => undefined);
-  return result;
-}
+const enqueueChange = createSerialQueue();
 
 function publishRegions(regions: Region[]): void {
   offlineState.regions = ref(regions.sort((a, b) => a.createdAt.localeCompare(b.createdAt)));

@@ -1,5 +1,7 @@
 /** The rectangle of the region picker; pure. */
 import type { OverlayShape, Viewport } from "@/chart/messages";
+import { getLonScale } from "@/geo/angles";
+import { METERS_PER_DEGREE } from "@/geo/distance";
 import { type Bounds, getBounds, type Position, wrapLongitude } from "@/geo/position";
 
 /** Two opposite corners. Either may lie on any side of the other, so a handle can be dragged past its neighbour. */
@@ -8,7 +10,6 @@ export type Selection = readonly [Position, Position];
 const INITIAL_HALF_SIZE_PT = 150;
 const MAX_HALF_SIZE_DEG = 30;
 const MAX_LATITUDE = 85;
-const METERS_PER_DEGREE = 111_195;
 const COORDINATE_DECIMAL_COUNT = 5;
 
 /** For each handle, the corner that gives its latitude and the corner that gives its longitude. */
@@ -29,7 +30,7 @@ function createSelectionAround({ lat, lon }: Position, halfLatDeg: number, halfL
 /** Returns a square around most of the view. */
 export function createSelection({ center, metersPerPoint }: Pick<Viewport, "center" | "metersPerPoint">): Selection {
   const halfLatDeg = (INITIAL_HALF_SIZE_PT * metersPerPoint) / METERS_PER_DEGREE;
-  const halfLonDeg = halfLatDeg / Math.cos((center.lat * Math.PI) / 180);
+  const halfLonDeg = halfLatDeg / getLonScale(center.lat);
   return createSelectionAround(
     center,
     Math.min(halfLatDeg, MAX_HALF_SIZE_DEG),

@@ -9,7 +9,7 @@ export function useRecords<T extends SyncedRecord>(store: RecordStore<T>): reado
 }
 
 /** Returns undefined for a record that is missing or deleted. */
-export function useRecord<T extends SyncedRecord>(store: RecordStore<T>, id: string | null): T | undefined {
+function useRecord<T extends SyncedRecord>(store: RecordStore<T>, id: string | null): T | undefined {
   const record = useSyncExternalStore(store.subscribe, () => (id === null ? undefined : store.get(id)));
   return record?.deleted ? undefined : record;
 }

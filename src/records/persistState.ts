@@ -1,7 +1,7 @@
 import { snapshot, subscribe } from "valtio";
 
 import { getServices } from "@/platform/services";
-import { decodeStoredValue, encodeStoredValue } from "@/records/storedValue";
+import { decodeStoredValue, writeStoredValue } from "@/records/storedValue";
 import { showError, showSaveError } from "@/ui/toast";
 
 /** Loads the valtio proxy `state` from the storage key `key`, then writes it after each change. For small values. */
@@ -13,5 +13,5 @@ export async function persistState<T extends object>(key: string, state: T): Pro
   } catch (error) {
     showError("Some saved settings could not be read and were reset.", error);
   }
-  subscribe(state, () => void storage.setMany([[key, encodeStoredValue(snapshot(state))]]).catch(showSaveError));
+  subscribe(state, () => void writeStoredValue(storage, key, snapshot(state)).catch(showSaveError));
 }

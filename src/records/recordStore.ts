@@ -1,6 +1,7 @@
 import type { Services } from "@/platform/services";
-import { decodeStoredValue, encodeStoredValue } from "@/records/storedValue";
+import { decodeStoredValue, encodeStoredValue, listStoredKeys } from "@/records/storedValue";
 import type { RecordFields, SyncedRecord } from "@/records/types";
+import { createSerialQueue } from "@/utils/serialQueue";
 
 export type StoreServices = Pick<Services, "storage" | "clock"> & { system: Pick<Services["system"], "createUuid"> };
 
@@ -14,7 +15,7 @@ export class RecordStore<T extends SyncedRecord> {
   private records = new Map<string, T>();
   private visibleRecords: readonly T[] | undefined;
   private readonly listeners = new Set<(change: RecordChange<T>) => void>();
-  private writeQueue: Promise<unknown> = Promise.resolve();
+  private readonly enqueueWrite = createSerialQueue();
 
   constructor(
     private readonly keyPrefix: string,
@@ -24,7 +25,7 @@ export class RecordStore<T extends SyncedRecord> {
   /** Replaces memory with the content of storage. Returns the count of unreadable records, which stay in storage. */
   async load(): Promise<number> {
     const { storage } = this.getServices();
-    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(this.keyPrefix));
+    const keys = await listStoredKeys(storage, this.keyPrefix);
     const records = new Map<string, T>();
     for (const text of await storage.getMany(keys)) {
       try {
@@ -38,6 +39,10 @@ export class RecordStore<T extends SyncedRecord> {
     this.records = records;
     this.notify({ upserts: [...records.values()], purgedIds });
     return keys.length - records.size;
+  }
+
+  getStorageKey(id: string): string {
+    return this.keyPrefix + id;
   }
 
   /** Includes a soft-deleted record. */
@@ -63,21 +68,19 @@ export class RecordStore<T extends SyncedRecord> {
    * so what it reads from this store is current.
    */
   commit(computeChange: () => Partial<RecordChange<T>>): Promise<void> {
-    const write = this.writeQueue.then(async () => {
+    return this.enqueueWrite(async () => {
       const { upserts = [], purgedIds = [] } = computeChange();
       if (upserts.length === 0 && purgedIds.length === 0) return;
       const { storage } = this.getServices();
-      await storage.setMany(upserts.map((record) => [this.keyPrefix + record.id, encodeStoredValue(record)]));
+      await storage.setMany(upserts.map((record) => [this.getStorageKey(record.id), encodeStoredValue(record)]));
       for (const record of upserts) this.records.set(record.id, record);
       try {
-        await storage.removeMany(purgedIds.map((id) => this.keyPrefix + id));
+        await storage.removeMany(purgedIds.map((id) => this.getStorageKey(id)));
         for (const id of purgedIds) this.records.delete(id);
       } finally {
         this.notify({ upserts, purgedIds: purgedIds.filter((id) => !this.records.has(id)) });
       }
     });
-    this.writeQueue = write.catch(() => undefined);
-    return write;
   }
 
   /** Returns a new record without storing it. */
@@ -106,7 +109,7 @@ export class RecordStore<T extends SyncedRecord> {
   update(id: string, changes: Partial<RecordFields<T>>): Promise<void> {
     return this.commit(() => {
       const record = this.records.get(id);
-      if (!record) throw new Error(`record ${this.keyPrefix}${id} does not exist`);
+      if (!record) throw new Error(`record ${this.getStorageKey(id)} does not exist`);
       // `changes` may be spread from an older copy of the record, whose sync metadata is out of date.
       const { userId, revision, createdAt, updatedAt } = record;
       return {

@@ -1,3 +1,5 @@
+import type { Storage } from "@/platform/storage";
+
 /** The envelope of every value in storage. A change to a stored shape raises the version and adds a migration here. */
 const FORMAT_VERSION = 1;
 
@@ -12,4 +14,18 @@ export function decodeStoredValue<T>(text: string): T {
     throw new Error(`stored format version ${envelope.version} is not supported; expected ${FORMAT_VERSION}`);
   }
   return envelope.value;
+}
+
+/** Returns null when `key` is absent. Rejects when its value cannot be decoded. */
+export async function readStoredValue<T>(storage: Storage, key: string): Promise<T | null> {
+  const [text] = await storage.getMany([key]);
+  return text ? decodeStoredValue<T>(text) : null;
+}
+
+export function writeStoredValue(storage: Storage, key: string, value: unknown): Promise<void> {
+  return storage.setMany([[key, encodeStoredValue(value)]]);
+}
+
+export async function listStoredKeys(storage: Storage, keyPrefix: string): Promise<string[]> {
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
 }

@@ -86,3 +86,12 @@ export type WaypointIconName = (typeof WAYPOINT_ICON_NAMES)[number];
 
 export const DEFAULT_WAYPOINT_ICON: WaypointIconName = "fish";
 export const DEFAULT_WAYPOINT_COLOUR = "#F08A00";
+export const DEFAULT_CRUISE_SPEED_KN = 15;
+
+export function isWaypointIcon(icon: string | undefined): icon is WaypointIconName {
+  return WAYPOINT_ICON_NAMES.includes(icon as WaypointIconName);
+}
+
+export function isWaypointColour(colour: unknown): colour is string {
+  return typeof colour === "string" && /^#[\da-f]{6}$/i.test(colour);
+}

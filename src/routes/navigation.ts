@@ -12,7 +12,7 @@ import { showToast } from "@/ui/toast";
 /** A copy, so that neither sync nor a delete changes the route under a boat that is following it. */
 export type ActiveRoute = Pick<Route, "name" | "points" | "cruiseSpeedKn">;
 
-export const navigationState = proxy<{ route: ActiveRoute | null; nextIndex: number }>({ route: null, nextIndex: 0 });
+const navigationState = proxy<{ route: ActiveRoute | null; nextIndex: number }>({ route: null, nextIndex: 0 });
 
 export function useNavigation() {
   return useSnapshot(navigationState);

@@ -20,7 +20,7 @@ type Plan = {
 };
 
 /** The Route Planner's inputs. A null departure means now. */
-export const planState = proxy<Plan>({ start: null, via: [], destination: null, departureMs: null, isLocating: false });
+const planState = proxy<Plan>({ start: null, via: [], destination: null, departureMs: null, isLocating: false });
 
 export function usePlan() {
   return useSnapshot(planState);

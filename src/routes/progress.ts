@@ -1,3 +1,4 @@
+import { toRadians } from "@/geo/angles";
 import { getBearingDeg, getDistanceM, getPathLengthM } from "@/geo/distance";
 import type { Position } from "@/geo/position";
 
@@ -12,7 +13,7 @@ type LegOffset = { alongM: number; crossM: number; lengthM: number; distanceM: n
 function getLegOffset(from: Position, to: Position, boat: Position): LegOffset {
   const lengthM = getDistanceM(from, to);
   const rangeM = getDistanceM(from, boat);
-  const angleRad = ((getBearingDeg(from, boat) - getBearingDeg(from, to)) * Math.PI) / 180;
+  const angleRad = toRadians(getBearingDeg(from, boat) - getBearingDeg(from, to));
   const alongM = rangeM * Math.cos(angleRad);
   const crossM = rangeM * Math.sin(angleRad);
   const distanceM = alongM < 0 ? rangeM : alongM > lengthM ? getDistanceM(to, boat) : Math.abs(crossM);

@@ -43,8 +43,8 @@ export function rankMatches<T extends Searchable>(
             : PENALTY.insideWord;
       const cost = penalty * (estimateDistanceM(item) + DISTANCE_OFFSET_M);
       if (cost >= worstCost) continue;
-      const position = best.findIndex((match) => match.cost > cost);
-      best.splice(position < 0 ? best.length : position, 0, { item, cost });
+      const rankIndex = best.findIndex((match) => match.cost > cost);
+      best.splice(rankIndex < 0 ? best.length : rankIndex, 0, { item, cost });
       if (best.length > limit) best.pop();
       worstCost = best[limit - 1]?.cost ?? Infinity;
     }

@@ -11,6 +11,7 @@ import { type Place, useCachedPlacesJson } from "@/search/placeCache";
 import { PLACE_KINDS } from "@/search/placeKinds";
 import { createIndexEntry, rankMatches } from "@/search/rankMatches";
 import { getWaypointIndex } from "@/search/waypointIndex";
+import { removeDuplicates } from "@/utils/removeDuplicates";
 
 export type SearchResult = Waypoint | Place;
 
@@ -19,9 +20,6 @@ const RESULT_LIMIT = 30;
 const DEBOUNCE_MS = 150;
 
 const indexPlace = (place: Place) => createIndexEntry(place, PLACE_KINDS[place.kind].keywords);
-const removeDuplicates = <T extends { id: string }>(items: readonly T[]) => [
-  ...new Map(items.map((item) => [item.id, item])).values(),
-];
 
 /** Results from what the phone holds come at once; the server's are merged in when they arrive. */
 export function useSearch(query: string, origin: Position | null) {

@@ -4,6 +4,7 @@ import type { CoordinateStyle } from "@/geo/coordinates";
 import { type DepthUnit, METERS_PER_DEPTH_UNIT, type UnitSystem } from "@/geo/units";
 import { getServices } from "@/platform/services";
 import { persistState } from "@/records/persistState";
+import { DEFAULT_CRUISE_SPEED_KN } from "@/records/types";
 import type { ThemeName } from "@/ui/palette";
 
 export type LayerName = "poi" | "weather" | "relief" | "bathy" | "traffic" | "shading";
@@ -41,7 +42,7 @@ export function getDefaultSettings(usesFeet: boolean): Settings {
     safetyM: usesFeet ? 5 * footM : 1.5,
     palette: "classic",
     highlightRangeM: null,
-    cruiseSpeedKn: 15,
+    cruiseSpeedKn: DEFAULT_CRUISE_SPEED_KN,
     airDraftM: null,
     windLimitKn: 15,
     waveLimitM: usesFeet ? 3 * footM : 1,

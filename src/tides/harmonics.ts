@@ -1,10 +1,9 @@
 /** Sums a station's harmonic constituents. The astronomy and the nodal corrections come from @neaps/tide-predictor. */
 import { astro, constituents as constituentModels } from "@neaps/tide-predictor";
 
+import { toRadians } from "@/geo/angles";
 import type { HarmonicRecord } from "@/tides/stationFile";
 import { HOUR_MS } from "@/ui/time";
-
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns the level above chart datum at `sampleCount` times, `stepMs` apart from `startMs`. */
 export function sumConstituents(
@@ -26,8 +25,8 @@ export function sumConstituents(
     if (!model) continue;
     const { f: nodeFactor, u: nodeAngleDeg } = model.correction(midYearAstronomy);
     const argumentDeg = model.value(startAstronomy) + nodeAngleDeg + (name === "M1" ? m1OffsetDeg : 0);
-    const startRad = (argumentDeg - phaseDeg) * RADIANS_PER_DEGREE;
-    addCosine(levelsM, amplitudeM * nodeFactor, startRad, (model.speed * RADIANS_PER_DEGREE * stepMs) / HOUR_MS);
+    const startRad = toRadians(argumentDeg - phaseDeg);
+    addCosine(levelsM, amplitudeM * nodeFactor, startRad, (toRadians(model.speed) * stepMs) / HOUR_MS);
   }
   return levelsM;
 }

@@ -1,10 +1,11 @@
-import { EARTH_RADIUS_M, getDistanceM, METERS_PER_NAUTICAL_MILE } from "@/geo/distance";
+import { getLonScale } from "@/geo/angles";
+import { getDistanceM, METERS_PER_DEGREE, METERS_PER_NAUTICAL_MILE } from "@/geo/distance";
 import type { Position } from "@/geo/position";
 import type { HarmonicRecord, StationFile, StationRecord, SubordinateRecord } from "@/tides/stationFile";
 
 export const MAX_STATION_DISTANCE_M = 30 * METERS_PER_NAUTICAL_MILE;
 
-const MAX_LAT_DIFFERENCE_DEG = (MAX_STATION_DISTANCE_M / EARTH_RADIUS_M) * (180 / Math.PI);
+const MAX_LAT_DIFFERENCE_DEG = MAX_STATION_DISTANCE_M / METERS_PER_DEGREE;
 
 export type TideStation = {
   /** NOAA's station id. */
@@ -45,7 +46,7 @@ export function countStations(): number {
 /** Returns null when no station is within MAX_STATION_DISTANCE_M. */
 export function findNearestStation({ lat, lon }: Position): NearestStation | null {
   const { coordinates } = loadStationFile();
-  const lonScale = Math.cos((lat * Math.PI) / 180);
+  const lonScale = getLonScale(lat);
   let nearestIndex = -1;
   // Candidates are ranked on a local plane, which is exact enough over 30 NM.
   let nearestSquareDeg = MAX_LAT_DIFFERENCE_DEG ** 2;

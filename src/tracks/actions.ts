@@ -17,7 +17,7 @@ export async function copyPoints(sourceId: string, targetId: string): Promise<vo
 export async function removeOrphanedPoints(): Promise<void> {
   // A summary that this release cannot read is not in the store, and keeps its points.
   const storedKeys = new Set(await getServices().storage.getAllKeys());
-  await trackGeometryStore.removeWhere((id) => !trackStore.get(id) && !storedKeys.has(`track:${id}`));
+  await trackGeometryStore.removeWhere((id) => !trackStore.get(id) && !storedKeys.has(trackStore.getStorageKey(id)));
 }
 
 export function deleteTracks(tracks: readonly TrackSummary[]): Promise<void> {

@@ -1,6 +1,6 @@
 import { getServices } from "@/platform/services";
 import type { Storage } from "@/platform/storage";
-import { decodeStoredValue, encodeStoredValue } from "@/records/storedValue";
+import { decodeStoredValue, listStoredKeys, readStoredValue, writeStoredValue } from "@/records/storedValue";
 import type { TrackGeometry, TrackPoint } from "@/records/types";
 
 const KEY_PREFIX = "track-points:";
@@ -9,16 +9,20 @@ const POINTS_PER_CHUNK = 2000;
 
 type Header = { chunkCount: number; segmentStarts: readonly number[] };
 
+function getKey(trackId: string, chunk: number | "header"): string {
+  return `${KEY_PREFIX}${trackId}:${chunk}`;
+}
+
 /** Track points, in chunks apart from the track's summary. Write the points before the summary that refers to them. */
 export class TrackGeometryStore {
   constructor(private readonly getStorage: () => Storage) {}
 
   async read(trackId: string): Promise<TrackGeometry> {
     const storage = this.getStorage();
-    const [headerText] = await storage.getMany([`${KEY_PREFIX}${trackId}:header`]);
-    if (!headerText) throw new Error(`points of track ${trackId} are missing from storage`);
-    const { chunkCount, segmentStarts } = decodeStoredValue<Header>(headerText);
-    const chunkKeys = Array.from({ length: chunkCount }, (_, index) => `${KEY_PREFIX}${trackId}:${index}`);
+    const header = await readStoredValue<Header>(storage, getKey(trackId, "header"));
+    if (!header) throw new Error(`points of track ${trackId} are missing from storage`);
+    const { chunkCount, segmentStarts } = header;
+    const chunkKeys = Array.from({ length: chunkCount }, (_, index) => getKey(trackId, index));
     const points = (await storage.getMany(chunkKeys)).flatMap((text) => decodeStoredValue<TrackPoint[]>(text ?? ""));
     return { points, segmentStarts };
   }
@@ -29,16 +33,16 @@ export class TrackGeometryStore {
     const chunkCount = Math.ceil(points.length / POINTS_PER_CHUNK);
     for (let index = 0; index < chunkCount; index++) {
       const chunk = points.slice(index * POINTS_PER_CHUNK, (index + 1) * POINTS_PER_CHUNK);
-      await storage.setMany([[`${KEY_PREFIX}${trackId}:${index}`, encodeStoredValue(chunk)]]);
+      await writeStoredValue(storage, getKey(trackId, index), chunk);
     }
     const header: Header = { chunkCount, segmentStarts };
-    await storage.setMany([[`${KEY_PREFIX}${trackId}:header`, encodeStoredValue(header)]]);
+    await writeStoredValue(storage, getKey(trackId, "header"), header);
   }
 
   /** Removes the points of every track for which `shouldRemove` is true. Purging a summary leaves its points, for Undo. */
   async removeWhere(shouldRemove: (trackId: string) => boolean): Promise<void> {
     const storage = this.getStorage();
-    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+    const keys = await listStoredKeys(storage, KEY_PREFIX);
     await storage.removeMany(keys.filter((key) => shouldRemove(key.slice(KEY_PREFIX.length, key.lastIndexOf(":")))));
   }
 }

@@ -1,7 +1,7 @@
-import { createSerialQueue } from "@/location/serialQueue";
 import type { Storage } from "@/platform/storage";
-import { decodeStoredValue, encodeStoredValue } from "@/records/storedValue";
+import { decodeStoredValue, encodeStoredValue, listStoredKeys, readStoredValue } from "@/records/storedValue";
 import type { RecordedPoint, Recording } from "@/tracks/recording";
+import { createSerialQueue } from "@/utils/serialQueue";
 
 const HEADER_KEY = "recording";
 const CHUNK_KEY_PREFIX = "recording-points:";
@@ -42,9 +42,8 @@ export class RecordingJournal {
 
   /** Returns null when no recording is in progress. An unreadable chunk costs only its own points. */
   async load(): Promise<Recording | null> {
-    const [headerText] = await this.getStorage().getMany([HEADER_KEY]);
-    if (!headerText) return null;
-    const recording = decodeStoredValue<Recording>(headerText);
+    const recording = await readStoredValue<Recording>(this.getStorage(), HEADER_KEY);
+    if (!recording) return null;
     const keys = getChunkKeys(recording.trackId, 0, recording.pointCount).map(([key]) => key);
     this.points = (await this.getStorage().getMany(keys)).flatMap((text, index) => {
       try {
@@ -78,7 +77,7 @@ export class RecordingJournal {
     const storage = this.getStorage();
     return this.enqueue(async () => {
       await storage.removeMany([HEADER_KEY]);
-      await storage.removeMany((await storage.getAllKeys()).filter((key) => key.startsWith(CHUNK_KEY_PREFIX)));
+      await storage.removeMany(await listStoredKeys(storage, CHUNK_KEY_PREFIX));
       this.reset();
     });
   }

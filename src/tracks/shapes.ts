@@ -1,7 +1,7 @@
 import type { OverlayShape } from "@/chart/messages";
 import type { Position } from "@/geo/position";
 import { getSegmentStarts, type RecordedPoint } from "@/tracks/recording";
-import { getSegments, type SegmentedPath } from "@/tracks/statistics";
+import { getSegments, type SegmentedPath } from "@/tracks/segments";
 
 const POINTS_PER_LIVE_LINE = 200;
 

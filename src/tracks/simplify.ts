@@ -1,7 +1,6 @@
-import { EARTH_RADIUS_M } from "@/geo/distance";
+import { getLonScale } from "@/geo/angles";
+import { METERS_PER_DEGREE } from "@/geo/distance";
 import { type Position, unwrapLongitude } from "@/geo/position";
-
-const METERS_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
 
 /** The positions from `startIndex` to `endIndex`, and the one furthest from the straight line between those two. */
 type Span = { startIndex: number; endIndex: number; furthestIndex: number; deviationM: number };
@@ -10,7 +9,7 @@ function measureSpan(positions: readonly Position[], startIndex: number, endInde
   const span = { startIndex, endIndex, furthestIndex: startIndex, deviationM: 0 };
   const [start, end] = [positions[startIndex], positions[endIndex]];
   if (!start || !end) return span;
-  const lonScale = Math.cos((start.lat * Math.PI) / 180);
+  const lonScale = getLonScale(start.lat);
   const getX = ({ lon }: Position) => (unwrapLongitude(lon, start.lon) - start.lon) * lonScale;
   const [endX, endY] = [getX(end), end.lat - start.lat];
   const squaredLength = endX * endX + endY * endY || 1;

@@ -1,5 +1,6 @@
 import { getDistanceM, METERS_PER_NAUTICAL_MILE } from "@/geo/distance";
 import type { TrackGeometry, TrackPoint } from "@/records/types";
+import { getSegments } from "@/tracks/segments";
 
 const GRAPH_SAMPLE_COUNT = 80;
 
@@ -13,12 +14,6 @@ export type TrackStatistics = {
 };
 
 type SpeedSample = { offset: number; speedKn: number };
-
-export type SegmentedPath<T> = { points: readonly T[]; segmentStarts: readonly number[] };
-
-export function getSegments<T>({ points, segmentStarts }: SegmentedPath<T>): T[][] {
-  return segmentStarts.map((start, index) => points.slice(start, segmentStarts[index + 1]));
-}
 
 function toKnots(distanceM: number, durationS: number): number {
   return distanceM / METERS_PER_NAUTICAL_MILE / (durationS / 3600);

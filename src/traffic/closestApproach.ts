@@ -1,3 +1,4 @@
+import { toRadians } from "@/geo/angles";
 import { getBearingDeg, getDistanceM, METERS_PER_SECOND_PER_KNOT } from "@/geo/distance";
 import type { Position } from "@/geo/position";
 
@@ -18,7 +19,7 @@ const MAX_STATIONARY_SPEED_KN = 0.5;
 const MIN_RELATIVE_SPEED_MPS = 0.05;
 
 function toVector(length: number, bearingDeg: number): Vector {
-  const bearingRad = (bearingDeg * Math.PI) / 180;
+  const bearingRad = toRadians(bearingDeg);
   return { east: length * Math.sin(bearingRad), north: length * Math.cos(bearingRad) };
 }
 

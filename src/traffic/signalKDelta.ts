@@ -1,4 +1,5 @@
 /** Reads Signal K values. A plugin on the server can send anything, so each value is checked. */
+import { toDegrees } from "@/geo/angles";
 import { METERS_PER_NAUTICAL_MILE } from "@/geo/distance";
 import type { Vessel } from "@/traffic/vessel";
 
@@ -14,7 +15,7 @@ function readNumber(value: unknown, limit = Infinity): number | null {
 
 function readAngleDeg(value: unknown): number | null {
   // AIS sends 360 degrees for "not available", and some gateways pass it on.
-  return typeof value === "number" && value >= 0 && value < 2 * Math.PI - 1e-4 ? (value * 180) / Math.PI : null;
+  return typeof value === "number" && value >= 0 && value < 2 * Math.PI - 1e-4 ? toDegrees(value) : null;
 }
 
 function readText(field: "name" | "callSign" | "destination", value: unknown): VesselFields {

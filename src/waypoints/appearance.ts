@@ -11,7 +11,7 @@ import Star from "lucide-react-native/icons/star";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import TriangleRight from "lucide-react-native/icons/triangle-right";
 
-import { DEFAULT_WAYPOINT_COLOUR, WAYPOINT_ICON_NAMES, type WaypointIconName } from "@/records/types";
+import { DEFAULT_WAYPOINT_COLOUR, isWaypointIcon, type WaypointIconName } from "@/records/types";
 import type { IconGlyph } from "@/ui/Icon";
 
 /** renderer/images/icons.ts draws the same icons on the chart. */
@@ -40,5 +40,5 @@ export const WAYPOINT_COLOURS = {
 };
 
 export function getWaypointGlyph(icon: string): IconGlyph {
-  return GLYPHS[WAYPOINT_ICON_NAMES.find((name) => name === icon) ?? "pin"];
+  return GLYPHS[isWaypointIcon(icon) ? icon : "pin"];
 }

@@ -2,7 +2,7 @@ import { useSyncExternalStore } from "react";
 
 import type { Schemas } from "@/api/client";
 import { getServices } from "@/platform/services";
-import { decodeStoredValue, encodeStoredValue } from "@/records/storedValue";
+import { decodeStoredValue, listStoredKeys, writeStoredValue } from "@/records/storedValue";
 import { DAY_MS } from "@/ui/time";
 
 /** By this age, all of a five-day forecast is in the past. */
@@ -33,7 +33,7 @@ export class ForecastCache<T extends Forecast> {
   /** Replaces memory with the content of storage, and deletes what is expired or unreadable. */
   async load(): Promise<void> {
     const { storage } = getServices();
-    const storageKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(this.keyPrefix));
+    const storageKeys = await listStoredKeys(storage, this.keyPrefix);
     const entries = (await storage.getMany(storageKeys)).flatMap((text) => {
       try {
         return [decodeStoredValue<CacheEntry<T>>(text ?? "")];
@@ -53,7 +53,7 @@ export class ForecastCache<T extends Forecast> {
     this.retainEntries([entry, ...this.entries.filter((previous) => previous.key !== key)]);
     try {
       await this.removeEvicted(previousStorageKeys);
-      await storage.setMany([[this.keyPrefix + key, encodeStoredValue(entry)]]);
+      await writeStoredValue(storage, this.keyPrefix + key, entry);
     } catch (error) {
       console.warn(`forecast under key prefix ${this.keyPrefix} was not stored`, error);
     }

@@ -1,20 +1,16 @@
 import type { Schemas } from "@/api/client";
-import { type Bounds, type Position, wrapLongitude } from "@/geo/position";
+import { toDegrees, toRadians } from "@/geo/angles";
+import { type Bounds, getLonSpanDeg, type Position, wrapBounds } from "@/geo/position";
 
 /** Half the spacing of the finest model grid. */
 const MIN_STEP_DEG = 0.125;
 const MAX_STEPS_IN_VIEW = 12;
 const MARGIN_STEPS = 2;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Nodes run row by row from the north-west corner of `bounds` to its south-east corner. */
 export type GridArea = { bounds: Bounds; columnCount: number; rowCount: number };
 
 export type Frame = Schemas["ForecastFrame"];
-
-export function getLonSpanDeg([west, , east]: Bounds): number {
-  return east > west ? east - west : east - west + 360;
-}
 
 /** Returns a grid around `view` that is snapped to its own step, so that a small pan asks for the same grid. */
 export function getGridArea(view: Bounds): GridArea {
@@ -26,7 +22,7 @@ export function getGridArea(view: Bounds): GridArea {
   const [west, east] = [snapDown(viewWest), snapUp(viewWest + getLonSpanDeg(view))];
   const [south, north] = [Math.max(-90, snapDown(viewSouth)), Math.min(90, snapUp(viewNorth))];
   return {
-    bounds: east - west >= 360 ? [-180, south, 180, north] : [wrapLongitude(west), south, wrapLongitude(east), north],
+    bounds: wrapBounds(west, south, east, north),
     columnCount: Math.round(Math.min(360, east - west) / stepDeg) + 1,
     rowCount: Math.round((north - south) / stepDeg) + 1,
   };
@@ -49,7 +45,7 @@ export function sampleFrame(
       const value = values[row * columnCount + column] ?? null;
       if (value === null) continue;
       const weight = (1 - Math.abs(x - column)) * (1 - Math.abs(y - row));
-      const directionRad = (directionsDeg?.[row * columnCount + column] ?? 0) * RADIANS_PER_DEGREE;
+      const directionRad = toRadians(directionsDeg?.[row * columnCount + column] ?? 0);
       totalWeight += weight;
       sum += weight * value;
       eastSum += weight * value * Math.sin(directionRad);
@@ -57,5 +53,5 @@ export function sampleFrame(
     }
   }
   if (totalWeight < 0.5) return null;
-  return { value: sum / totalWeight, directionDeg: (Math.atan2(eastSum, northSum) / RADIANS_PER_DEGREE + 360) % 360 };
+  return { value: sum / totalWeight, directionDeg: (toDegrees(Math.atan2(eastSum, northSum)) + 360) % 360 };
 }

@@ -1,10 +1,11 @@
 import type { OverlayShape, Viewport } from "@/chart/messages";
+import { getLonScale, toDegrees, toRadians } from "@/geo/angles";
 import { EARTH_RADIUS_M } from "@/geo/distance";
-import { type Position, wrapLongitude } from "@/geo/position";
+import { getLonSpanDeg, type Position, wrapLongitude } from "@/geo/position";
 import type { ThemeName } from "@/ui/palette";
 import { getRampColor } from "@/weather/colorRamps";
 import type { GridForecast } from "@/weather/gridForecast";
-import { type Frame, getLonSpanDeg, sampleFrame } from "@/weather/overlayGrid";
+import { type Frame, sampleFrame } from "@/weather/overlayGrid";
 
 const FADE_START_ZOOM = 8;
 const FADE_END_ZOOM = 11;
@@ -17,10 +18,8 @@ const MIN_ARROW_WIND_KN = 1;
 /** Returns a lattice that is fixed to the Mercator chart, so that arrows stay in place during a pan. */
 function listArrowPositions({ bounds, center, metersPerPoint }: Viewport): Position[] {
   const [west, south, , north] = bounds;
-  const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
-  const toDegrees = (radians: number) => (radians * 180) / Math.PI;
   const getMercatorY = (lat: number) => Math.asinh(Math.tan(toRadians(lat)));
-  const spacingRad = (ARROW_SPACING_PT * metersPerPoint) / (EARTH_RADIUS_M * Math.cos(toRadians(center.lat)));
+  const spacingRad = (ARROW_SPACING_PT * metersPerPoint) / (EARTH_RADIUS_M * getLonScale(center.lat));
   const stepRad = 2 ** (Math.round(2 * Math.log2(spacingRad)) / 2);
   const listMultiples = (from: number, to: number) => {
     const first = Math.floor(from / stepRad);

@@ -1,5 +1,5 @@
 import type { Storage } from "@/platform/storage";
-import { decodeStoredValue, encodeStoredValue } from "@/records/storedValue";
+import { decodeStoredValue, encodeStoredValue, listStoredKeys } from "@/records/storedValue";
 
 import type { ItemKind } from "@/devices/signalK/client";
 
@@ -42,7 +42,7 @@ export async function saveBaselines(
   );
 }
 
-/** Without `deviceId`, removes the baselines of every device. The next exchange then merges and deletes nothing. */
-export async function removeBaselines(storage: Storage, deviceId = ""): Promise<void> {
-  await storage.removeMany((await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX + deviceId)));
+/** The next exchange with the device then merges, and deletes nothing. */
+export async function removeBaselines(storage: Storage, deviceId: string): Promise<void> {
+  await storage.removeMany(await listStoredKeys(storage, KEY_PREFIX + deviceId));
 }

@@ -1,6 +1,6 @@
 import type { AxiosInstance } from "axios";
 
-import { createCheckpoint } from "@/gpx/task";
+import { createTimeSlicer } from "@/gpx/task";
 import type { Storage } from "@/platform/storage";
 import type { SyncedRecord } from "@/records/types";
 
@@ -48,7 +48,7 @@ type PlotterWrite = { record?: SyncedRecord; previous?: JsonObject; result: Item
 /** Exchanges one kind of item. The phone is written first, so that no conflict copy depends on the network. */
 export class CollectionExchange {
   private readonly phone: PhoneRecords;
-  private readonly checkpoint: () => Promise<void>;
+  private readonly yieldIfDue: () => Promise<void>;
   private readonly writes: PlotterWrite[] = [];
   /** By record id, which is lower case. Some clients write upper-case ids, and the server tells the two apart. */
   private readonly resourceIds = new Map<string, string>();
@@ -62,7 +62,7 @@ export class CollectionExchange {
     private readonly results: ItemResult[],
   ) {
     this.phone = new PhoneRecords(kind, options.stores);
-    this.checkpoint = createCheckpoint(options.signal);
+    this.yieldIfDue = createTimeSlicer(options.signal);
   }
 
   async run(listing: JsonObject): Promise<void> {
@@ -77,11 +77,11 @@ export class CollectionExchange {
     try {
       for (let index = 0; index < steps.length; index += RECORDS_PER_COMMIT) {
         await this.applyToPhone(steps.slice(index, index + RECORDS_PER_COMMIT));
-        await this.checkpoint();
+        await this.yieldIfDue();
       }
       await saveBaselines(storage, deviceId, this.kind, this.baselines);
       for (const [index, write] of this.writes.entries()) {
-        await this.checkpoint();
+        await this.yieldIfDue();
         await this.applyToPlotter(write);
         onProgress?.((index + 1) / this.writes.length);
       }
@@ -94,14 +94,14 @@ export class CollectionExchange {
     const missingIds = [...this.baselines.keys()].filter((id) => !resources.has(id));
     const isListingTrusted = this.assessListing(resources, missingIds.length);
     for (const id of missingIds) {
-      await this.checkpoint();
+      await this.yieldIfDue();
       await this.fetchUnlisted(id, resources);
     }
 
     const records = new Map(this.phone.getAll().map((record) => [record.id, record]));
     const steps: Step[] = [];
     for (const id of new Set([...records.keys(), ...resources.keys(), ...missingIds])) {
-      await this.checkpoint();
+      await this.yieldIfDue();
       const record = records.get(id);
       const plotter = resources.has(id) ? this.parseListed(id, resources.get(id)) : undefined;
       if (typeof plotter === "string") {

@@ -3,18 +3,18 @@ import { cleanName } from "@/gpx/text";
 import { parseDatetime } from "@/gpx/values";
 
 import type { ItemKind, JsonObject } from "@/devices/signalK/client";
+import { isWaypointColour } from "@/records/types";
 
 type Rules = Record<string, (value: unknown) => boolean>;
 
 const isLabel = (value: unknown) => typeof value === "string" && value.length <= 100 && cleanName(value) === value;
-const isColour = (value: unknown) => typeof value === "string" && /^#[\da-f]{6}$/i.test(value);
 const isDatetime = (value: unknown) =>
   typeof value === "string" && value.endsWith("Z") && parseDatetime(value) !== undefined;
 const isNonNegative = (value: unknown) => Number.isFinite(value) && (value as number) >= 0;
 
 /** These stay true when another client edits the item. */
 const DESCRIPTIVE_RULES: Record<ItemKind, Rules> = {
-  waypoint: { createdAt: isDatetime, icon: isLabel, colour: isColour, sym: isLabel, depthM: Number.isFinite },
+  waypoint: { createdAt: isDatetime, icon: isLabel, colour: isWaypointColour, sym: isLabel, depthM: Number.isFinite },
   route: { createdAt: isDatetime, cruiseSpeedKn: isNonNegative, departureAt: isDatetime },
   track: { createdAt: isDatetime },
 };

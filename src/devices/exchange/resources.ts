@@ -1,11 +1,10 @@
 /** Converts between the app's items and Signal K resources. The server checks little, so everything read is validated. */
 import { getPathLengthM } from "@/geo/distance";
-import { DEFAULT_CRUISE_SPEED_KN } from "@/gpx/importRules";
-import { getSegments } from "@/gpx/split";
 import { cleanName, cleanText, shortenText } from "@/gpx/text";
 import type { GpxItem } from "@/gpx/types";
 import { isValidPosition, parseDatetime } from "@/gpx/values";
 import {
+  DEFAULT_CRUISE_SPEED_KN,
   DEFAULT_WAYPOINT_COLOUR,
   MAX_NAME_LENGTH,
   MAX_NOTES_LENGTH,
@@ -18,6 +17,7 @@ import {
 import { isJsonObject, type ItemKind, type JsonObject } from "@/devices/signalK/client";
 import { pickDetails, pickPointDetails } from "@/devices/exchange/details";
 import { hashSharedContent } from "@/devices/exchange/fingerprints";
+import { getSegments } from "@/tracks/segments";
 
 const STAMP_FORMAT_VERSION = 1;
 
@@ -65,7 +65,7 @@ export function formatResource(kind: ItemKind, item: GpxItem, stamp: Stamp, prev
     feature: {
       type: "Feature",
       geometry,
-      properties: { ...toObject(toObject(feature).properties), ...properties, leadline },
+      properties: { ...toObjectOrEmpty(toObjectOrEmpty(feature).properties), ...properties, leadline },
     },
   };
 }
@@ -91,38 +91,51 @@ function formatGeometry(item: GpxItem): { geometry: JsonObject; properties?: Jso
 /** Returns the item in `resource`, or a message for the user that says why it cannot be saved. */
 export function parseResource(kind: ItemKind, resource: unknown): PlotterItem | string {
   if (!isJsonObject(resource)) return "The plotter’s copy can’t be read";
-  const feature = toObject(resource.feature);
-  const properties = toObject(feature.properties);
-  const geometry = parseGeometry(kind, toObject(feature.geometry), properties);
+  const feature = toObjectOrEmpty(resource.feature);
+  const properties = toObjectOrEmpty(feature.properties);
+  const geometry = parseGeometry(kind, toObjectOrEmpty(feature.geometry), properties);
   if (typeof geometry === "string") return geometry;
 
   const sharedItem = { ...geometry, ...parseLabels(kind, resource) };
   const hash = hashSharedContent(sharedItem);
-  const leadline = toObject(properties.leadline);
+  const leadline = toObjectOrEmpty(properties.leadline);
   const stamp = leadline.hash === hash ? parseStamp(leadline) : undefined;
-  const item = { ...sharedItem, ...pickDetails(kind, toObject(leadline.details), stamp ? "all" : "descriptive") };
+  const item = {
+    ...sharedItem,
+    ...pickDetails(kind, toObjectOrEmpty(leadline.details), stamp ? "all" : "descriptive"),
+  };
   if ("points" in item && stamp) {
-    const pointDetails = toArray(leadline.pointDetails);
+    const pointDetails = toArrayOrEmpty(leadline.pointDetails);
     pointDetails.forEach((details, index) =>
-      Object.assign(item.points[index] ?? {}, pickPointDetails(toObject(details))),
+      Object.assign(item.points[index] ?? {}, pickPointDetails(toObjectOrEmpty(details))),
     );
   }
-  return { item, hash, stamp, updatedAt: stamp?.updatedAt ?? parseDatetime(toText(resource.timestamp)), resource };
+  return {
+    item,
+    hash,
+    stamp,
+    updatedAt: stamp?.updatedAt ?? parseDatetime(toStringOrEmpty(resource.timestamp)),
+    resource,
+  };
 }
 
 export function getRefillId(resource: unknown): string | undefined {
-  return toText(toObject(toObject(toObject(toObject(resource).feature).properties).leadline).refillId) || undefined;
+  return (
+    toStringOrEmpty(
+      toObjectOrEmpty(toObjectOrEmpty(toObjectOrEmpty(toObjectOrEmpty(resource).feature).properties).leadline).refillId,
+    ) || undefined
+  );
 }
 
 export function getResourceName(kind: ItemKind, resource: unknown): string {
-  return parseLabels(kind, toObject(resource)).name;
+  return parseLabels(kind, toObjectOrEmpty(resource)).name;
 }
 
 function parseLabels(kind: ItemKind, resource: JsonObject): { name: string; notes?: string } {
-  const properties = toObject(toObject(resource.feature).properties);
-  const fullName = cleanName(toText(resource.name ?? properties.name)) || `Unnamed ${kind}`;
+  const properties = toObjectOrEmpty(toObjectOrEmpty(resource.feature).properties);
+  const fullName = cleanName(toStringOrEmpty(resource.name ?? properties.name)) || `Unnamed ${kind}`;
   const name = shortenText(fullName, MAX_NAME_LENGTH);
-  const description = cleanText(toText(resource.description));
+  const description = cleanText(toStringOrEmpty(resource.description));
   const notes = shortenText(name === fullName ? description : `${fullName}\n${description}`.trim(), MAX_NOTES_LENGTH);
   return notes ? { name, notes } : { name };
 }
@@ -130,9 +143,13 @@ function parseLabels(kind: ItemKind, resource: JsonObject): { name: string; note
 function parseGeometry(kind: ItemKind, { type, coordinates }: JsonObject, properties: JsonObject): GpxItem | string {
   const isMultiLine = kind === "track" && type === "MultiLineString";
   const lines =
-    kind === "waypoint" ? [[coordinates]] : isMultiLine ? toArray(coordinates).map(toArray) : [toArray(coordinates)];
+    kind === "waypoint"
+      ? [[coordinates]]
+      : isMultiLine
+        ? toArrayOrEmpty(coordinates).map(toArrayOrEmpty)
+        : [toArrayOrEmpty(coordinates)];
   const points: (RoutePoint & TrackPoint)[] = lines.flat().map((pair) => {
-    const [lon, lat] = toArray(pair);
+    const [lon, lat] = toArrayOrEmpty(pair);
     return { lat: typeof lat === "number" ? lat : NaN, lon: typeof lon === "number" ? lon : NaN };
   });
   const [firstPoint] = points;
@@ -143,9 +160,9 @@ function parseGeometry(kind: ItemKind, { type, coordinates }: JsonObject, proper
     if (points.length < MIN_ROUTE_POINTS || points.length > MAX_ROUTE_POINTS) {
       return `A route needs ${MIN_ROUTE_POINTS} to ${MAX_ROUTE_POINTS} points`;
     }
-    const pointMetadata = toArray(properties.coordinatesMeta);
+    const pointMetadata = toArrayOrEmpty(properties.coordinatesMeta);
     for (const [index, point] of points.entries()) {
-      const name = shortenText(cleanName(toText(toObject(pointMetadata[index]).name)), MAX_NAME_LENGTH);
+      const name = shortenText(cleanName(toStringOrEmpty(toObjectOrEmpty(pointMetadata[index]).name)), MAX_NAME_LENGTH);
       if (name) point.name = name;
     }
     return {
@@ -157,9 +174,9 @@ function parseGeometry(kind: ItemKind, { type, coordinates }: JsonObject, proper
     };
   }
 
-  const times = toArray(properties.coordTimes).flat();
+  const times = toArrayOrEmpty(properties.coordTimes).flat();
   for (const [index, point] of times.length === points.length ? points.entries() : []) {
-    const time = parseDatetime(toText(times[index]));
+    const time = parseDatetime(toStringOrEmpty(times[index]));
     if (time) point.t = time;
   }
   const segmentStarts: number[] = [];
@@ -174,25 +191,25 @@ function parseGeometry(kind: ItemKind, { type, coordinates }: JsonObject, proper
 
 function parseStamp(leadline: JsonObject): Stamp | undefined {
   const { formatVersion, deviceId, version, updatedAt, revision, isSynced } = leadline;
-  const time = parseDatetime(toText(updatedAt));
+  const time = parseDatetime(toStringOrEmpty(updatedAt));
   if (formatVersion !== STAMP_FORMAT_VERSION || !time || typeof revision !== "number") return undefined;
   return {
-    deviceId: toText(deviceId),
-    version: toText(version),
+    deviceId: toStringOrEmpty(deviceId),
+    version: toStringOrEmpty(version),
     updatedAt: time,
     revision,
     isSynced: isSynced === true,
   };
 }
 
-function toObject(value: unknown): JsonObject {
+function toObjectOrEmpty(value: unknown): JsonObject {
   return isJsonObject(value) ? value : {};
 }
 
-function toArray(value: unknown): unknown[] {
+function toArrayOrEmpty(value: unknown): unknown[] {
   return Array.isArray(value) ? value : [];
 }
 
-function toText(value: unknown): string {
+function toStringOrEmpty(value: unknown): string {
   return typeof value === "string" ? value : "";
 }
