@@ -1,7 +1,4 @@
-import { AppState } from "react-native";
-import { subscribeKey } from "valtio/utils";
-
-import { networkState } from "@/api/networkState";
+import { subscribeToResume } from "@/api/resume";
 import { subscribeToRenderer } from "@/chart/bridge";
 import { lastViewState, moveCamera, recordViewport } from "@/chart/camera";
 import type { Camera, RendererMessage } from "@/chart/messages";
@@ -52,7 +49,6 @@ async function refreshSummaryAndView(): Promise<void> {
 export async function startChart(): Promise<void> {
   await Promise.all([persistState("chart-view", lastViewState), persistState("chart-summary", chartSummaryState)]);
   subscribeToRenderer(handleMessage);
-  subscribeKey(networkState, "isOnline", (isOnline) => isOnline && void refreshSummaryAndView());
-  AppState.addEventListener("change", (status) => status === "active" && void refreshSummaryAndView());
+  subscribeToResume(() => void refreshSummaryAndView());
   void refreshSummaryAndView();
 }

@@ -1,8 +1,7 @@
 import { apiClient, getApiFailure, type Schemas } from "@/api/client";
-import { showError, showToast } from "@/ui/toast";
-
 import { forgetPairing, savePairing } from "@/devices/pairing";
 import { deviceSecrets, devicesState, getPairing, type Device } from "@/devices/state";
+import { showError, showToast } from "@/ui/toast";
 
 /** A reply that arrives after a change of account is dropped. */
 function storeDevice({ token, ...device }: Schemas["Device"]): Device {

@@ -1,12 +1,10 @@
-import { routeStore, trackStore, waypointStore } from "@/records/stores";
-import type { SyncedRecord } from "@/records/types";
-import { syncNow } from "@/sync/scheduler";
-
 import { isInCloud } from "@/devices/exchange/decide";
 import type { ItemResult, Outcome } from "@/devices/exchange/results";
-import type { ItemKind } from "@/devices/signalK/client";
+import { routeStore, trackStore, waypointStore } from "@/records/stores";
+import type { RecordKind, SyncedRecord } from "@/records/types";
+import { syncNow } from "@/sync/scheduler";
 
-type Snapshot = Map<string, { kind: ItemKind; record: SyncedRecord }>;
+type Snapshot = Map<string, { kind: RecordKind; record: SyncedRecord }>;
 
 function takeSnapshot(): Snapshot {
   const recordsByKind = {
@@ -16,7 +14,7 @@ function takeSnapshot(): Snapshot {
   };
   return new Map(
     Object.entries(recordsByKind).flatMap(([kind, records]) =>
-      records.map((record) => [record.id, { kind: kind as ItemKind, record }] as const),
+      records.map((record) => [record.id, { kind: kind as RecordKind, record }] as const),
     ),
   );
 }

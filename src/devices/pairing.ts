@@ -1,12 +1,10 @@
 import type { AxiosInstance } from "axios";
-
-import { throwIfCancelled } from "@/gpx/task";
-import { getServices } from "@/platform/services";
-
 import { removeBaselines } from "@/devices/exchange/baselines";
 import { pollAccess, requestAccess, type AccessFailure } from "@/devices/signalK/access";
 import { getClientConfig, getFailureStatus, getVesselId } from "@/devices/signalK/client";
 import { deviceSecrets, devicesState, getPairing, type Pairing } from "@/devices/state";
+import { getServices } from "@/platform/services";
+import { throwIfCancelled } from "@/utils/task";
 
 const POLL_INTERVAL_MS = 2000;
 

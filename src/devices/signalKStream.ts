@@ -1,5 +1,4 @@
 import { useSnapshot } from "valtio";
-
 import { deviceSecrets, devicesState } from "@/devices/state";
 
 /** The paired Signal K server that the traffic layer can read while on the boat's Wi-Fi. */

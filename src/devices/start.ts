@@ -1,11 +1,9 @@
 import { subscribeKey } from "valtio/utils";
-
 import { sessionState } from "@/account/session";
-import { persistState } from "@/records/persistState";
-import { showSaveError } from "@/ui/toast";
-
 import { forgetPairing, loadPlotterTokens } from "@/devices/pairing";
 import { deviceSecrets, devicesState } from "@/devices/state";
+import { persistState } from "@/records/persistState";
+import { showSaveError } from "@/ui/toast";
 
 /** Sign-out removes the account's records. A baseline that outlived them would read as the deletion of each. */
 async function followAccount(): Promise<void> {

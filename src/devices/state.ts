@@ -1,5 +1,4 @@
 import { proxy, useSnapshot } from "valtio";
-
 import type { Schemas } from "@/api/client";
 
 export type Device = Omit<Schemas["Device"], "token">;

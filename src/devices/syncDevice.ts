@@ -1,8 +1,3 @@
-import type { TaskOptions } from "@/gpx/task";
-import { getServices } from "@/platform/services";
-import { routeStore, trackStore, waypointStore } from "@/records/stores";
-import { trackGeometryStore } from "@/tracks/geometryStore";
-
 import { recordLocalSync } from "@/devices/actions";
 import { syncThroughCloud } from "@/devices/cloudResults";
 import { classifyInterruption, exchangeWithPlotter } from "@/devices/exchange/exchange";
@@ -11,7 +6,11 @@ import type { ExchangeReport, ItemResult } from "@/devices/exchange/results";
 import { createPlotterClient, setPairing } from "@/devices/pairing";
 import { getVesselId } from "@/devices/signalK/client";
 import { deviceSecrets, getPairing } from "@/devices/state";
+import { getServices } from "@/platform/services";
+import { routeStore, trackStore, waypointStore } from "@/records/stores";
+import { trackGeometryStore } from "@/tracks/geometryStore";
 import { createSerialQueue } from "@/utils/serialQueue";
+import type { TaskOptions } from "@/utils/task";
 
 const stores = { waypointStore, routeStore, trackStore, trackGeometryStore };
 

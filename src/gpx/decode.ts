@@ -1,7 +1,6 @@
 import { getBOMEncoding, isomorphicDecode, normalizeEncoding, TextDecoder } from "@exodus/bytes/encoding.js";
-
 import { GpxError, INVALID_FILE_TITLE } from "@/gpx/errors";
-import type { Task } from "@/gpx/task";
+import type { Task } from "@/utils/task";
 
 const CHUNK_BYTES = 64 * 1024;
 const MAX_DECLARATION_BYTES = 256;

@@ -1,12 +1,11 @@
 import { METERS_PER_SECOND_PER_KNOT } from "@/geo/distance";
-import type { TrackPoint } from "@/records/types";
-
 import { GpxError, INVALID_FILE_TITLE } from "@/gpx/errors";
-import type { Task } from "@/gpx/task";
 import { LEADLINE_NAMESPACE } from "@/gpx/types";
 import { isValidPosition, parseDatetime, parseDecimal } from "@/gpx/values";
 import { getAttribute, type XmlAttributes, type XmlHandler } from "@/gpx/xmlHandler";
 import { scanXml } from "@/gpx/xmlScanner";
+import type { TrackPoint } from "@/records/types";
+import type { Task } from "@/utils/task";
 
 /** Far more than a record keeps. It bounds the time spent on cleaning one text. */
 const MAX_TEXT_LENGTH = 10_000;

@@ -1,8 +1,7 @@
-import { MAX_NAME_LENGTH, type TrackGeometry, type TrackPoint } from "@/records/types";
-
-import type { Task } from "@/gpx/task";
 import { shortenText } from "@/gpx/text";
 import type { GpxItem, GpxItems, GpxTrack } from "@/gpx/types";
+import { MAX_NAME_LENGTH, type TrackGeometry, type TrackPoint } from "@/records/types";
+import type { Task } from "@/utils/task";
 
 const ASSIGNED_NAME = /^Imported (\d{1,9})\b/;
 /** About a millimetre: exporters that print fewer digits still give the same point. */

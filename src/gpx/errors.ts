@@ -9,3 +9,10 @@ export class GpxError extends Error {
     super(`${title}. ${detail}`);
   }
 }
+
+/** Rejects the file for a fault at `index` of `source`, naming its line. */
+export function throwSyntaxError(source: string, index: number, reason: string): never {
+  const lineBreak = source.includes("\n") ? "\n" : "\r";
+  const lineNumber = source.slice(0, index).split(lineBreak).length;
+  throw new GpxError(INVALID_FILE_TITLE, `Line ${lineNumber}: ${reason}`);
+}

@@ -1,9 +1,8 @@
 import type { Schemas } from "@/api/client";
-
 import { splitPath, splitTrack } from "@/gpx/split";
-import type { Task } from "@/gpx/task";
 import { appendSuffix, shortenText } from "@/gpx/text";
 import type { GpxItems, GpxRoute, GpxTrack, GpxWaypoint } from "@/gpx/types";
+import type { Task } from "@/utils/task";
 import { capitalize } from "@/utils/text";
 
 export type GpxLimits = Schemas["GpxLimits"];

@@ -1,16 +1,15 @@
-import type { OpenedFile } from "@/platform/files";
-import { getServices } from "@/platform/services";
-import { trackGeometryStore } from "@/tracks/geometryStore";
-import { showError, showSaveError } from "@/ui/toast";
-
 import { getSavedRecords } from "@/gpx/collection";
 import type { SavedItems } from "@/gpx/duplicates";
 import { GpxError } from "@/gpx/errors";
 import { importState, setImportStep } from "@/gpx/importState";
 import { importItems, IncompleteImportError } from "@/gpx/importTransaction";
 import { checkFileSize, readGpx } from "@/gpx/read";
-import { CancelledError, type TaskOptions } from "@/gpx/task";
 import type { GpxItems } from "@/gpx/types";
+import type { OpenedFile } from "@/platform/files";
+import { getServices } from "@/platform/services";
+import { trackGeometryStore } from "@/tracks/geometryStore";
+import { showError, showSaveError } from "@/ui/toast";
+import { CancelledError, type TaskOptions } from "@/utils/task";
 
 let controller = new AbortController();
 

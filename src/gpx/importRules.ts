@@ -1,4 +1,10 @@
 import { getPathLengthM } from "@/geo/distance";
+import type { SourceItem, SourceText } from "@/gpx/document";
+import { getPartName, splitPath } from "@/gpx/split";
+import { getIconForSymbol } from "@/gpx/symbols";
+import { cleanName, cleanText, formatCount, shortenText } from "@/gpx/text";
+import type { Adjustment, AdjustmentKind, GpxRoute, GpxTrack, GpxWaypoint } from "@/gpx/types";
+import { parseDatetime, parseDecimal } from "@/gpx/values";
 import {
   DEFAULT_CRUISE_SPEED_KN,
   DEFAULT_WAYPOINT_COLOUR,
@@ -11,15 +17,8 @@ import {
   type TrackGeometry,
   type TrackPoint,
 } from "@/records/types";
-
-import type { SourceItem, SourceText } from "@/gpx/document";
-import { getPartName, splitPath } from "@/gpx/split";
-import { getIconForSymbol } from "@/gpx/symbols";
-import type { Task } from "@/gpx/task";
-import { cleanName, cleanText, formatCount, shortenText } from "@/gpx/text";
-import type { Adjustment, AdjustmentKind, GpxRoute, GpxTrack, GpxWaypoint } from "@/gpx/types";
-import { parseDatetime, parseDecimal } from "@/gpx/values";
 import { getSegments } from "@/tracks/segments";
+import type { Task } from "@/utils/task";
 
 const MAX_CRUISE_SPEED_KN = 100;
 const MAX_SYMBOL_LENGTH = 100;

@@ -1,5 +1,4 @@
 import { proxy, ref } from "valtio";
-
 import type { GpxItems, ImportPreview } from "@/gpx/types";
 
 export type ImportStep =

@@ -2,16 +2,15 @@
  * An import is all or nothing, also across a crash. Its records are first staged in batches under their own keys.
  * Writing COMMIT_KEY is the commit: with it the batches are moved into the stores, without it they are discarded.
  */
+import { countItems, type RecordCollection } from "@/gpx/collection";
+import type { GpxItems } from "@/gpx/types";
 import { getServices } from "@/platform/services";
 import type { RecordStore } from "@/records/recordStore";
 import { decodeStoredValue, writeStoredValue } from "@/records/storedValue";
 import { routeStore, trackStore, waypointStore } from "@/records/stores";
 import type { SyncedRecord } from "@/records/types";
 import { trackGeometryStore } from "@/tracks/geometryStore";
-
-import { countItems, type RecordCollection } from "@/gpx/collection";
-import { throwIfCancelled, yieldToUi, type TaskOptions } from "@/gpx/task";
-import type { GpxItems } from "@/gpx/types";
+import { throwIfCancelled, yieldToUi, type TaskOptions } from "@/utils/task";
 
 const BATCH_KEY_PREFIX = "gpx-import:batch:";
 const COMMIT_KEY = "gpx-import:committed";

@@ -3,7 +3,6 @@ import { parseDocument, type SourceItem } from "@/gpx/document";
 import { loadComparableTracks, SavedItemIndex, type SavedItems } from "@/gpx/duplicates";
 import { GpxError } from "@/gpx/errors";
 import { getSourceName, ItemConverter } from "@/gpx/importRules";
-import { runTask, type Task, type TaskOptions } from "@/gpx/task";
 import {
   MAX_FILE_BYTES,
   type Adjustment,
@@ -14,6 +13,7 @@ import {
   type GpxWaypoint,
   type ImportPreview,
 } from "@/gpx/types";
+import { runTask, type Task, type TaskOptions } from "@/utils/task";
 
 const ITEMS_PER_STEP = 100;
 const NO_ITEMS: SavedItems = { waypoints: [], routes: [], tracks: [] };

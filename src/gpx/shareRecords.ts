@@ -1,13 +1,12 @@
-import { getServices } from "@/platform/services";
-import { trackGeometryStore } from "@/tracks/geometryStore";
-import { showError, showToast } from "@/ui/toast";
-
 import { countItems, filterCollection, getSavedRecords, type RecordCollection } from "@/gpx/collection";
 import { fitToLimits, type FittedItems, type GpxLimits } from "@/gpx/fitToLimits";
-import { CancelledError, runTask, throwIfCancelled, type TaskOptions } from "@/gpx/task";
 import { formatCount } from "@/gpx/text";
 import type { GpxTrack } from "@/gpx/types";
 import { writeGpx } from "@/gpx/write";
+import { getServices } from "@/platform/services";
+import { trackGeometryStore } from "@/tracks/geometryStore";
+import { showError, showToast } from "@/ui/toast";
+import { CancelledError, runTask, throwIfCancelled, type TaskOptions } from "@/utils/task";
 
 export type RecordSelection = {
   waypointIds?: readonly string[];

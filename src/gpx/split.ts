@@ -1,6 +1,5 @@
-import type { TrackGeometry } from "@/records/types";
-
 import { appendSuffix } from "@/gpx/text";
+import type { TrackGeometry } from "@/records/types";
 
 /** Splits `points` into parts of at most `maxPointCount`. Each part starts at the last point of the one before. */
 export function splitPath<Point>(points: readonly Point[], maxPointCount: number): Point[][] {

@@ -1,14 +1,13 @@
 import { METERS_PER_SECOND_PER_KNOT } from "@/geo/distance";
 import type { Position } from "@/geo/position";
-import type { TrackPoint } from "@/records/types";
-
 import { getPartName, splitTrack } from "@/gpx/split";
 import { getSymbolForIcon } from "@/gpx/symbols";
-import { runTask, type Task, type TaskOptions } from "@/gpx/task";
 import { cleanText } from "@/gpx/text";
 import { LEADLINE_NAMESPACE, type GpxItems, type GpxRoute, type GpxTrack, type GpxWaypoint } from "@/gpx/types";
 import { formatDecimal } from "@/gpx/values";
+import type { TrackPoint } from "@/records/types";
 import { getSegments } from "@/tracks/segments";
+import { runTask, type Task, type TaskOptions } from "@/utils/task";
 
 const HEADER = `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="Leadline" xmlns="http://www.topografix.com/GPX/1/1"

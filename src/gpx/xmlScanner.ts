@@ -1,21 +1,12 @@
-import { GpxError, INVALID_FILE_TITLE } from "@/gpx/errors";
-import type { Task } from "@/gpx/task";
+import { throwSyntaxError } from "@/gpx/errors";
 import { getAttribute, type XmlAttributes, type XmlHandler } from "@/gpx/xmlHandler";
+import { type XmlName, XmlNameTable } from "@/gpx/xmlNames";
+import { readReference, resolveAttributeValue } from "@/gpx/xmlReferences";
+import type { Task } from "@/utils/task";
 
 const MAX_NESTING_DEPTH = 64;
 const MAX_ATTRIBUTE_COUNT = 100;
-const MAX_ESCAPED_VALUE_LENGTH = 100_000;
 const TOKENS_PER_STEP = 400;
-
-type XmlName<Container, Field> = {
-  qualified: string;
-  /** The end tag without its angle brackets. */
-  endTag: string;
-  container: Container | undefined;
-  field: Field | undefined;
-  /** The name that followed this one last time. Comparing with it is cheaper than hashing a tag. */
-  successor: XmlName<Container, Field> | undefined;
-};
 
 const NAME = "[A-Za-z_:\\u00C0-\\uFFFD][\\w.:\\u00B7-\\uFFFD-]*";
 const ELEMENT_NAME = new RegExp(NAME, "y");
@@ -23,10 +14,8 @@ const ATTRIBUTE = new RegExp(`\\s+(${NAME})\\s*=\\s*(?:"([^"<]*)"|'([^'<]*)')`, 
 const TAG_END = /\s*\/?>/y;
 /** The usual form of a point's tag, matched in one step. */
 const POSITION_TAG = /^([a-z]+) (lat|lon)="([^"<&]*)" (?!\2)(lat|lon)="([^"<&]*)" ?\/?$/;
-const REFERENCE = /&(?:#(\d{1,8})|#x([\da-fA-F]{1,8})|(amp|lt|gt|quot|apos));/y;
 // Memory cards pad files with NUL, and DOS tools end them with Ctrl-Z.
 const PADDING = /[\s\0\x1a]*/y;
-const PREDEFINED_ENTITIES: Record<string, string> = { amp: "&", lt: "<", gt: ">", quot: '"', apos: "'" };
 const SPACE = 32;
 const NO_ATTRIBUTES: XmlAttributes = [];
 const TRUNCATED = "the file is cut short. Copy or export it again.";
@@ -40,10 +29,7 @@ export function* scanXml<Container, Field>(source: string, handler: XmlHandler<C
 class XmlScanner<Container, Field> {
   index = 0;
   private readonly openNames: XmlName<Container, Field>[] = [];
-  private readonly namesByText = new Map<string, XmlName<Container, Field>>();
-  private readonly namespaces = new Map<string, string>();
-  /** The declarations that open elements hide, innermost last. */
-  private readonly hiddenNamespaces: { depth: number; prefix: string; namespace: string }[] = [];
+  private readonly nameTable: XmlNameTable<Container, Field>;
   private hasRoot = false;
   /** The text so far of the open field at `textDepth`; undefined outside a field. */
   private text: string | undefined;
@@ -54,14 +40,16 @@ class XmlScanner<Container, Field> {
   constructor(
     private readonly source: string,
     private readonly handler: XmlHandler<Container, Field>,
-  ) {}
+  ) {
+    this.nameTable = new XmlNameTable(handler);
+  }
 
   /** Scans up to `tokenCount` tags and references. Returns false at the end of the document. */
   scanTokens(tokenCount: number): boolean {
     for (let count = 0; count < tokenCount; count++) {
       if (this.openNames.length === 0) {
         if (!this.skipPadding()) return false;
-      } else if (this.text === undefined && this.hiddenNamespaces.length === 0) {
+      } else if (this.text === undefined && this.nameTable.hiddenNamespaces.length === 0) {
         count += this.scanPlainTags(tokenCount);
       }
       this.scanToken();
@@ -74,7 +62,8 @@ class XmlScanner<Container, Field> {
    * else, which is left to `scanToken`. A phone interprets this loop, so it uses local variables and few calls.
    */
   private scanPlainTags(maxCount: number): number {
-    const { source, openNames, namesByText, handler, nextReferenceIndex } = this;
+    const { source, openNames, handler, nextReferenceIndex } = this;
+    const { namesByText } = this.nameTable;
     let { index } = this;
     let depth = openNames.length;
     let count = 0;
@@ -139,7 +128,7 @@ class XmlScanner<Container, Field> {
     const { source, index } = this;
     if (this.nextTagIndex < index) this.nextTagIndex = source.indexOf("<", index);
     const tagIndex = this.nextTagIndex;
-    if (tagIndex < 0) this.fail(source.length, TRUNCATED);
+    if (tagIndex < 0) this.rejectAt(source.length, TRUNCATED);
     if (this.nextReferenceIndex < index) {
       const referenceIndex = source.indexOf("&", index);
       this.nextReferenceIndex = referenceIndex < 0 ? source.length : referenceIndex;
@@ -159,25 +148,26 @@ class XmlScanner<Container, Field> {
     PADDING.test(this.source);
     this.index = PADDING.lastIndex;
     if (this.index < this.source.length) {
-      return this.source[this.index] === "<" || this.fail(this.index, "there is text outside <gpx>.");
+      return this.source[this.index] === "<" || this.rejectAt(this.index, "there is text outside <gpx>.");
     }
-    return this.hasRoot ? false : this.fail(this.index, "there is no <gpx> element.");
+    return this.hasRoot ? false : this.rejectAt(this.index, "there is no <gpx> element.");
   }
 
   private scanStartTag(tagIndex: number): void {
     const { source, openNames } = this;
     const depth = openNames.length;
-    if (depth >= MAX_NESTING_DEPTH) this.fail(tagIndex, `elements are nested more than ${MAX_NESTING_DEPTH} deep.`);
+    if (depth >= MAX_NESTING_DEPTH) this.rejectAt(tagIndex, `elements are nested more than ${MAX_NESTING_DEPTH} deep.`);
     if (depth === 0) {
-      if (this.hasRoot) this.fail(tagIndex, "a second document follows the first. Import each as its own file.");
+      if (this.hasRoot) this.rejectAt(tagIndex, "a second document follows the first. Import each as its own file.");
       this.hasRoot = true;
     }
 
     this.findDelimiter(">", tagIndex);
     ELEMENT_NAME.lastIndex = tagIndex + 1;
-    const qualified = ELEMENT_NAME.exec(source)?.[0] ?? this.fail(tagIndex, 'a "<" in text must be written as "&lt;".');
+    const qualified =
+      ELEMENT_NAME.exec(source)?.[0] ?? this.rejectAt(tagIndex, 'a "<" in text must be written as "&lt;".');
     const attributes = this.scanAttributes(qualified, ELEMENT_NAME.lastIndex);
-    const name = this.getName(qualified);
+    const name = this.nameTable.resolveName(qualified);
     openNames.push(name);
     if (this.text === undefined && name.field !== undefined) {
       this.text = "";
@@ -188,19 +178,6 @@ class XmlScanner<Container, Field> {
     if (source[this.index - 2] === "/") this.closeElement(name);
   }
 
-  private getName(qualified: string): XmlName<Container, Field> {
-    let name = this.namesByText.get(qualified);
-    if (!name) {
-      const colonIndex = qualified.indexOf(":");
-      const prefix = qualified.slice(0, Math.max(colonIndex, 0));
-      const namespace = this.namespaces.get(prefix) ?? prefix;
-      const { container, field } = this.handler.classifyName(qualified.slice(colonIndex + 1), namespace);
-      name = { qualified, endTag: `/${qualified}`, container, field, successor: undefined };
-      this.namesByText.set(qualified, name);
-    }
-    return name;
-  }
-
   /** Scans from `index` to the end of the start tag, and notes its namespace declarations. */
   private scanAttributes(elementName: string, index: number): XmlAttributes {
     const attributes: string[] = [];
@@ -208,45 +185,33 @@ class XmlScanner<Container, Field> {
     for (let match = ATTRIBUTE.exec(this.source); match; match = ATTRIBUTE.exec(this.source)) {
       const name = match[1] as string;
       const rawValue = match[2] ?? (match[3] as string);
-      if (getAttribute(attributes, name) !== undefined) this.fail(index, `<${elementName}> has "${name}" twice.`);
+      if (getAttribute(attributes, name) !== undefined) this.rejectAt(index, `<${elementName}> has "${name}" twice.`);
       index = ATTRIBUTE.lastIndex;
-      const value = this.nextReferenceIndex < index ? this.resolveValue(rawValue, index) : rawValue;
-      if (attributes.push(name, value) > 2 * MAX_ATTRIBUTE_COUNT) this.fail(index, "a tag has too many attributes.");
-      if (name.startsWith("xmlns")) this.declareNamespace(name.slice("xmlns:".length), value);
+      const value = this.nextReferenceIndex < index ? resolveAttributeValue(rawValue, this.source, index) : rawValue;
+      if (attributes.push(name, value) > 2 * MAX_ATTRIBUTE_COUNT)
+        this.rejectAt(index, "a tag has too many attributes.");
+      if (name.startsWith("xmlns"))
+        this.nameTable.declareNamespace(name.slice("xmlns:".length), value, this.openNames.length);
     }
     TAG_END.lastIndex = index;
-    if (!TAG_END.test(this.source)) this.fail(index, `the tag <${elementName}> is damaged.`);
+    if (!TAG_END.test(this.source)) this.rejectAt(index, `the tag <${elementName}> is damaged.`);
     this.index = TAG_END.lastIndex;
     return attributes;
   }
 
-  private declareNamespace(prefix: string, namespace: string): void {
-    const previous = this.namespaces.get(prefix);
-    if (previous === namespace) return;
-    const depth = this.openNames.length;
-    // An undeclared prefix is no error here, so only the default namespace needs its absence restored.
-    if (depth > 0 && (previous || !prefix)) this.hiddenNamespaces.push({ depth, prefix, namespace: previous ?? "" });
-    this.namespaces.set(prefix, namespace);
-    this.namesByText.clear();
-  }
-
   private scanEndTag(tagIndex: number): void {
     this.index = this.findDelimiter(">", tagIndex) + 1;
-    const name = this.openNames.at(-1) ?? this.fail(tagIndex, "there is a closing tag outside <gpx>.");
+    const name = this.openNames.at(-1) ?? this.rejectAt(tagIndex, "there is a closing tag outside <gpx>.");
     const endTag = this.source.slice(tagIndex + 1, this.index - 1).trimEnd();
-    if (endTag !== name.endTag) this.fail(tagIndex, `<${name.qualified}> is never closed.`);
+    if (endTag !== name.endTag) this.rejectAt(tagIndex, `<${name.qualified}> is never closed.`);
     this.closeElement(name);
   }
 
   private closeElement({ container, field }: XmlName<Container, Field>): void {
     this.openNames.pop();
     const depth = this.openNames.length;
-    const { text, hiddenNamespaces } = this;
-    for (let hidden = hiddenNamespaces.at(-1); hidden?.depth === depth; hidden = hiddenNamespaces.at(-1)) {
-      hiddenNamespaces.pop();
-      this.namespaces.set(hidden.prefix, hidden.namespace);
-      this.namesByText.clear();
-    }
+    const { text } = this;
+    this.nameTable.closeScope(depth);
     if (text === undefined) {
       if (container !== undefined) this.handler.closeContainer(depth);
     } else if (depth === this.textDepth && field !== undefined) {
@@ -265,42 +230,25 @@ class XmlScanner<Container, Field> {
       this.index = endIndex + 3;
     } else if (source.startsWith("<!DOCTYPE", tagIndex) && !this.hasRoot) {
       this.index = this.findDelimiter(">", tagIndex) + 1;
-      if (source.slice(tagIndex, this.index).includes("[")) this.fail(tagIndex, "entity declarations are not allowed.");
+      if (source.slice(tagIndex, this.index).includes("["))
+        this.rejectAt(tagIndex, "entity declarations are not allowed.");
     } else {
-      this.fail(tagIndex, 'the text after "<!" is damaged.');
+      this.rejectAt(tagIndex, 'the text after "<!" is damaged.');
     }
   }
 
   private scanTextReference(referenceIndex: number): void {
-    const character = this.resolveReference(this.source, referenceIndex, referenceIndex);
+    const { character, endIndex } = readReference(this.source, referenceIndex);
     if (this.text !== undefined) this.text += this.source.slice(this.index, referenceIndex) + character;
-    this.index = REFERENCE.lastIndex;
-  }
-
-  private resolveValue(value: string, sourceIndex: number): string {
-    if (value.length > MAX_ESCAPED_VALUE_LENGTH) this.fail(sourceIndex, "an attribute is too long.");
-    return value.replace(/&[^;&]*;?/g, (reference) => this.resolveReference(reference, 0, sourceIndex));
-  }
-
-  /** Returns the character of the reference at `index` of `text`. `sourceIndex` locates an error. */
-  private resolveReference(text: string, index: number, sourceIndex: number): string {
-    REFERENCE.lastIndex = index;
-    const match = REFERENCE.exec(text) ?? this.fail(sourceIndex, 'an "&" in text must be written as "&amp;".');
-    const [, decimal, hexadecimal = "", entityName] = match;
-    if (entityName) return PREDEFINED_ENTITIES[entityName] as string;
-    const codePoint = decimal ? Number(decimal) : parseInt(hexadecimal, 16);
-    if (codePoint > 0x10ffff) this.fail(sourceIndex, `"${match[0]}" is not a character.`);
-    return String.fromCodePoint(codePoint);
+    this.index = endIndex;
   }
 
   private findDelimiter(delimiter: string, startIndex: number): number {
     const index = this.source.indexOf(delimiter, startIndex);
-    return index >= 0 ? index : this.fail(this.source.length, TRUNCATED);
+    return index >= 0 ? index : this.rejectAt(this.source.length, TRUNCATED);
   }
 
-  private fail(index: number, reason: string): never {
-    const lineBreak = this.source.includes("\n") ? "\n" : "\r";
-    const lineNumber = this.source.slice(0, index).split(lineBreak).length;
-    throw new GpxError(INVALID_FILE_TITLE, `Line ${lineNumber}: ${reason}`);
+  private rejectAt(index: number, reason: string): never {
+    return throwSyntaxError(this.source, index, reason);
   }
 }

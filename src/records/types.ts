@@ -5,6 +5,8 @@ export const MAX_NOTES_LENGTH = 500;
 export const MIN_ROUTE_POINTS = 2;
 export const MAX_ROUTE_POINTS = 500;
 
+export type RecordKind = "waypoint" | "route" | "track";
+
 /** `local` is the sync queue. `conflict` marks a conflict copy that the user has not opened yet. */
 export type SyncState = "local" | "synced" | "conflict";
 

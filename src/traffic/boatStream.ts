@@ -1,5 +1,5 @@
+import { openReconnectingSocket } from "@/api/reconnectingSocket";
 import { getServices } from "@/platform/services";
-import { openReconnectingSocket } from "@/traffic/reconnectingSocket";
 import { parseMmsi, readVesselFields, SUBSCRIBED_PATHS, type VesselFields } from "@/traffic/signalKDelta";
 import { publishVessels, reports, trafficState } from "@/traffic/state";
 import { MINUTE_MS } from "@/ui/time";
@@ -56,7 +56,9 @@ export function openBoatStream(baseUrl: string, token: string | null): () => voi
 
   const tokenParameter = token ? `&token=${encodeURIComponent(token)}` : "";
   const socket = openReconnectingSocket({
-    url: `${baseUrl}/signalk/v1/stream?subscribe=none${tokenParameter}`,
+    clock,
+    baseUrl,
+    path: `/signalk/v1/stream?subscribe=none${tokenParameter}`,
     silenceTimeoutMs: SILENCE_TIMEOUT_MS,
     onOpen: () =>
       socket.send({ context: "vessels.*", subscribe: SUBSCRIBED_PATHS.map((path) => ({ path, policy: "instant" })) }),

@@ -1,10 +1,9 @@
 import { subscribeKey } from "valtio/utils";
-
 import type { Schemas } from "@/api/client";
+import { openReconnectingSocket } from "@/api/reconnectingSocket";
 import { viewportState } from "@/chart/camera";
 import type { Bounds } from "@/geo/position";
 import { getServices } from "@/platform/services";
-import { openReconnectingSocket } from "@/traffic/reconnectingSocket";
 import { publishVessels, reports, trafficState } from "@/traffic/state";
 import { chooseRequestBounds } from "@/traffic/viewBounds";
 
@@ -25,6 +24,7 @@ function applyUpdate({ feed, isSample, isComplete, isOverLimit, sentAtMs, vessel
 
 /** Receives the vessels around the chart's view from the Leadline server. Returns a function that ends the stream. */
 export function openServerStream(token: string): () => void {
+  const { apiUrl, clock } = getServices();
   let requestedBounds: Bounds | null = null;
 
   function requestView(): void {
@@ -37,8 +37,10 @@ export function openServerStream(token: string): () => void {
 
   trafficState.serverStatus = "connecting";
   const socket = openReconnectingSocket({
-    url: `${getServices().apiUrl.replace(/\/$/, "")}/traffic`,
-    protocols: ["bearer", token],
+    clock,
+    baseUrl: apiUrl,
+    path: "/traffic",
+    sessionToken: token,
     silenceTimeoutMs: SILENCE_TIMEOUT_MS,
     onOpen() {
       requestedBounds = null;

@@ -1,9 +1,7 @@
 import fc from "fast-check";
-
 import { fitToLimits } from "@/gpx/fitToLimits";
-import { runTask } from "@/gpx/task";
 import type { GpxItems } from "@/gpx/types";
-
+import { runTask } from "@/utils/task";
 import { createPoints, createRoute, createTrack, createWaypoint } from "./support";
 
 const LIMITS = {

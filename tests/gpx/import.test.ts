@@ -7,11 +7,10 @@ import { importState } from "@/gpx/importState";
 import { importItems } from "@/gpx/importTransaction";
 import { shareRecords } from "@/gpx/shareRecords";
 import { startGpx } from "@/gpx/start";
-import { CancelledError } from "@/gpx/task";
 import type { Storage } from "@/platform/storage";
 import { trackStore, waypointStore } from "@/records/stores";
 import { trackGeometryStore } from "@/tracks/geometryStore";
-
+import { CancelledError } from "@/utils/task";
 import { createRoute, createTrack, createWaypoint, encodeGpx } from "./support";
 
 const ITEMS = {

@@ -1,6 +1,5 @@
 import { readGpx } from "@/gpx/read";
-import { CancelledError } from "@/gpx/task";
-
+import { CancelledError } from "@/utils/task";
 import { encodeGpx, getAdjustmentKinds, readBody } from "./support";
 
 const wpt = (children: string) => `<wpt lat="42.1" lon="-70.2">${children}</wpt>`;

@@ -1,7 +1,6 @@
 import type { Storage } from "@/platform/storage";
 import { decodeStoredValue, encodeStoredValue, listStoredKeys } from "@/records/storedValue";
-
-import type { ItemKind } from "@/devices/signalK/client";
+import type { RecordKind } from "@/records/types";
 
 /** One item as this phone last saw it on both sides. Signal K keeps no history, so changes are found against this. */
 export type Baseline = {
@@ -20,11 +19,11 @@ const KEY_PREFIX = "plotter-baseline:";
 /** One value for each first digit of an id keeps 200,000 items under Android's limit for a value. */
 const BUCKETS = [..."0123456789abcdef"];
 
-function getKey(deviceId: string, kind: ItemKind, bucket: string): string {
+function getKey(deviceId: string, kind: RecordKind, bucket: string): string {
   return `${KEY_PREFIX}${deviceId}:${kind}:${bucket}`;
 }
 
-export async function loadBaselines(storage: Storage, deviceId: string, kind: ItemKind): Promise<Baselines> {
+export async function loadBaselines(storage: Storage, deviceId: string, kind: RecordKind): Promise<Baselines> {
   const texts = await storage.getMany(BUCKETS.map((bucket) => getKey(deviceId, kind, bucket)));
   return new Map(texts.flatMap((text) => (text ? decodeStoredValue<[string, Baseline][]>(text) : [])));
 }
@@ -32,7 +31,7 @@ export async function loadBaselines(storage: Storage, deviceId: string, kind: It
 export async function saveBaselines(
   storage: Storage,
   deviceId: string,
-  kind: ItemKind,
+  kind: RecordKind,
   baselines: Baselines,
 ): Promise<void> {
   const entriesByBucket = BUCKETS.map((): [string, Baseline][] => []);

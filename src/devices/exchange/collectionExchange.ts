@@ -1,17 +1,4 @@
 import type { AxiosInstance } from "axios";
-
-import { createTimeSlicer } from "@/gpx/task";
-import type { Storage } from "@/platform/storage";
-import type { SyncedRecord } from "@/records/types";
-
-import {
-  deleteResource,
-  getFailureStatus,
-  getResource,
-  putResource,
-  type ItemKind,
-  type JsonObject,
-} from "@/devices/signalK/client";
 import { loadBaselines, saveBaselines, type Baseline, type Baselines } from "@/devices/exchange/baselines";
 import { decideAction, isInCloud, type Decision } from "@/devices/exchange/decide";
 import { getVersion, hashSharedContent } from "@/devices/exchange/fingerprints";
@@ -24,6 +11,10 @@ import {
   type PlotterItem,
 } from "@/devices/exchange/resources";
 import type { ItemResult, Outcome } from "@/devices/exchange/results";
+import { deleteResource, getFailureStatus, getResource, type JsonObject, putResource } from "@/devices/signalK/client";
+import type { Storage } from "@/platform/storage";
+import type { RecordKind, SyncedRecord } from "@/records/types";
+import { createTimeSlicer } from "@/utils/task";
 
 /** A plotter that has lost this many items and kept none has been reset, not tidied. */
 const MIN_RESET_ITEM_COUNT = 5;
@@ -57,7 +48,7 @@ export class CollectionExchange {
 
   /** Appends to `results` as it goes, so they are complete up to an interruption. */
   constructor(
-    private readonly kind: ItemKind,
+    private readonly kind: RecordKind,
     private readonly options: ExchangeOptions,
     private readonly results: ItemResult[],
   ) {

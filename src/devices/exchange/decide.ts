@@ -1,7 +1,6 @@
-import type { SyncedRecord } from "@/records/types";
-
 import type { Baseline } from "@/devices/exchange/baselines";
 import type { PlotterItem } from "@/devices/exchange/resources";
+import type { SyncedRecord } from "@/records/types";
 
 /** `isLoserKept` saves the version that is replaced or deleted as a conflict copy. */
 export type Decision = {

@@ -1,10 +1,10 @@
-import { CancelledError } from "@/gpx/task";
-
-import { getFailureStatus, listResources, type ItemKind } from "@/devices/signalK/client";
 import { CollectionExchange, isFatal, type ExchangeOptions } from "@/devices/exchange/collectionExchange";
 import type { ExchangeReport, Interruption } from "@/devices/exchange/results";
+import { getFailureStatus, listResources } from "@/devices/signalK/client";
+import type { RecordKind } from "@/records/types";
+import { CancelledError } from "@/utils/task";
 
-export const ITEM_KINDS: readonly ItemKind[] = ["waypoint", "route", "track"];
+export const ITEM_KINDS: readonly RecordKind[] = ["waypoint", "route", "track"];
 
 /**
  * Brings the phone's records and a Signal K server's resources in step, in both directions.
@@ -31,7 +31,7 @@ export function classifyInterruption(error: unknown, signal?: AbortSignal): Inte
   return status === 401 || status === 403 ? "unauthorized" : "unreachable";
 }
 
-async function exchangeKind(kind: ItemKind, options: ExchangeOptions, report: ExchangeReport): Promise<void> {
+async function exchangeKind(kind: RecordKind, options: ExchangeOptions, report: ExchangeReport): Promise<void> {
   let isUnsupported = false;
   const listing = await listResources(options.http, kind, options.signal).catch((error: unknown) => {
     if (isFatal(error)) throw error;

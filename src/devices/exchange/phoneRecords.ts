@@ -1,15 +1,13 @@
-import { measureTrack } from "@/gpx/importRules";
-import { runTask } from "@/gpx/task";
-import { appendSuffix } from "@/gpx/text";
-import type { GpxItem } from "@/gpx/types";
-import type { RecordStore } from "@/records/recordStore";
-import type { Route, SyncedRecord, TrackSummary, Waypoint } from "@/records/types";
-import type { TrackGeometryStore } from "@/tracks/geometryStore";
-
-import type { ItemKind } from "@/devices/signalK/client";
 import { pickDetails } from "@/devices/exchange/details";
 import { hashGeometry } from "@/devices/exchange/fingerprints";
 import type { PlotterItem } from "@/devices/exchange/resources";
+import { measureTrack } from "@/gpx/importRules";
+import { appendSuffix } from "@/gpx/text";
+import type { GpxItem } from "@/gpx/types";
+import type { RecordStore } from "@/records/recordStore";
+import type { RecordKind, Route, SyncedRecord, TrackSummary, Waypoint } from "@/records/types";
+import type { TrackGeometryStore } from "@/tracks/geometryStore";
+import { runTask } from "@/utils/task";
 
 const CONFLICT_SUFFIX = " (conflict)";
 
@@ -28,7 +26,7 @@ export class PhoneRecords {
   readonly store: RecordStore<SyncedRecord>;
 
   constructor(
-    private readonly kind: ItemKind,
+    private readonly kind: RecordKind,
     private readonly stores: ExchangeStores,
   ) {
     this.store = stores[`${kind}Store`] as unknown as RecordStore<SyncedRecord>;

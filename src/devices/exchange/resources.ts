@@ -1,4 +1,7 @@
 /** Converts between the app's items and Signal K resources. The server checks little, so everything read is validated. */
+import { pickDetails, pickPointDetails } from "@/devices/exchange/details";
+import { hashSharedContent } from "@/devices/exchange/fingerprints";
+import { isJsonObject, type JsonObject } from "@/devices/signalK/client";
 import { getPathLengthM } from "@/geo/distance";
 import { cleanName, cleanText, shortenText } from "@/gpx/text";
 import type { GpxItem } from "@/gpx/types";
@@ -10,13 +13,10 @@ import {
   MAX_NOTES_LENGTH,
   MAX_ROUTE_POINTS,
   MIN_ROUTE_POINTS,
+  type RecordKind,
   type RoutePoint,
   type TrackPoint,
 } from "@/records/types";
-
-import { isJsonObject, type ItemKind, type JsonObject } from "@/devices/signalK/client";
-import { pickDetails, pickPointDetails } from "@/devices/exchange/details";
-import { hashSharedContent } from "@/devices/exchange/fingerprints";
 import { getSegments } from "@/tracks/segments";
 
 const STAMP_FORMAT_VERSION = 1;
@@ -45,7 +45,7 @@ export type PlotterItem = {
 };
 
 /** `previous` is the resource to replace. What other clients keep in it is preserved. */
-export function formatResource(kind: ItemKind, item: GpxItem, stamp: Stamp, previous: JsonObject = {}): JsonObject {
+export function formatResource(kind: RecordKind, item: GpxItem, stamp: Stamp, previous: JsonObject = {}): JsonObject {
   const { timestamp: _timestamp, $source: _source, feature, ...foreignFields } = previous;
   const { geometry, properties, distance } = formatGeometry(item);
   const points: readonly object[] = "points" in item ? item.points : [];
@@ -89,7 +89,7 @@ function formatGeometry(item: GpxItem): { geometry: JsonObject; properties?: Jso
 }
 
 /** Returns the item in `resource`, or a message for the user that says why it cannot be saved. */
-export function parseResource(kind: ItemKind, resource: unknown): PlotterItem | string {
+export function parseResource(kind: RecordKind, resource: unknown): PlotterItem | string {
   if (!isJsonObject(resource)) return "The plotter’s copy can’t be read";
   const feature = toObjectOrEmpty(resource.feature);
   const properties = toObjectOrEmpty(feature.properties);
@@ -127,11 +127,11 @@ export function getRefillId(resource: unknown): string | undefined {
   );
 }
 
-export function getResourceName(kind: ItemKind, resource: unknown): string {
+export function getResourceName(kind: RecordKind, resource: unknown): string {
   return parseLabels(kind, toObjectOrEmpty(resource)).name;
 }
 
-function parseLabels(kind: ItemKind, resource: JsonObject): { name: string; notes?: string } {
+function parseLabels(kind: RecordKind, resource: JsonObject): { name: string; notes?: string } {
   const properties = toObjectOrEmpty(toObjectOrEmpty(resource.feature).properties);
   const fullName = cleanName(toStringOrEmpty(resource.name ?? properties.name)) || `Unnamed ${kind}`;
   const name = shortenText(fullName, MAX_NAME_LENGTH);
@@ -140,7 +140,7 @@ function parseLabels(kind: ItemKind, resource: JsonObject): { name: string; note
   return notes ? { name, notes } : { name };
 }
 
-function parseGeometry(kind: ItemKind, { type, coordinates }: JsonObject, properties: JsonObject): GpxItem | string {
+function parseGeometry(kind: RecordKind, { type, coordinates }: JsonObject, properties: JsonObject): GpxItem | string {
   const isMultiLine = kind === "track" && type === "MultiLineString";
   const lines =
     kind === "waypoint"

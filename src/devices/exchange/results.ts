@@ -1,6 +1,4 @@
-import type { SyncedRecord } from "@/records/types";
-
-import type { ItemKind } from "@/devices/signalK/client";
+import type { RecordKind, SyncedRecord } from "@/records/types";
 
 /** In the order in which they need the user's attention. */
 export const OUTCOMES = [
@@ -15,7 +13,7 @@ export const OUTCOMES = [
 export type Outcome = (typeof OUTCOMES)[number];
 
 export type ItemResult = {
-  kind: ItemKind;
+  kind: RecordKind;
   id: string;
   name: string;
   outcome: Outcome;
@@ -31,6 +29,6 @@ export type Interruption = "unreachable" | "unauthorized" | "cancelled";
 export type ExchangeReport = {
   items: ItemResult[];
   /** The kinds that were left alone: the plotter has no such collection, or could not list it. */
-  skippedKinds: { kind: ItemKind; reason: "unsupported" | "unreadable" }[];
+  skippedKinds: { kind: RecordKind; reason: "unsupported" | "unreadable" }[];
   interruption?: Interruption;
 };

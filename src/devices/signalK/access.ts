@@ -1,5 +1,4 @@
 import type { AxiosInstance } from "axios";
-
 import { getFailureStatus, hasWaypointCollection, isJsonObject } from "@/devices/signalK/client";
 
 export type AccessFailure = "unreachable" | "notSignalK" | "noResources" | "requestsDisabled" | "denied" | "expired";

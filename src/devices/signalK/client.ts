@@ -1,8 +1,7 @@
 import type { AxiosInstance, CreateAxiosDefaults } from "axios";
-
 import { getApiFailure, REQUEST_TIMEOUT_MS } from "@/api/client";
+import type { RecordKind } from "@/records/types";
 
-export type ItemKind = "waypoint" | "route" | "track";
 export type JsonObject = Record<string, unknown>;
 
 const RESOURCES_PATH = "/signalk/v2/api/resources";
@@ -39,7 +38,7 @@ export function getFailureStatus(error: unknown): number | null {
 /** Returns the resources of `kind` by id, or null when the reply is not a listing. */
 export async function listResources(
   http: AxiosInstance,
-  kind: ItemKind,
+  kind: RecordKind,
   signal?: AbortSignal,
 ): Promise<JsonObject | null> {
   const { data } = await http.get<unknown>(`${RESOURCES_PATH}/${kind}s`, { timeout: TRANSFER_TIMEOUT_MS, signal });
@@ -47,21 +46,21 @@ export async function listResources(
 }
 
 /** Returns undefined for a missing resource, which the server reports as 404 or as an empty object. */
-export async function getResource(http: AxiosInstance, kind: ItemKind, id: string): Promise<unknown> {
+export async function getResource(http: AxiosInstance, kind: RecordKind, id: string): Promise<unknown> {
   const { status, data } = await http.get<unknown>(getResourcePath(kind, id), { validateStatus: isSuccessOrNotFound });
   return status === 404 || (isJsonObject(data) && Object.keys(data).length === 0) ? undefined : data;
 }
 
 export async function putResource(
   http: AxiosInstance,
-  kind: ItemKind,
+  kind: RecordKind,
   id: string,
   resource: JsonObject,
 ): Promise<void> {
   await http.put(getResourcePath(kind, id), resource, kind === "track" ? { timeout: TRANSFER_TIMEOUT_MS } : {});
 }
 
-export async function deleteResource(http: AxiosInstance, kind: ItemKind, id: string): Promise<void> {
+export async function deleteResource(http: AxiosInstance, kind: RecordKind, id: string): Promise<void> {
   await http.delete(getResourcePath(kind, id), { validateStatus: isSuccessOrNotFound });
 }
 
@@ -76,7 +75,7 @@ export async function getVesselId(http: AxiosInstance, signal?: AbortSignal): Pr
   return typeof data === "string" ? data : "";
 }
 
-function getResourcePath(kind: ItemKind, id: string): string {
+function getResourcePath(kind: RecordKind, id: string): string {
   return `${RESOURCES_PATH}/${kind}s/${encodeURIComponent(id)}`;
 }
 
