@@ -1,5 +1,4 @@
-import { formatBearer } from "@/account/session";
-import { apiClient, getApiFailure } from "@/api/client";
+import { apiClient, formatBearer, getApiFailure } from "@/api/client";
 import { getServices } from "@/platform/services";
 import { decodeStoredValue, encodeStoredValue } from "@/records/storedValue";
 

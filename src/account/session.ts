@@ -1,8 +1,9 @@
 import { type AxiosInstance, isAxiosError } from "axios";
 import { proxy, useSnapshot } from "valtio";
 
+import { formatBearer } from "@/api/client";
 import { getServices } from "@/platform/services";
-import { decodeStoredValue, encodeStoredValue } from "@/records/storedValue";
+import { readStoredValue, writeStoredValue } from "@/records/storedValue";
 
 const ACCOUNT_KEY = "account";
 const TOKEN_KEY = "session-token";
@@ -26,8 +27,7 @@ export function useSessionToken(): string | null {
 
 export async function loadSession(): Promise<void> {
   const { storage, secureStore } = getServices();
-  const [text] = await storage.getMany([ACCOUNT_KEY]);
-  Object.assign(sessionState, { account: text ? decodeStoredValue<SessionAccount>(text) : null, token: null });
+  Object.assign(sessionState, { account: await readStoredValue<SessionAccount>(storage, ACCOUNT_KEY), token: null });
   // The iOS Keychain outlives the app, so a token without an account is left from an earlier install.
   if (sessionState.account) sessionState.token = await secureStore.getItem(TOKEN_KEY);
 }
@@ -36,7 +36,7 @@ export async function saveSession(account: SessionAccount, token: string): Promi
   const { storage, secureStore } = getServices();
   // In this order, an interruption cannot pair one account with another's token.
   await secureStore.deleteItem(TOKEN_KEY);
-  await storage.setMany([[ACCOUNT_KEY, encodeStoredValue(account)]]);
+  await writeStoredValue(storage, ACCOUNT_KEY, account);
   await secureStore.setItem(TOKEN_KEY, token);
   Object.assign(sessionState, { account, token });
 }
@@ -51,10 +51,6 @@ export async function clearSession(): Promise<void> {
   await discardToken();
   await getServices().storage.removeMany([ACCOUNT_KEY]);
   sessionState.account = null;
-}
-
-export function formatBearer(token: string): string {
-  return `Bearer ${token}`;
 }
 
 /**

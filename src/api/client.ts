@@ -9,6 +9,10 @@ export const REQUEST_TIMEOUT_MS = 10_000;
 /** The client for the Leadline server only: it carries the session token. startApplication sets its address. */
 export const apiClient = create({ timeout: REQUEST_TIMEOUT_MS });
 
+export function formatBearer(token: string): string {
+  return `Bearer ${token}`;
+}
+
 export type ApiFailure =
   /** No reply: no connection, a timeout or a cancelled request. */
   { kind: "unreachable" } | { kind: "refused"; status: number; code?: string; field?: string };

@@ -70,6 +70,11 @@ export type TrackSummary = SyncedRecord & {
 
 export type Track = TrackSummary & TrackGeometry;
 
+/** True for a track that is still being recorded. It is neither synced nor exchanged. */
+export function isUnfinishedTrack(record: SyncedRecord): boolean {
+  return "state" in record && record.state !== "saved";
+}
+
 export const WAYPOINT_ICON_NAMES = [
   "fish",
   "pin",

@@ -1,5 +1,5 @@
 import type { Storage } from "@/platform/storage";
-import { decodeStoredValue, encodeStoredValue } from "@/records/storedValue";
+import { readStoredValue, writeStoredValue } from "@/records/storedValue";
 import type { Checkpoint, SyncRun } from "@/sync/types";
 
 const STORAGE_KEY = "sync-checkpoint";
@@ -8,14 +8,13 @@ export function createCheckpoint(userId: string): Checkpoint {
   return { userId, cursor: "", hasCompletedPull: false, retryId: null, settingsRevision: 0, settingsUpdatedAt: null };
 }
 
-export async function readCheckpoint(storage: Storage): Promise<Checkpoint | null> {
-  const [text] = await storage.getMany([STORAGE_KEY]);
-  return text ? decodeStoredValue<Checkpoint>(text) : null;
+export function readCheckpoint(storage: Storage): Promise<Checkpoint | null> {
+  return readStoredValue(storage, STORAGE_KEY);
 }
 
 export async function updateCheckpoint(run: SyncRun, changes: Partial<Checkpoint>): Promise<void> {
   const checkpoint = { ...run.checkpoint, ...changes };
-  await run.storage.setMany([[STORAGE_KEY, encodeStoredValue(checkpoint)]]);
+  await writeStoredValue(run.storage, STORAGE_KEY, checkpoint);
   run.checkpoint = checkpoint;
 }
 

@@ -1,5 +1,5 @@
 import type { RecordChange, RecordStore } from "@/records/recordStore";
-import type { SyncedRecord, TrackGeometry } from "@/records/types";
+import { isUnfinishedTrack, type SyncedRecord, type TrackGeometry } from "@/records/types";
 import type { SyncContent, SyncItem, SyncResult } from "@/sync/types";
 import type { TrackGeometryStore } from "@/tracks/geometryStore";
 
@@ -13,8 +13,7 @@ type Acknowledgement = { record: SyncedRecord; result: SyncResult };
 
 /** A conflict copy that the plotter exchange made has not reached the server yet. */
 function isQueued(record: SyncedRecord): boolean {
-  const isUnfinishedTrack = "state" in record && record.state !== "saved";
-  return !isUnfinishedTrack && (record.syncState === "local" || record.revision === 0);
+  return !isUnfinishedTrack(record) && (record.syncState === "local" || record.revision === 0);
 }
 
 /** The records of one kind as sync sees them: their queue, and their conversion to and from items. */

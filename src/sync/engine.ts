@@ -1,6 +1,7 @@
 import { isAxiosError } from "axios";
 
 import type { Schemas } from "@/api/client";
+import { isUnfinishedTrack } from "@/records/types";
 import { createCheckpoint, readCheckpoint, removeCheckpoint, updateCheckpoint } from "@/sync/checkpoint";
 import { pushRecords } from "@/sync/push";
 import { applyPulledSettings, pushSettings } from "@/sync/settingsSync";
@@ -71,7 +72,7 @@ export async function eraseLocalData({ collections, settings, storage }: LocalDa
   // First, so that an interruption leads to a full pull instead of missing records.
   await removeCheckpoint(storage);
   for (const collection of Object.values(collections)) {
-    await collection.reset((record) => "state" in record && record.state !== "saved");
+    await collection.reset(isUnfinishedTrack);
   }
   settings.write({}, null);
 }

@@ -1,4 +1,5 @@
 import type { Schemas } from "@/api/client";
+import { openReconnectingSocket } from "@/api/reconnectingSocket";
 import type { Services } from "@/platform/services";
 import { getRetryDelayMs } from "@/sync/backoff";
 
@@ -8,27 +9,17 @@ export function openLiveChannel(
   token: string,
   onNotice: (notice: Schemas["SyncNotice"]) => void,
 ): () => void {
-  let failureCount = 0;
-  let close = () => {};
-
-  function connect(): void {
-    const socket = new WebSocket(`${apiUrl.replace(/^http/, "ws").replace(/\/$/, "")}/sync/live`, ["bearer", token]);
-    socket.onmessage = (event: MessageEvent<string>) => {
-      failureCount = 0;
-      onNotice(JSON.parse(event.data));
-    };
-    socket.onclose = () => {
+  const socket = openReconnectingSocket({
+    clock,
+    baseUrl: apiUrl,
+    path: "/sync/live",
+    sessionToken: token,
+    getReconnectDelayMs: getRetryDelayMs,
+    onMessage: (text) => onNotice(JSON.parse(text)),
+    onDisconnect(failureCount) {
       // The close may mean a revoked token, which only an HTTP request reveals.
       if (failureCount === 0) onNotice({});
-      close = clock.setTimer(connect, getRetryDelayMs(++failureCount));
-    };
-    close = () => {
-      socket.onclose = null;
-      socket.onmessage = null;
-      socket.close();
-    };
-  }
-
-  connect();
-  return () => close();
+    },
+  });
+  return socket.close;
 }

@@ -1,8 +1,8 @@
 import { isAxiosError } from "axios";
 
-import type { SyncedRecord, TrackSummary } from "@/records/types";
+import type { RecordKind, SyncedRecord, TrackSummary } from "@/records/types";
 import { updateCheckpoint } from "@/sync/checkpoint";
-import type { RecordKind, SyncItem, SyncResult, SyncRun } from "@/sync/types";
+import type { SyncItem, SyncResult, SyncRun } from "@/sync/types";
 
 /** Small enough to get through on a weak signal. One long track makes a larger batch of its own. */
 const TARGET_BATCH_BYTES = 300_000;

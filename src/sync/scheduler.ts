@@ -4,12 +4,12 @@ import { sessionState } from "@/account/session";
 import { apiClient } from "@/api/client";
 import { networkState } from "@/api/networkState";
 import { getServices } from "@/platform/services";
+import type { RecordKind } from "@/records/types";
 import { getRetryDelayMs, MAX_RETRY_DELAY_MS } from "@/sync/backoff";
 import { createSyncClient } from "@/sync/client";
 import { runSync } from "@/sync/engine";
 import { getLocalData } from "@/sync/localData";
 import { type SyncFailure, syncHistory, syncStatus } from "@/sync/state";
-import type { RecordKind } from "@/sync/types";
 
 /** Collects a burst of edits into one push. */
 export const EDIT_DELAY_MS = 1000;

@@ -1,6 +1,5 @@
 import { proxy } from "valtio";
-
-import type { RecordKind } from "@/sync/types";
+import type { RecordKind } from "@/records/types";
 
 export type SyncFailure = "unreachable" | "refused" | "storage";
 export type RejectedItem = { kind: RecordKind; id: string; name: string; code: string };

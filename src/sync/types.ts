@@ -1,11 +1,11 @@
 import type { Schemas } from "@/api/client";
 import type { Storage } from "@/platform/storage";
+import type { RecordKind } from "@/records/types";
 import type { Collection } from "@/sync/collection";
 
 export type SyncItem = Schemas["SyncItem"];
 export type SyncResult = Schemas["SyncResult"];
 export type SyncContent = NonNullable<SyncItem["content"]>;
-export type RecordKind = Exclude<SyncItem["kind"], "settings">;
 
 export type SyncClient = {
   pull(since: string): Promise<Schemas["SyncPage"]>;

@@ -5,7 +5,14 @@ import { measureTrack } from "@/gpx/importRules";
 import { appendSuffix } from "@/gpx/text";
 import type { GpxItem } from "@/gpx/types";
 import type { RecordStore } from "@/records/recordStore";
-import type { RecordKind, Route, SyncedRecord, TrackSummary, Waypoint } from "@/records/types";
+import {
+  isUnfinishedTrack,
+  type RecordKind,
+  type Route,
+  type SyncedRecord,
+  type TrackSummary,
+  type Waypoint,
+} from "@/records/types";
 import type { TrackGeometryStore } from "@/tracks/geometryStore";
 import { runTask } from "@/utils/task";
 
@@ -34,7 +41,7 @@ export class PhoneRecords {
 
   /** Includes soft-deleted records, but not a track that is still being recorded. */
   getAll(): SyncedRecord[] {
-    return this.store.getAll().filter((record) => !("state" in record) || record.state === "saved");
+    return this.store.getAll().filter((record) => !isUnfinishedTrack(record));
   }
 
   async readFull(record: SyncedRecord): Promise<FullRecord> {

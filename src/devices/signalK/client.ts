@@ -1,5 +1,5 @@
 import type { AxiosInstance, CreateAxiosDefaults } from "axios";
-import { getApiFailure, REQUEST_TIMEOUT_MS } from "@/api/client";
+import { formatBearer, getApiFailure, REQUEST_TIMEOUT_MS } from "@/api/client";
 import type { RecordKind } from "@/records/types";
 
 export type JsonObject = Record<string, unknown>;
@@ -12,7 +12,11 @@ const ADDRESS = /^(?:(https?):\/\/)?(\[[\da-f:]+\]|[a-z\d](?:[\w.-]*[a-z\d])?)\.
 
 /** The settings of a client for one Signal K server. `token` is the one that this server issued, never the account's. */
 export function getClientConfig(baseUrl: string, token: string | null): CreateAxiosDefaults {
-  return { baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS, headers: token ? { Authorization: `Bearer ${token}` } : {} };
+  return {
+    baseURL: baseUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    headers: token ? { Authorization: formatBearer(token) } : {},
+  };
 }
 
 /** Returns the base URL for an address as a user types or pastes it, or null. A bare host gets Signal K's usual port. */
