@@ -61,7 +61,8 @@ test("weather along a route and When to leave", async ({ phone, page }) => {
   await phone.open();
   await saveOffshoreRoute(phone);
   await openOffshoreRoute(phone);
-  await page.getByRole("list", { name: "Weather along the route" }).scrollIntoViewIfNeeded();
+  await expect(page.getByText("Crosses uncharted water")).toBeVisible();
+  await page.getByText(/^Updated/).scrollIntoViewIfNeeded();
   await capture(phone, "route-weather");
   await phone.press(/^When to leave/);
   await page.getByRole("radiogroup", { name: "Day" }).getByRole("radio").nth(2).tap();

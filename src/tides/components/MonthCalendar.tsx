@@ -10,9 +10,12 @@ import { isSameDay } from "@/ui/time";
 import { Touchable } from "@/ui/Touchable";
 
 const WEEKDAY_INITIALS = ["S", "M", "T", "W", "T", "F", "S"];
+const MAX_FONT_SCALE = 1.4;
+
+type Props = { selectedMs: number; nowMs: number; onSelect(dayMs: number): void };
 
 /** Picks a day. Drawn here because the platforms' date pickers are white or blue at night. */
-export function MonthCalendar({ selectedMs, onSelect }: { selectedMs: number; onSelect(dayMs: number): void }) {
+export function MonthCalendar({ selectedMs, nowMs, onSelect }: Props) {
   const { colors } = useTheme();
   const [monthOffset, setMonthOffset] = useState(0);
   const selected = new Date(selectedMs);
@@ -25,7 +28,7 @@ export function MonthCalendar({ selectedMs, onSelect }: { selectedMs: number; on
     <View style={styles.calendar}>
       <View style={styles.heading}>
         <IconButton icon={ChevronLeft} label="Previous month" onPress={() => setMonthOffset(monthOffset - 1)} />
-        <Text variant="headline" aria-live="polite">
+        <Text variant="headline" aria-live="polite" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {monthName}
         </Text>
         <IconButton icon={ChevronRight} label="Next month" onPress={() => setMonthOffset(monthOffset + 1)} />
@@ -33,7 +36,9 @@ export function MonthCalendar({ selectedMs, onSelect }: { selectedMs: number; on
       <View aria-hidden style={styles.cells}>
         {WEEKDAY_INITIALS.map((initial, index) => (
           <View key={index} style={styles.cell}>
-            <Text variant="caption">{initial}</Text>
+            <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {initial}
+            </Text>
           </View>
         ))}
       </View>
@@ -48,11 +53,19 @@ export function MonthCalendar({ selectedMs, onSelect }: { selectedMs: number; on
               key={date.getTime()}
               aria-label={`${date.getDate()} ${monthName}`}
               onPress={() => onSelect(date.getTime())}
-              style={[styles.cell, styles.day, isSelected && { backgroundColor: colors.accent }]}
+              style={[styles.cell, styles.day]}
             >
-              <Text color={isSelected ? "onAccent" : "text"} maxFontSizeMultiplier={1.5}>
-                {date.getDate()}
-              </Text>
+              <View
+                style={[
+                  styles.disc,
+                  { borderColor: isSameDay(date.getTime(), nowMs) ? colors.accent : "transparent" },
+                  isSelected && { backgroundColor: colors.accent },
+                ]}
+              >
+                <Text color={isSelected ? "onAccent" : "text"} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                  {date.getDate()}
+                </Text>
+              </View>
             </Touchable>
           );
         })}
@@ -67,5 +80,6 @@ const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   cells: { flexDirection: "row", flexWrap: "wrap" },
   cell: { width: "14.28%", alignItems: "center", justifyContent: "center" },
-  day: { minHeight: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2 },
+  day: { minHeight: TOUCH_TARGET },
+  disc: { width: 40, height: 40, borderWidth: 1.5, borderRadius: 20, alignItems: "center", justifyContent: "center" },
 });

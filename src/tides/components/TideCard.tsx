@@ -16,6 +16,8 @@ import { Text } from "@/ui/Text";
 import { formatTime } from "@/ui/time";
 
 const CURVE_HEIGHT = 76;
+/** Keeps a day's four highs and lows on one line. */
+const MAX_FONT_SCALE = 1.4;
 
 /** The tide on the day of `selectedMs` at the station nearest to `position`. */
 export function TideCard({ position, selectedMs }: { position: Position; selectedMs: number }) {
@@ -61,9 +63,15 @@ export function TideCard({ position, selectedMs }: { position: Position; selecte
       <View role="list" aria-label="High and low water" style={styles.extremes}>
         {prediction.extremes.map(({ timeMs, levelM, isHigh }) => (
           <View key={timeMs} accessible role="listitem">
-            <Text variant="caption">{isHigh ? "High" : "Low"}</Text>
-            <Text variant="headline">{formatTime(timeMs)}</Text>
-            <Text variant="secondary">{formatTideLevel(levelM, formatters)}</Text>
+            <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {isHigh ? "High" : "Low"}
+            </Text>
+            <Text variant="headline" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {formatTime(timeMs)}
+            </Text>
+            <Text variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {formatTideLevel(levelM, formatters)}
+            </Text>
           </View>
         ))}
       </View>

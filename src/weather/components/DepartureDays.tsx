@@ -3,25 +3,40 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "@/ui/Text";
 import { TOUCH_TARGET, useTheme } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
-import { RATING_STYLES } from "@/weather/components/ratingStyles";
 import type { Departure, Rating } from "@/weather/departures";
 import { formatDayName } from "@/weather/format";
 
-/** Height repeats the colour, for night and for colour-blind users. */
-const BAR_HEIGHTS: Record<Rating, number> = { good: 18, marginal: 11, overLimit: 4, unknown: 1 };
+const HOURS_PER_DAY = 24;
 
-/** The day palette's status colours are dark enough for text, and look alike as narrow bars. */
-const DAY_BAR_COLORS: Partial<Record<Rating, string>> = { good: "#2FA565", marginal: "#EDB028", overLimit: "#E2513F" };
+/** Height repeats the colour, for night and for colour-blind users. */
+const BAR_HEIGHTS: Record<Rating, number> = { good: 18, marginal: 11, overLimit: 5, unknown: 3 };
+
+/** The palettes' status colours are made for text, and look alike as narrow bars. At night a better hour is brighter. */
+const BAR_COLORS = {
+  day: { good: "#2FA565", marginal: "#EDB028", overLimit: "#E2513F" },
+  night: { good: "#F09A3E", marginal: "#A85A28", overLimit: "#B52E1E" },
+};
 
 export type DepartureDay = { dayMs: number; departures: Departure[] };
 
 type Props = { days: readonly DepartureDay[]; selectedDayMs: number; nowMs: number; onSelect(dayMs: number): void };
 
-/** All days at a glance, with one bar for each departure hour. */
+type RatingSpan = { startMs: number; rating: Rating; hourCount: number };
+
+function groupByRating(departures: readonly Departure[]): RatingSpan[] {
+  const spans: RatingSpan[] = [];
+  for (const { departureMs, rating } of departures) {
+    const lastSpan = spans.at(-1);
+    if (lastSpan?.rating === rating) lastSpan.hourCount++;
+    else spans.push({ startMs: departureMs, rating, hourCount: 1 });
+  }
+  return spans;
+}
+
+/** All days at a glance, with one bar for each run of departure hours with the same rating. */
 export function DepartureDays({ days, selectedDayMs, nowMs, onSelect }: Props) {
   const { name: theme, colors } = useTheme();
-  const getBarColor = (rating: Rating) =>
-    (theme === "day" && DAY_BAR_COLORS[rating]) || colors[RATING_STYLES[rating].color];
+  const getBarColor = (rating: Rating) => (rating === "unknown" ? colors.separator : BAR_COLORS[theme][rating]);
   return (
     <View role="radiogroup" aria-label="Day" style={styles.days}>
       {days.map(({ dayMs, departures }, dayIndex) => {
@@ -44,10 +59,17 @@ export function DepartureDays({ days, selectedDayMs, nowMs, onSelect }: Props) {
               {name}
             </Text>
             <View style={[styles.bars, dayIndex === 0 && styles.barsOfToday]}>
-              {departures.map(({ departureMs, rating }) => (
+              {groupByRating(departures).map(({ startMs, rating, hourCount }) => (
                 <View
-                  key={departureMs}
-                  style={[styles.bar, { height: BAR_HEIGHTS[rating], backgroundColor: getBarColor(rating) }]}
+                  key={startMs}
+                  style={[
+                    styles.bar,
+                    {
+                      width: `${(100 * hourCount) / HOURS_PER_DAY}%`,
+                      height: BAR_HEIGHTS[rating],
+                      backgroundColor: getBarColor(rating),
+                    },
+                  ]}
                 />
               ))}
             </View>
@@ -69,7 +91,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: 12,
   },
-  bars: { height: BAR_HEIGHTS.good, width: "84%", flexDirection: "row", alignItems: "flex-end" },
+  bars: { height: BAR_HEIGHTS.good, width: "84%", flexDirection: "row", alignItems: "flex-end", gap: 1 },
   barsOfToday: { justifyContent: "flex-end" },
-  bar: { width: "4.16%" },
+  bar: { flexShrink: 1, borderRadius: 3 },
 });

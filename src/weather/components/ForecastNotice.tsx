@@ -55,7 +55,12 @@ export function ForecastCaption({ status, note }: { status: ForecastStatus<Forec
   const { entry, staleReason } = status;
   if (!entry) return null;
   return (
-    <Text variant="caption" color={staleReason ? "warning" : undefined} style={!staleReason && styles.quiet}>
+    <Text
+      variant="caption"
+      color={staleReason ? "warning" : undefined}
+      maxFontSizeMultiplier={1.3}
+      style={!staleReason && styles.quiet}
+    >
       {[staleReason && "Stale forecast", describeForecast(status), note].filter(Boolean).join(" · ")}
     </Text>
   );

@@ -1,10 +1,11 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { toText } from "@/geo/units";
 import { useFormatters } from "@/settings/formatters";
 import { useSettings } from "@/settings/state";
 import { floorToHour, getLocalDay } from "@/tides/calendar";
 import { Card } from "@/ui/Card";
+import { useWindowClass } from "@/ui/layout";
 import { Notice } from "@/ui/Notice";
 import { Stat, StatRow } from "@/ui/Stat";
 import { Text } from "@/ui/Text";
@@ -37,6 +38,7 @@ export function HourlyForecast({ forecast, selectedMs, nowMs, onSelect }: Props)
   const { windLimitKn, depthUnit } = useSettings();
   const { formatDistance } = useFormatters();
   const { formatWind, formatWave, formatPeriod, formatAir, formatRain, formatPressure } = useWeatherFormatters();
+  const { hasLargeText } = useWindowClass();
   const points = listDayPoints(forecast, selectedMs, nowMs);
   const selected = findWeatherPoint({ ...forecast, points }, selectedMs) ?? points[0];
   if (!selected) {
@@ -74,6 +76,12 @@ export function HourlyForecast({ forecast, selectedMs, nowMs, onSelect }: Props)
       describeQuantity("pressure", formatPressure(point.pressureHpa)),
     ].join(", ");
   const period = formatPeriod(selected.wavePeriodS);
+  const stats = [
+    { label: `Wind ${formatCompassPoint(selected.windDirDeg)}`, quantity: formatWind(selected.windKn) },
+    { label: "Gusts", quantity: formatWind(selected.gustKn) },
+    { label: period ? `Waves ${toText(period)}` : "Waves", quantity: formatWave(selected.waveM) },
+    { label: "Air", quantity: formatAir(selected.tempC) },
+  ];
   const notes = [
     forecast.waveSourceDistanceM !== null &&
       `Waves are for open water ${toText(formatDistance(forecast.waveSourceDistanceM))} away.`,
@@ -85,10 +93,11 @@ export function HourlyForecast({ forecast, selectedMs, nowMs, onSelect }: Props)
     <>
       <Card>
         <StatRow>
-          <Stat label={`Wind ${formatCompassPoint(selected.windDirDeg)}`} quantity={formatWind(selected.windKn)} />
-          <Stat label="Gusts" quantity={formatWind(selected.gustKn)} />
-          <Stat label={period ? `Waves ${toText(period)}` : "Waves"} quantity={formatWave(selected.waveM)} />
-          <Stat label="Air" quantity={formatAir(selected.tempC)} />
+          {stats.map((stat, index) => (
+            <View key={index} style={hasLargeText && styles.halfRow}>
+              <Stat {...stat} />
+            </View>
+          ))}
         </StatRow>
       </Card>
       <Card>
@@ -104,7 +113,7 @@ export function HourlyForecast({ forecast, selectedMs, nowMs, onSelect }: Props)
           onSelect={(point) => onSelect(getTimeMs(point))}
         />
         {notes.length > 0 && (
-          <Text variant="caption" style={styles.note}>
+          <Text variant="caption" maxFontSizeMultiplier={1.5} style={styles.note}>
             {notes.join(" ")}
           </Text>
         )}
@@ -113,4 +122,4 @@ export function HourlyForecast({ forecast, selectedMs, nowMs, onSelect }: Props)
   );
 }
 
-const styles = StyleSheet.create({ note: { fontWeight: "400" } });
+const styles = StyleSheet.create({ halfRow: { width: "46%" }, note: { fontWeight: "400" } });

@@ -45,13 +45,14 @@ function WeatherOverlay({ layer, viewport }: { layer: WeatherLayerName; viewport
   const formatValue = { wind: formatWind, waves: formatWave, rain: formatRain }[layer];
   const centerValue =
     forecast && frame && formatValue(sampleFrame(forecast.area, frame, viewport.center)?.value ?? null);
+  const frameTime = frame && formatDayAndTime(Date.parse(frame.time), status.nowMs);
   const title = LAYER_TITLES[layer] + (centerValue ? ` ${toText(centerValue)}` : "");
   return (
     <FloatingCard style={styles.card}>
       <View style={styles.heading}>
         <View style={styles.titles}>
           <Text variant="headline" maxFontSizeMultiplier={1.3}>
-            {frame ? `${title} · ${formatDayAndTime(Date.parse(frame.time), status.nowMs)}` : title}
+            {frame ? `${title} · ${frameTime}` : title}
           </Text>
           {frame && <ForecastCaption status={status} />}
         </View>
@@ -65,8 +66,11 @@ function WeatherOverlay({ layer, viewport }: { layer: WeatherLayerName; viewport
       </View>
       {frame ? (
         <>
+          {/* Slider passes its props to a native view, which reads only the accessibility* names. */}
           <Slider
-            aria-label="Forecast time"
+            accessibilityLabel="Forecast time"
+            accessibilityValue={{ text: frameTime }}
+            aria-valuenow={frames.indexOf(frame)}
             style={styles.slider}
             step={1}
             maximumValue={Math.max(1, frames.length - 1)}

@@ -88,12 +88,18 @@ function PlaceWeatherSheet({ position, title }: Place) {
       title={title ?? getDefaultTitle(position)}
       subtitle={describeForecast(status) ?? formatPosition(position)}
       headerAction={
-        <IconButton icon={CalendarDays} label="Choose a date" onPress={() => setIsCalendarOpen(!isCalendarOpen)} />
+        <IconButton
+          icon={CalendarDays}
+          label="Choose a date"
+          color={isCalendarOpen ? "onAccent" : "text"}
+          background={isCalendarOpen ? "accent" : "separator"}
+          onPress={() => setIsCalendarOpen(!isCalendarOpen)}
+        />
       }
       header={<Chips label="Day" options={listDayOptions(dayMs, nowMs)} value={dayMs} onChange={selectDay} />}
     >
       {isCalendarOpen ? (
-        <MonthCalendar selectedMs={selectedMs} onSelect={selectDay} />
+        <MonthCalendar selectedMs={selectedMs} nowMs={nowMs} onSelect={selectDay} />
       ) : (
         <>
           <ForecastNotice status={status} note={note} />
