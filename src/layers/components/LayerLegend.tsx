@@ -16,7 +16,7 @@ function BandScale({ bands, unit }: { bands: readonly ShadingBand[]; unit: Depth
       {bands.map(({ fromM, color }) => (
         <View key={color} style={styles.band}>
           <View style={[styles.swatch, { backgroundColor: color }]} />
-          <Text variant="caption" color="text" allowFontScaling={false} style={styles.tick}>
+          <Text variant="caption" color="text" maxFontSizeMultiplier={1} style={styles.tick}>
             {formatLength(fromM, unit, fromM / METERS_PER_DEPTH_UNIT[unit] < 6 ? 1 : 0).value}
           </Text>
         </View>
@@ -40,7 +40,7 @@ export function LayerLegend() {
   ].slice(0, MAX_BAND_COUNT);
   const reliefBands = listReliefBands({ theme, depthUnit }).slice(0, RELIEF_BAND_COUNT);
   return (
-    <View style={[styles.container, { backgroundColor: `${colors.card}D0` }]}>
+    <View style={[styles.container, { backgroundColor: `${colors.card}E6` }]}>
       <Text variant="caption" color="text" maxFontSizeMultiplier={1.2}>
         Interpolated depths
       </Text>
@@ -60,8 +60,9 @@ export function LayerLegend() {
 }
 
 const styles = StyleSheet.create({
+  // A minimum width keeps the labels whole where the buttons leave less; the legend is above those.
   container: {
-    maxWidth: "100%",
+    minWidth: 150,
     gap: 3,
     paddingHorizontal: 8,
     paddingVertical: 5,
@@ -69,7 +70,7 @@ const styles = StyleSheet.create({
     pointerEvents: "none",
   },
   row: { flexDirection: "row" },
-  band: { flexGrow: 1, flexShrink: 1, width: 22 },
+  band: { flexGrow: 1, width: 22 },
   swatch: { height: 7 },
   tick: { fontSize: 11, fontWeight: "400" },
   highlight: { alignItems: "center", gap: 5 },

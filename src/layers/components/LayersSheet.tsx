@@ -15,7 +15,8 @@ import { useHasPremium } from "@/premium/entitlement";
 import { type LayerName, setLayerEnabled, updateSettings, useSettings } from "@/settings/state";
 import { RowGroup } from "@/ui/Card";
 import { SegmentedControl } from "@/ui/Choice";
-import type { IconGlyph } from "@/ui/Icon";
+import { Icon, type IconGlyph } from "@/ui/Icon";
+import { useWindowClass } from "@/ui/layout";
 import { Badge } from "@/ui/Notice";
 import { Row, SwitchRow } from "@/ui/Row";
 import { Sheet } from "@/ui/Sheet";
@@ -42,10 +43,11 @@ function LayerRow({ layer, title, icon }: LayerRowProps) {
 }
 
 function PremiumLayerRow(props: LayerRowProps) {
+  const { hasLargeText } = useWindowClass();
   if (useHasPremium()) return <LayerRow {...props} />;
   const badge = (
     <View style={styles.badge}>
-      <Badge label="Premium" icon={Lock} />
+      {hasLargeText ? <Icon glyph={Lock} color="warning" /> : <Badge label="Premium" icon={Lock} />}
     </View>
   );
   return (

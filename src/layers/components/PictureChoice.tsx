@@ -37,7 +37,7 @@ export function PictureChoice<T extends string>({ label, options, value, picture
             <Text
               variant="label"
               color={isSelected ? "accent" : "text"}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.2}
               style={styles.caption}
             >
               {option.label}
