@@ -1,6 +1,7 @@
 import { capture } from "@tests/support/capture";
 import { expect, test } from "@tests/support/phone";
 import { getSamplePosition } from "@tests/support/regions";
+import { openSearchResult } from "@tests/support/sampleBay";
 
 const POSITIONS = {
   buoy: getSamplePosition(2300, -650),
@@ -18,4 +19,10 @@ test("detail sheets of the chart", async ({ phone }) => {
     await capture(phone, `detail-${name}`);
     await phone.press("Close");
   }
+});
+
+test("detail sheet of a place name", async ({ phone }) => {
+  await phone.open();
+  await openSearchResult(phone, "Clam Cove");
+  await capture(phone, "detail-place");
 });
