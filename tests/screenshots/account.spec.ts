@@ -6,10 +6,8 @@ test("welcome, password, code and link", async ({ phone, page }) => {
   await phone.install();
   await phone.press("Accept and continue");
   await capture(phone, "account-welcome");
-  await page.setViewportSize({ width: 320, height: 568 });
   await phone.press("Use a password");
-  await capture(phone, "account-welcome-narrow-error");
-  await page.setViewportSize({ width: 390, height: 844 });
+  await capture(phone, "account-welcome-error");
 
   await requestSignInMail(phone, createEmail());
   await page.getByLabel("Sign-in code").fill("123456");

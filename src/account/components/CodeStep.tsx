@@ -60,6 +60,7 @@ export function CodeStep({ email, onBack, onSignedIn }: Props) {
         autoComplete="one-time-code"
         keyboardAppearance={name === "night" ? "dark" : "light"}
         rootStyle={styles.cells}
+        textInputStyle={styles.hiddenInput}
         renderCell={({ index, symbol, isFocused }) => {
           const borderColor = isCodeRefused ? colors.danger : isFocused ? colors.accent : colors.separator;
           return (
@@ -93,5 +94,7 @@ export function CodeStep({ email, onBack, onSignedIn }: Props) {
 
 const styles = StyleSheet.create({
   cells: { gap: 8, marginVertical: 8 },
+  // The cells show the digits. The library only fades its input, which leaves a trace of them.
+  hiddenInput: { color: "transparent" },
   cell: { flex: 1, minHeight: 62, borderRadius: 14, borderWidth: 1.5, alignItems: "center", justifyContent: "center" },
 });

@@ -9,7 +9,10 @@ import { getEmailError } from "@/account/messages";
 import { useSession } from "@/account/session";
 import { canSignInAs, normalizeEmail, signInState, signInWithCode } from "@/account/signIn";
 import { useSubmission } from "@/account/useSubmission";
+import { Button } from "@/ui/Button";
+import { RowGroup } from "@/ui/Card";
 import { EmptyState, LoadingState } from "@/ui/EmptyState";
+import { Row } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
 
 /** The target of leadline://sign-in/link?email=…&token=…. */
@@ -67,11 +70,15 @@ function LinkSignIn({ email, token }: { email: string; token: string }) {
     return <EmptyState icon={Link2Off} title={error.message} action={{ label: "Try again", onPress: signIn }} />;
   if (isBusy || isAutomatic) return <LoadingState label="Signing in…" />;
   return (
-    <EmptyState
-      icon={LogIn}
-      title={`Sign in as ${email}?`}
-      detail="Continue only if this is your address. The spots on this phone will be added to that account."
-      action={{ label: "Sign in", onPress: signIn }}
-    />
+    <>
+      <RowGroup>
+        <Row
+          icon={LogIn}
+          title={`Sign in as ${email}?`}
+          subtitle="Continue only if this is your address. The spots on this phone will be added to that account."
+        />
+      </RowGroup>
+      <Button label="Sign in" onPress={signIn} />
+    </>
   );
 }

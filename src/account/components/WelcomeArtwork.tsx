@@ -3,10 +3,9 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Circle, G, Path, Rect, Text as SvgText } from "react-native-svg";
 
 import { DEFAULT_WAYPOINT_COLOUR } from "@/records/types";
+import { useWindowClass } from "@/ui/layout";
 import { adaptColor, type ColorRole } from "@/ui/palette";
 import { RADIUS, useTheme } from "@/ui/theme";
-
-const MIN_WINDOW_HEIGHT = 640;
 
 /** Depth areas and land, from deep to dry. */
 const AREAS: readonly { fill: ColorRole; stroke: ColorRole; path: string }[] = [
@@ -59,11 +58,12 @@ function useIsKeyboardVisible(): boolean {
   return isVisible;
 }
 
-/** A fictional chart with a route to a saved spot. With the keyboard open or in a short window, it gives its space to the form. */
+/** A fictional chart with a route to a saved spot. It is hidden when the form needs its space. */
 export function WelcomeArtwork() {
   const { name, colors } = useTheme();
   const { height } = useWindowDimensions();
-  if (useIsKeyboardVisible() || height < MIN_WINDOW_HEIGHT) return null;
+  const { isShort, hasLargeText } = useWindowClass();
+  if (useIsKeyboardVisible() || isShort || hasLargeText) return null;
   return (
     <View aria-hidden style={[styles.frame, { height: Math.min(280, height - 520) }]}>
       <Svg width="100%" height="100%" viewBox="0 0 360 240" preserveAspectRatio="xMidYMid slice">

@@ -54,7 +54,12 @@ export function CloudKeySection({ deviceId }: { deviceId: string }) {
           onPress={() => copyKey(token)}
         />
       )}
-      <Row icon={KeyRound} title="Replace cloud key" subtitle="" onPress={() => setStep("confirming")} />
+      <Row
+        icon={KeyRound}
+        title="Replace cloud key"
+        subtitle="If it was lost or shared"
+        onPress={() => setStep("confirming")}
+      />
     </RowGroup>
   );
 }

@@ -27,12 +27,11 @@ export function DevicesScreen() {
 
   if (!account) {
     return (
-      <Screen title="Chartplotters">
+      <Screen title="Chartplotters" footer={<Button {...SIGN_IN_ACTION} />}>
         <EmptyState
           icon={Monitor}
           title="Sign in to add your chartplotter"
           detail="Keep the same spots, routes and tracks on your phone and at the helm."
-          action={SIGN_IN_ACTION}
         />
       </Screen>
     );

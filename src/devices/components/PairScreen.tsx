@@ -6,9 +6,10 @@ import { useEffect, useState } from "react";
 import type { DiscoveredServer } from "@/platform/discovery";
 import { getServices } from "@/platform/services";
 import { Button } from "@/ui/Button";
-import { Card } from "@/ui/Card";
-import { EmptyState, LoadingState } from "@/ui/EmptyState";
+import { Card, RowGroup } from "@/ui/Card";
+import { LoadingState } from "@/ui/EmptyState";
 import { Notice } from "@/ui/Notice";
+import { Row } from "@/ui/Row";
 import { goBack, Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { showSaveError, showToast } from "@/ui/toast";
@@ -96,9 +97,9 @@ function PairingConfirmation({
       footer={<Button label={failure ? "Try again" : "Pair"} onPress={startPairing} />}
     >
       {failure && <Notice tone="danger" {...ACCESS_MESSAGES[failure]} />}
-      <Card>
-        <EmptyState icon={Wifi} title={`Pair with ${server.name}?`} detail={server.baseUrl} />
-      </Card>
+      <RowGroup>
+        <Row icon={Wifi} title={`Pair with ${server.name}?`} subtitle={server.baseUrl} />
+      </RowGroup>
       <Notice
         tone="warning"
         icon={Eye}

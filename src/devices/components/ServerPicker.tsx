@@ -80,7 +80,7 @@ export function ServerPicker({ address, onAddressChange, onPick }: Props) {
       )}
       <TextField
         label="Or type its address"
-        placeholder="e.g. 192.168.1.20:3000"
+        placeholder="e.g. 192.168.1.20"
         keyboardType="url"
         autoCapitalize="none"
         autoCorrect={false}

@@ -52,7 +52,11 @@ type GroupProps = { title: string; members: Adjustment[]; isInitiallyExpanded: b
 function AdjustmentGroup({ title, members, isInitiallyExpanded }: GroupProps) {
   const [shownCount, setShownCount] = useState(isInitiallyExpanded ? PAGE_SIZE : 0);
   const isExpanded = shownCount > 0;
-  const chevron = <Icon glyph={isExpanded ? ChevronUp : ChevronDown} color="secondaryText" size={18} />;
+  const chevron = (
+    <View style={styles.chevron}>
+      <Icon glyph={isExpanded ? ChevronUp : ChevronDown} color="secondaryText" size={18} />
+    </View>
+  );
   return (
     <>
       <Touchable aria-expanded={isExpanded} onPress={() => setShownCount(isExpanded ? 0 : PAGE_SIZE)}>
@@ -75,5 +79,6 @@ function AdjustmentGroup({ title, members, isInitiallyExpanded }: GroupProps) {
 }
 
 const styles = StyleSheet.create({
+  chevron: { marginLeft: -6, paddingRight: 6 },
   messages: { gap: 6, paddingHorizontal: GUTTER.large - 2, paddingBottom: GUTTER.small, marginTop: -6 },
 });

@@ -19,22 +19,26 @@ export function ExportSection() {
   };
   const { progress, startExport, cancelExport } = useExport();
   if (progress !== null) return <ProgressCard label="Exporting…" fraction={progress} onCancel={cancelExport} />;
-  const isEmpty = countItems(records) === 0;
+  if (countItems(records) === 0) {
+    return (
+      <RowGroup title="Export">
+        <Row icon={Share} title="Nothing saved yet" subtitle="Long-press the chart to save your first spot." />
+      </RowGroup>
+    );
+  }
   return (
     <RowGroup title="Export" footnote="Keep a backup, send spots to a friend, or copy them to a plotter’s memory card.">
       <Row
         icon={Share}
         title="Export everything"
-        subtitle={isEmpty ? "Nothing saved yet" : describeCollection(records)}
-        isDisabled={isEmpty}
+        subtitle={describeCollection(records)}
         onPress={() => startExport(records)}
       />
       <Row
         icon={ListChecks}
         title="Choose what to export"
-        subtitle=""
+        subtitle="Pick waypoints, routes and tracks"
         hasChevron
-        isDisabled={isEmpty}
         onPress={() => router.push("/export")}
       />
     </RowGroup>

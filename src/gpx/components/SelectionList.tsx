@@ -1,6 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
+import Check from "lucide-react-native/icons/check";
 import MapPin from "lucide-react-native/icons/map-pin";
 import RouteGlyph from "lucide-react-native/icons/route";
 import Spline from "lucide-react-native/icons/spline";
@@ -13,7 +12,7 @@ import { Button } from "@/ui/Button";
 import { Icon } from "@/ui/Icon";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { GUTTER } from "@/ui/theme";
+import { GUTTER, useTheme } from "@/ui/theme";
 import { formatDate } from "@/ui/time";
 import { Touchable } from "@/ui/Touchable";
 
@@ -35,7 +34,8 @@ function describeItem(
   { formatDepth, formatDistance, formatPosition }: Formatters,
 ) {
   if ("lat" in item) {
-    const depth = item.depthM === undefined ? "" : ` · ${toText(formatDepth(item.depthM))}`;
+    const depth =
+      item.depthM === undefined ? "" : ` · ${toText(formatDepth(item.depthM)).replace(" ", NO_BREAK_SPACE)}`;
     return {
       icon: KIND_GLYPHS.waypoint,
       subtitle: formatPosition(item).replace(/(?<![NS]) /g, NO_BREAK_SPACE) + depth,
@@ -47,6 +47,16 @@ function describeItem(
   }
   const date = item.startedAt ? ` · ${formatDate(Date.parse(item.startedAt))}` : "";
   return { icon: KIND_GLYPHS.track, subtitle: `Track · ${toText(formatDistance(item.distanceM))}${date}` };
+}
+
+function Checkmark({ isChecked }: { isChecked: boolean }) {
+  const { colors } = useTheme();
+  const checkedStyle = { borderColor: colors.accent, backgroundColor: colors.accent };
+  return (
+    <View style={[styles.checkmark, isChecked ? checkedStyle : { borderColor: colors.secondaryText }]}>
+      {isChecked && <Icon glyph={Check} color="onAccent" size={16} />}
+    </View>
+  );
 }
 
 type Props<W, R, T> = { title: string; subtitle: string; selection: Selection<W, R, T>; children?: ReactNode };
@@ -79,16 +89,13 @@ export function SelectionList<W extends GpxWaypoint, R extends GpxRoute, T exten
       ListHeaderComponent={header}
       renderItem={({ item, index }) => {
         const isSelected = selection.isSelected(item);
-        const checkmark = (
-          <Icon glyph={isSelected ? CircleCheck : Circle} color={isSelected ? "accent" : "secondaryText"} size={24} />
-        );
         return (
           <ListCell index={index} count={allItems.length}>
             <Touchable role="checkbox" aria-checked={isSelected} onPress={() => selection.toggleItem(item)}>
               <Row
                 title={item.name}
                 {...describeItem(item, formatters)}
-                trailing={<View style={styles.checkmark}>{checkmark}</View>}
+                trailing={<Checkmark isChecked={isSelected} />}
               />
             </Touchable>
           </ListCell>
@@ -104,5 +111,13 @@ export function SelectAllButton({ isAllSelected, toggleAll }: { isAllSelected: b
 
 const styles = StyleSheet.create({
   header: { gap: GUTTER.small, paddingBottom: GUTTER.small },
-  checkmark: { paddingRight: 6 },
+  checkmark: {
+    width: 24,
+    height: 24,
+    marginRight: 6,
+    borderWidth: 1.5,
+    borderRadius: 12,
+    alignItems: "center",
+    justifyContent: "center",
+  },
 });

@@ -25,11 +25,12 @@ const TITLE = "Offline charts";
 function LockedScreen({ regions }: { regions: readonly Region[] }) {
   const size = formatBytes(getTotalBytes(regions));
   const hasRegions = regions.length > 0;
-  const deleteButton = (
-    <Button variant="plain" label={`Delete my downloads (${size})`} onPress={() => deleteRegions(regions)} />
-  );
   return (
-    <Screen title={TITLE} backLabel="Chart" footer={hasRegions && deleteButton}>
+    <Screen
+      title={TITLE}
+      backLabel="Chart"
+      footer={<Button label="See Premium" onPress={() => router.push("/paywall")} />}
+    >
       <EmptyState
         icon={Lock}
         title="Offline charts are part of Premium"
@@ -38,8 +39,10 @@ function LockedScreen({ regions }: { regions: readonly Region[] }) {
             ? "Your downloads are still on this phone. They come back as soon as you subscribe."
             : "Take the chart, the bottom detail and every ramp and fuel dock where there is no signal."
         }
-        action={{ label: "See Premium", onPress: () => router.push("/paywall") }}
       />
+      {hasRegions && (
+        <Button variant="plain" label={`Delete my downloads (${size})`} onPress={() => deleteRegions(regions)} />
+      )}
     </Screen>
   );
 }
