@@ -20,6 +20,8 @@ module.exports = defineConfig([
       "import/no-unresolved": "off",
     },
   },
+  // Node programs: no bundler inlines their environment variables.
+  { files: ["dev/launcher/**"], rules: { "expo/no-env-var-destructuring": "off" } },
   { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   {
     files: ["src/**", "renderer/**", "modules/**"],

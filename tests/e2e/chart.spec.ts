@@ -10,7 +10,9 @@ test("a relaunch restores the last view", async ({ phone }) => {
     .toContain("14.5");
   await phone.restart();
 
-  await expect.poll(() => phone.project(SAMPLE_BAY.codLedge)).toEqual({ x: expect.closeTo(195, 0), y: expect.closeTo(422, 0) });
+  await expect
+    .poll(() => phone.project(SAMPLE_BAY.codLedge))
+    .toEqual({ x: expect.closeTo(195, 0), y: expect.closeTo(422, 0) });
 });
 
 test("a reloaded renderer page gets its waypoints back", async ({ phone, page }) => {
