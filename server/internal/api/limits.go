@@ -1,7 +1,9 @@
 package api
 
 import (
+	"bytes"
 	"context"
+	"net/http"
 	"time"
 
 	"github.com/labstack/echo/v5"
@@ -34,6 +36,42 @@ func newRateLimit(requestsPerMinute uint) echo.MiddlewareFunc {
 		},
 	})
 }
+
+// newCPUQueue builds at most slotCount replies at once, in order of arrival. That bounds their memory, and
+// drops a request whose client leaves while it waits. The reply is sent afterwards, so a slow client holds no slot.
+func newCPUQueue(slotCount int) echo.MiddlewareFunc {
+	slots := semaphore.NewWeighted(int64(slotCount))
+	return func(next echo.HandlerFunc) echo.HandlerFunc {
+		buildReply := func(c *echo.Context) ([]byte, error) {
+			if err := slots.Acquire(c.Request().Context(), 1); err != nil {
+				return nil, err
+			}
+			defer slots.Release(1)
+			buffered := &bufferedResponse{ResponseWriter: c.Response()}
+			c.SetResponse(buffered)
+			defer c.SetResponse(buffered.ResponseWriter)
+			err := next(c)
+			return buffered.body.Bytes(), err
+		}
+		return func(c *echo.Context) error {
+			body, err := buildReply(c)
+			if err == nil {
+				_, err = c.Response().Write(body)
+			}
+			return err
+		}
+	}
+}
+
+type bufferedResponse struct {
+	http.ResponseWriter
+	body bytes.Buffer
+}
+
+func (r *bufferedResponse) Write(content []byte) (int, error) { return r.body.Write(content) }
+
+// Unwrap lets Echo find its own response.
+func (r *bufferedResponse) Unwrap() http.ResponseWriter { return r.ResponseWriter }
 
 // uploadBudget bounds the total size of the large bodies that a replica handles at once, and with it their memory.
 type uploadBudget struct {

@@ -1,6 +1,7 @@
 package api
 
 import (
+	"context"
 	"net/http"
 	"net/http/httptest"
 	"testing"
@@ -38,4 +39,35 @@ func TestUploadBudget(t *testing.T) {
 	t.Run("admits a small body when the budget is used up", func(t *testing.T) {
 		require.NoError(t, runTwoUploads(testBudgetBytes, 1<<20))
 	})
+}
+
+// observedRecorder calls onWrite while the reply is being sent.
+type observedRecorder struct {
+	*httptest.ResponseRecorder
+	onWrite func()
+}
+
+func (r observedRecorder) Write(content []byte) (int, error) {
+	r.onWrite()
+	return r.ResponseRecorder.Write(content)
+}
+
+func TestCPUQueueHoldsASlotWhileAReplyIsBuiltButNotWhileItIsSent(t *testing.T) {
+	queue := newCPUQueue(1)
+	runRequest := func(response http.ResponseWriter, whileBuilding func()) error {
+		ctx, cancel := context.WithTimeout(t.Context(), 500*time.Millisecond)
+		defer cancel()
+		return queue(func(c *echo.Context) error {
+			whileBuilding()
+			return c.String(http.StatusOK, "reply")
+		})(echo.New().NewContext(httptest.NewRequestWithContext(ctx, http.MethodGet, "/", nil), response))
+	}
+	var results []error
+	runSecondRequest := func() { results = append(results, runRequest(httptest.NewRecorder(), func() {})) }
+	response := observedRecorder{ResponseRecorder: httptest.NewRecorder(), onWrite: runSecondRequest}
+
+	require.NoError(t, runRequest(response, runSecondRequest))
+
+	require.Equal(t, []error{context.DeadlineExceeded, nil}, results)
+	require.Equal(t, "reply", response.Body.String())
 }

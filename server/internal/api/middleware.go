@@ -4,6 +4,7 @@ import (
 	"compress/gzip"
 	"context"
 	"net/http"
+	"runtime"
 	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -22,14 +23,15 @@ const (
 func buildOperationMiddleware(specification *openapi3.T, options Options) map[string][]echo.MiddlewareFunc {
 	limitRate := newRateLimit(options.RequestsPerMinute)
 	uploads := newUploadBudget(maxConcurrentUploadBytes, uploadWaitTimeout)
+	waitForCPU := newCPUQueue(runtime.GOMAXPROCS(0))
 	compressReply := middleware.GzipWithConfig(middleware.GzipConfig{Level: gzip.BestSpeed, MinLength: 1024})
 	chains := map[string][]echo.MiddlewareFunc{}
 	for path, pathItem := range specification.Paths.Map() {
 		for method, operation := range pathItem.Operations() {
 			var chain []echo.MiddlewareFunc
-			// Tiles and region blocks are compressed already, and a client needs hundreds of them at once.
-			if hasJSONReply(operation) {
-				chain = append(chain, limitRate, compressReply)
+			// Tiles are exempt, because a client needs hundreds of them at once.
+			if operation.Security == nil && hasJSONReply(operation) {
+				chain = append(chain, limitRate)
 			}
 			if operation.Extensions["x-streaming"] != true {
 				chain = append(chain, limitDuration)
@@ -48,6 +50,12 @@ func buildOperationMiddleware(specification *openapi3.T, options Options) map[st
 			}
 			if operation.Extensions["x-handler-validates"] != true {
 				chain = append(chain, validateRequest(&routers.Route{Spec: specification, Path: path, PathItem: pathItem, Method: method, Operation: operation}))
+			}
+			if operation.Extensions["x-cpu-bound"] == true {
+				chain = append(chain, waitForCPU)
+			}
+			if hasJSONReply(operation) {
+				chain = append(chain, compressReply)
 			}
 			chains[operation.OperationID] = chain
 		}

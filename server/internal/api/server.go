@@ -39,7 +39,7 @@ type Options struct {
 	PremiumGate   PremiumGate
 	// TrustedProxies lists the addresses whose X-Forwarded-For header is believed.
 	TrustedProxies []netip.Prefix
-	// RequestsPerMinute limits each client address, over all operations that reply with JSON. 0 turns the limit off.
+	// RequestsPerMinute limits each client address, over the JSON operations that need no token. 0 turns the limit off.
 	RequestsPerMinute uint
 }
 
