@@ -20,18 +20,27 @@ const MAX_SHARED_VALUE_LENGTH = 1024;
 /** Larger writes come from an import or from sync, and would create thousands of files. */
 const MAX_PADDED_ENTRY_COUNT = 4;
 
+/** These stay padded: a value's own file is deleted before the shared file is written, so a full disk would lose it. */
+const keysWithOwnFile = new Set<string>();
+
 /** Pads the values of a small write into files of their own, so that a GPS fix does not rewrite every waypoint. */
 function padEntries(entries: readonly Entry[]): readonly Entry[] {
-  if (Platform.OS !== "ios" || entries.length > MAX_PADDED_ENTRY_COUNT) return entries;
-  return entries.map(([key, value]) => [key, value.padEnd(MAX_SHARED_VALUE_LENGTH + 1)]);
+  if (Platform.OS !== "ios") return entries;
+  const isSmallWrite = entries.length <= MAX_PADDED_ENTRY_COUNT;
+  return entries.map(([key, value]) => {
+    if (isSmallWrite || value.length > MAX_SHARED_VALUE_LENGTH) keysWithOwnFile.add(key);
+    return [key, keysWithOwnFile.has(key) ? value.padEnd(MAX_SHARED_VALUE_LENGTH + 1) : value];
+  });
 }
 
 async function readBatch(keys: readonly string[]): Promise<(string | null)[]> {
   const pairs = AsyncStorage.multiGet(keys);
   // Requests that are not flushed are merged into one native call, whose failure rejects them all.
   AsyncStorage.flushGetRequests();
-  const values = new Map(await pairs);
-  return keys.map((key) => values.get(key)?.trimEnd() ?? null);
+  return (await pairs).map(([key, value]) => {
+    if (value && value.length > MAX_SHARED_VALUE_LENGTH) keysWithOwnFile.add(key);
+    return value?.trimEnd() ?? null;
+  });
 }
 
 export const nativeStorage: Storage = {

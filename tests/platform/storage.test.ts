@@ -66,6 +66,14 @@ test("a bulk write is not padded", async () => {
   expect([...storedValues]).toEqual(createEntries(100));
 });
 
+test("on iOS, a bulk write leaves a value of an earlier launch in its own file", async () => {
+  storedValues.set("recording", "{}".padEnd(1025));
+  await nativeStorage.getMany(["recording"]);
+  await nativeStorage.setMany([...createEntries(100), ["recording", "[]"]]);
+
+  expect(storedValues.get("recording")).toBe("[]".padEnd(1025));
+});
+
 test("on Android, a small write is not padded", async () => {
   jest.replaceProperty(Platform, "OS", "android");
   await nativeStorage.setMany([["anchor-watch", "{}"]]);
