@@ -42,5 +42,6 @@ const createProject = (platform, testPattern) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: 3,
   projects: [createProject("ios", "**/*.test.{ts,tsx}"), createProject("android", "shell/main.test.tsx")],
 };
