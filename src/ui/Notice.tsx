@@ -68,7 +68,7 @@ export function Badge({ label, tone = "warning", icon }: { label: string; tone?:
 const styles = StyleSheet.create({
   notice: { flexDirection: "row", gap: 10, padding: GUTTER.small, borderRadius: RADIUS.card },
   texts: { flex: 1, gap: 2, paddingTop: 1 },
-  action: { minHeight: TOUCH_TARGET, marginBottom: -10, marginTop: -4, justifyContent: "center" },
+  action: { minHeight: TOUCH_TARGET, paddingVertical: 10, marginBottom: -10, marginTop: -4, justifyContent: "center" },
   actionLabel: { textDecorationLine: "underline" },
   badge: {
     flexDirection: "row",

@@ -41,8 +41,7 @@ export function Screen({
   isScrollable = true,
   children,
 }: Props) {
-  const { isWide, isShort } = useWindowClass();
-  const isTitleInHeader = isWide && isShort;
+  const { isShort, isLandscapePhone: isTitleInHeader } = useWindowClass();
   const heading = title !== undefined && (
     <Text role="heading" variant={isTitleInHeader ? "title" : "largeTitle"} maxFontSizeMultiplier={1.4}>
       {title}

@@ -94,8 +94,12 @@ export function Sheet({ title, subtitle, size = "tall", onClose, headerAction, h
       keyboardBlurBehavior="restore"
       handleComponent={SheetHandle}
       backgroundComponent={null}
-      style={[styles.sheet, { backgroundColor: colors.background, boxShadow: `0 -2px 16px ${colors.shadow}` }]}
-      containerStyle={isSidePanel && { marginLeft: panelLeft, width: panelWidth }}
+      style={[
+        styles.sheet,
+        isSidePanel && styles.sidePanel,
+        { backgroundColor: colors.background, boxShadow: `0 0 12px ${colors.shadow}` },
+      ]}
+      containerStyle={isSidePanel && { marginLeft: insets.left, width: panelWidth + 2 * GUTTER.small }}
     >
       <IsInsideSheetContext value>
         <Animated.View role="dialog" aria-label={title} style={[styles.fill, boxStyle]}>
@@ -138,6 +142,8 @@ function SheetHandle() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sheet: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  // The margin leaves room for the shadow, which the container clips.
+  sidePanel: { marginHorizontal: GUTTER.small },
   handle: { height: HANDLE_HEIGHT, alignItems: "center", justifyContent: "flex-end" },
   grip: { width: 36, height: 5, borderRadius: 3, opacity: 0.4 },
   header: { paddingHorizontal: GUTTER.large, paddingBottom: GUTTER.small, gap: 8 },

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { type Quantity, toText } from "@/geo/units";
 import { IsCompactContext, useWindowClass } from "@/ui/layout";
 import type { ColorRole } from "@/ui/palette";
-import { Text } from "@/ui/Text";
+import { MaxFontScaleContext, Text } from "@/ui/Text";
 
 type Props = {
   label: string;
@@ -20,7 +20,7 @@ export function Stat({ label, quantity, color, labelPrefix, isLabelOptional }: P
   const isCompact = use(IsCompactContext);
   const { isNarrow } = useWindowClass();
   const isInline = isCompact && isLabelOptional;
-  const maxFontScale = isCompact ? 1.2 : 1.5;
+  const maxFontScale = Math.min(use(MaxFontScaleContext), isCompact ? 1.2 : 1.4);
   return (
     <View
       accessible

@@ -1,3 +1,4 @@
+import { createContext, use } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
 
 import type { ColorRole } from "@/ui/palette";
@@ -6,12 +7,16 @@ import { useTheme } from "@/ui/theme";
 export type TextVariant = keyof typeof variants;
 export type TextProps = NativeTextProps & { variant?: TextVariant; color?: ColorRole };
 
+/** The default limit on the phone's text size setting, lowered where text would hide the chart. */
+export const MaxFontScaleContext = createContext(2);
+
 export function Text({ variant = "body", color, style, ...props }: TextProps) {
   const { colors } = useTheme();
+  const maxFontScale = use(MaxFontScaleContext);
   const defaultColor = variant === "secondary" || variant === "caption" ? "secondaryText" : "text";
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScale}
       style={[variants[variant], { color: colors[color ?? defaultColor] }, style]}
       {...props}
     />

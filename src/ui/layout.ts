@@ -13,16 +13,20 @@ type WindowClass = {
   isWide: boolean;
   /** Landscape or a small phone. */
   isShort: boolean;
+  isLandscapePhone: boolean;
   /** Two texts side by side would break within words. */
   hasLargeText: boolean;
 };
 
 export function useWindowClass(): WindowClass {
   const { width, height, fontScale } = useWindowDimensions();
+  const isWide = width >= MIN_WIDE_WINDOW_WIDTH;
+  const isShort = height < MIN_TALL_WINDOW_HEIGHT;
   return {
     isNarrow: width <= MAX_NARROW_WINDOW_WIDTH,
-    isWide: width >= MIN_WIDE_WINDOW_WIDTH,
-    isShort: height < MIN_TALL_WINDOW_HEIGHT,
+    isWide,
+    isShort,
+    isLandscapePhone: isWide && isShort,
     hasLargeText: fontScale > MAX_STANDARD_FONT_SCALE,
   };
 }

@@ -35,6 +35,8 @@ test("planner working and failed", async ({ phone, page }) => {
   await phone.open();
   await placeBoat(phone, SAMPLE_BAY.channelInnerEnd);
   await openSearchResult(phone, "Cod Ledge");
+  // The request never ends. Without its timeout, the state lasts for every layout.
+  await page.evaluate(() => void Object.defineProperty(XMLHttpRequest.prototype, "timeout", { set: () => undefined }));
   await page.route("**/route", () => undefined);
   await phone.press("Route here");
   await expect(page.getByText("Finding safe water…")).toBeVisible();

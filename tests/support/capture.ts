@@ -1,6 +1,9 @@
 import { findAccessibilityViolations } from "@tests/support/accessibility";
 import { scaleText } from "@tests/support/largeText";
-import { expect, type Phone } from "@tests/support/phone";
+import { expect, type Phone, test } from "@tests/support/phone";
+
+/** Each capture extends its test's timeout by this much. */
+const CAPTURE_TIMEOUT_MS = 60_000;
 
 export const STANDARD_SIZE = { width: 390, height: 844 };
 export const OTHER_SIZES = { narrow: { width: 320, height: 568 }, landscape: { width: 844, height: 390 } };
@@ -33,6 +36,7 @@ async function captureLayouts(phone: Phone, name: string): Promise<void> {
  * SCREENSHOT_CHECKS=all adds the other layouts and the accessibility check.
  */
 export async function capture(phone: Phone, name: string): Promise<void> {
+  test.setTimeout(test.info().timeout + CAPTURE_TIMEOUT_MS);
   const hasAllChecks = process.env.SCREENSHOT_CHECKS === "all";
   for (const theme of ["night", "day"] as const) {
     await phone.updateSettings({ theme });

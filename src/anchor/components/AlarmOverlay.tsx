@@ -11,6 +11,7 @@ import { AlarmReadout } from "@/anchor/components/AlarmReadout";
 import { useAnchorState } from "@/anchor/state";
 import { DRAG_SNOOZE_MS, GPS_LOST_SNOOZE_MS } from "@/anchor/watch";
 import { Icon, type IconGlyph } from "@/ui/Icon";
+import { useWindowClass } from "@/ui/layout";
 import { Text } from "@/ui/Text";
 import { GUTTER, RADIUS, useTheme } from "@/ui/theme";
 import { MINUTE_MS } from "@/ui/time";
@@ -39,6 +40,7 @@ export function AlarmOverlay() {
   const { watch, isTesting } = useAnchorState();
   const { name: theme, colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { isLandscapePhone } = useWindowClass();
   const kind = getAlertKind(watch, isTesting);
   useEffect(() => {
     // An open keyboard would cover the button.
@@ -63,15 +65,27 @@ export function AlarmOverlay() {
       aria-label={title}
       style={[StyleSheet.absoluteFill, styles.screen, padding, { backgroundColor: colors[background] }]}
     >
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        <Icon glyph={icon} color={foreground} size={72} />
-        <Text role="alert" variant="largeTitle" color={foreground} maxFontSizeMultiplier={1.3} style={styles.centered}>
-          {title}
-        </Text>
-        <Text color={foreground} style={styles.centered}>
-          {body}
-        </Text>
-        {watch && kind !== "test" && <AlarmReadout watch={watch} color={foreground} />}
+      <ScrollView tabIndex={0} contentContainerStyle={[styles.content, isLandscapePhone && styles.columns]}>
+        <View style={[styles.message, isLandscapePhone && styles.column]}>
+          <Icon glyph={icon} color={foreground} size={isLandscapePhone ? 48 : 72} />
+          <Text
+            role="alert"
+            variant="largeTitle"
+            color={foreground}
+            maxFontSizeMultiplier={1.3}
+            style={styles.centered}
+          >
+            {title}
+          </Text>
+          <Text color={foreground} maxFontSizeMultiplier={1.5} style={styles.centered}>
+            {body}
+          </Text>
+        </View>
+        {watch && kind !== "test" && (
+          <View style={isLandscapePhone && styles.column}>
+            <AlarmReadout watch={watch} color={foreground} />
+          </View>
+        )}
       </ScrollView>
       <Text variant="secondary" color={foreground} maxFontSizeMultiplier={1.3} style={styles.centered}>
         {footnote}
@@ -91,6 +105,9 @@ export function AlarmOverlay() {
 const styles = StyleSheet.create({
   screen: { gap: GUTTER.large },
   content: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: GUTTER.small },
+  message: { alignItems: "center", gap: GUTTER.small },
+  columns: { flexDirection: "row" },
+  column: { flex: 1 },
   centered: { textAlign: "center" },
   button: { minHeight: 76, borderRadius: RADIUS.floating, alignItems: "center", justifyContent: "center" },
 });

@@ -26,10 +26,10 @@ export function AlarmReadout({ watch, color }: { watch: AnchorWatch; color: Colo
       <Text variant="value" color={color} maxFontSizeMultiplier={1} style={styles.distance}>
         {toText(formatLength(distanceM, 0))}
       </Text>
-      <Text variant="headline" color={color} style={styles.centered}>
+      <Text variant="headline" color={color} maxFontSizeMultiplier={1.5} style={styles.centered}>
         from the anchor · limit {toText(formatLength(watch.radiusM, 0))}
       </Text>
-      <Text color={color} style={styles.centered}>
+      <Text color={color} maxFontSizeMultiplier={1.5} style={styles.centered}>
         {status === "holding" ? recoveryText : `The anchor bears ${toText(formatBearing(getBearingDeg(boat, watch)))}`}
       </Text>
     </View>

@@ -41,16 +41,16 @@ function WatchCard({ watch }: { watch: AnchorWatch }) {
         <Icon glyph={Anchor} color={color} size={26} />
         <View style={styles.content}>
           <View style={styles.texts}>
-            <Text variant="headline" maxFontSizeMultiplier={1.3} color={color === "accent" ? "text" : color}>
+            <Text variant="headline" color={color === "accent" ? "text" : color}>
               {title}
             </Text>
-            <Text variant="headline" maxFontSizeMultiplier={1.3} style={styles.distance}>
+            <Text variant="headline" style={styles.distance}>
               {distanceText}
             </Text>
           </View>
           <GaugeBar distanceM={distanceM} radiusM={watch.radiusM} color={color} />
           {warning !== "" && (
-            <Text variant="caption" maxFontSizeMultiplier={1.3} color="warning">
+            <Text variant="caption" color="warning">
               {warning}
             </Text>
           )}

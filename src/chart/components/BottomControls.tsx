@@ -37,13 +37,15 @@ async function markBoatPosition(): Promise<void> {
 export function BottomControls({ margins: { bottom, left, right } }: { margins: Insets }) {
   const floatingStyle = useFloatingStyle();
   const { isWide, isShort: isRow } = useWindowClass();
+  const isLegendAboveButtons = isRow && !isWide;
   const [toolsHeight, measureTools] = useLayoutHeight();
 
   useEffect(() => {
     const buttonClearance = FLOATING_BUTTON_SIZE + 8;
-    setControlInsets({ bottom: bottom + toolsHeight });
+    const coveredBottom = bottom + toolsHeight + (isRow ? buttonClearance : 0);
+    setControlInsets({ bottom: coveredBottom });
     setChartToastMargins({
-      bottom: bottom + toolsHeight + GUTTER.small + (isRow ? buttonClearance : 0),
+      bottom: coveredBottom + GUTTER.small,
       left,
       right: right + buttonClearance,
     });
@@ -51,9 +53,14 @@ export function BottomControls({ margins: { bottom, left, right } }: { margins: 
 
   return (
     <View style={[styles.container, isWide && styles.column]}>
+      {isLegendAboveButtons && (
+        <View style={styles.raisedLegend}>
+          <LayerLegend />
+        </View>
+      )}
       <View style={styles.sides}>
         <View style={styles.legends}>
-          <LayerLegend />
+          {!isLegendAboveButtons && <LayerLegend />}
           <ScaleBar />
         </View>
         <View style={styles.buttons}>
@@ -90,6 +97,7 @@ const styles = StyleSheet.create({
   container: { gap: GUTTER.small, pointerEvents: "box-none" },
   column: { flex: 1, justifyContent: "flex-end", maxWidth: 420, marginLeft: "auto" },
   sides: { flexDirection: "row", alignItems: "flex-end", gap: 8, pointerEvents: "box-none" },
+  raisedLegend: { alignItems: "flex-start", marginBottom: -6, pointerEvents: "none" },
   legends: { flex: 1, alignItems: "flex-start", gap: 8, pointerEvents: "box-none" },
   buttons: { alignItems: "flex-end", gap: 10, pointerEvents: "box-none" },
   buttonRow: { flexDirection: "row", gap: 6 },

@@ -10,9 +10,11 @@ import { StatusCards } from "@/chart/components/StatusCards";
 import { FLOATING_BUTTON_SIZE, FloatingButton } from "@/ui/IconButton";
 import { useWindowClass } from "@/ui/layout";
 import { openSheet, useIsSheetOpen } from "@/ui/sheets";
+import { MaxFontScaleContext } from "@/ui/Text";
 import { GUTTER } from "@/ui/theme";
 import { WeatherChip } from "@/weather/components/WeatherChip";
 
+const MAX_FONT_SCALE = 1.3;
 const MAX_CARD_COLUMN_WIDTH = 360;
 const CARD_COLUMN_WIDTH_SHARE = 0.44;
 
@@ -38,18 +40,20 @@ export function ChartControls() {
   useEffect(() => setControlInsets({ top: coveredTop, left: coveredLeft }), [coveredTop, coveredLeft]);
 
   return (
-    <View style={[styles.container, margins, isSheetOpen && styles.hidden]}>
-      <View style={styles.bar}>
-        <FloatingButton icon={Menu} label="Menu" onPress={() => openSheet(<MenuSheet />)} />
-        <WeatherChip />
-      </View>
-      <View style={[styles.fill, isWide && styles.columns]}>
-        <View style={isWide ? [styles.cardColumn, { width: columnWidth }] : styles.fill}>
-          <StatusCards onHeightChange={setCardsHeight} />
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+      <View style={[styles.container, margins, isSheetOpen && styles.hidden]}>
+        <View style={styles.bar}>
+          <FloatingButton icon={Menu} label="Menu" onPress={() => openSheet(<MenuSheet />)} />
+          <WeatherChip />
         </View>
-        <BottomControls margins={{ ...margins, left: margins.left + (isWide ? columnWidth + GUTTER.small : 0) }} />
+        <View style={[styles.fill, isWide && styles.columns]}>
+          <View style={isWide ? [styles.cardColumn, { width: columnWidth }] : styles.fill}>
+            <StatusCards onHeightChange={setCardsHeight} />
+          </View>
+          <BottomControls margins={{ ...margins, left: margins.left + (isWide ? columnWidth + GUTTER.small : 0) }} />
+        </View>
       </View>
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

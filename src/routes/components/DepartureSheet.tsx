@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import type { Position } from "@/geo/position";
+import { useRoutePreview } from "@/routes/components/useRoutePreview";
 import { formatDeparture, resolveDepartureMs } from "@/routes/departure";
 import { Button, ButtonRow } from "@/ui/Button";
 import { RowGroup } from "@/ui/Card";
@@ -24,6 +25,7 @@ export function DepartureSheet({ points, speedKn, initialDepartureMs, onChange }
   const nowMs = useNow();
   const [chosenMs, setChosenMs] = useState(initialDepartureMs);
   const departureMs = resolveDepartureMs(chosenMs, nowMs);
+  useRoutePreview(points);
 
   function chooseDeparture(timeMs: number | null) {
     setChosenMs(timeMs);

@@ -70,12 +70,10 @@ function ActiveRouteCard({ route, nextIndex }: { route: ActiveRoute; nextIndex: 
     <FloatingCard style={styles.card}>
       <View style={styles.header}>
         <View style={styles.titles}>
-          <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text variant="headline" numberOfLines={1}>
             {title}
           </Text>
-          <Text variant="secondary" maxFontSizeMultiplier={1.3}>
-            {subtitle}
-          </Text>
+          <Text variant="secondary">{subtitle}</Text>
         </View>
         {guidance && nextIndex < route.points.length - 1 && (
           <IconButton icon={SkipForward} label="Skip this point" background="accentTint" onPress={skipPoint} />

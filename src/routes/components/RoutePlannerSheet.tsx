@@ -78,12 +78,13 @@ export function RoutePlannerSheet() {
       )}
       {route && (
         <>
-          <RouteSummary lengthM={route.lengthM} speedKn={cruiseSpeedKn} departureMs={departureMs} report={route} />
+          {/* First, so that Go is never on screen without the warnings. */}
           <RouteWarnings report={route} />
+          <RouteSummary lengthM={route.lengthM} speedKn={cruiseSpeedKn} departureMs={departureMs} report={route} />
           <RouteWeather points={route.points} speedKn={cruiseSpeedKn} departureMs={departureMs} />
         </>
       )}
-      <StopList />
+      <StopList routePoints={fields.points} />
       <RowGroup>
         <DepartureRow
           points={fields.points}

@@ -1,13 +1,11 @@
 import { useState } from "react";
 
-import { useChartGestures } from "@/chart/gestures";
-import { useChartOverlay, Z_INDEX } from "@/chart/overlays";
 import { getServices } from "@/platform/services";
 import { getNameError } from "@/records/names";
 import { routeStore } from "@/records/stores";
 import type { RecordFields, Route } from "@/records/types";
 import { openRouteDetail } from "@/routes/components/RouteDetailSheet";
-import { createRouteLine } from "@/routes/shapes";
+import { useRoutePreview } from "@/routes/components/useRoutePreview";
 import { Button } from "@/ui/Button";
 import { Sheet } from "@/ui/Sheet";
 import { TextField } from "@/ui/TextField";
@@ -18,8 +16,7 @@ export function SaveRouteSheet({ fields }: { fields: RecordFields<Route> }) {
   const [name, setName] = useState(fields.name);
   const [isSaving, setIsSaving] = useState(false);
   const nameError = getNameError(name);
-  useChartOverlay("saved-route", createRouteLine(fields.points), { zIndex: Z_INDEX.route });
-  useChartGestures(() => undefined);
+  useRoutePreview(fields.points);
 
   async function saveRoute() {
     setIsSaving(true);

@@ -5,6 +5,7 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
 
+import type { Position } from "@/geo/position";
 import { StopPickerSheet } from "@/routes/components/StopPickerSheet";
 import { getStopName, MAX_VIA_COUNT, removeVia, type StopSlot, swapEnds, usePlan } from "@/routes/plan";
 import { RowGroup } from "@/ui/Card";
@@ -12,10 +13,9 @@ import { IconButton } from "@/ui/IconButton";
 import { Row } from "@/ui/Row";
 import { pushSheet } from "@/ui/sheets";
 
-const pickStop = (slot: StopSlot) => pushSheet(<StopPickerSheet slot={slot} />);
-
-export function StopList() {
+export function StopList({ routePoints }: { routePoints: readonly Position[] }) {
   const { start, via, destination, isLocating } = usePlan();
+  const pickStop = (slot: StopSlot) => pushSheet(<StopPickerSheet slot={slot} routePoints={routePoints} />);
   return (
     <RowGroup>
       <Row

@@ -3,13 +3,16 @@ import { useMemo, useState } from "react";
 
 import { getChartCenter } from "@/chart/camera";
 import { useChartGestures } from "@/chart/gestures";
+import { useChartOverlay, Z_INDEX } from "@/chart/overlays";
+import type { Position } from "@/geo/position";
 import { sortRecords } from "@/lists/sortRecords";
 import { useRecords } from "@/records/hooks";
 import { truncateText } from "@/records/names";
 import { waypointStore } from "@/records/stores";
 import type { RoutePoint } from "@/records/types";
-import { requestBoatStop, setStop, type StopSlot } from "@/routes/plan";
+import { requestBoatStop, setStop, type StopSlot, usePlan } from "@/routes/plan";
 import { toPressedPoint } from "@/routes/pressedPoint";
+import { createEndPin, createRouteLine } from "@/routes/shapes";
 import { SearchField } from "@/search/components/SearchField";
 import { SearchResultRow, SearchResults } from "@/search/components/SearchResults";
 import type { SearchResult } from "@/search/useSearch";
@@ -20,7 +23,8 @@ import { closeSheet } from "@/ui/sheets";
 
 const NEARBY_WAYPOINT_COUNT = 20;
 
-export function StopPickerSheet({ slot }: { slot: StopSlot }) {
+export function StopPickerSheet({ slot, routePoints }: { slot: StopSlot; routePoints: readonly Position[] }) {
+  const { start, destination } = usePlan();
   const [query, setQuery] = useState("");
   const [origin] = useState(getChartCenter);
   const waypoints = useRecords(waypointStore);
@@ -41,6 +45,11 @@ export function StopPickerSheet({ slot }: { slot: StopSlot }) {
       name: truncateText(result.name),
       waypointId: "kind" in result ? undefined : result.id,
     });
+  useChartOverlay(
+    "route-preview",
+    [...createRouteLine(routePoints), ...createEndPin("start", start), ...createEndPin("destination", destination)],
+    { zIndex: Z_INDEX.route },
+  );
   useChartGestures((press) => selectStop(toPressedPoint(press)));
 
   return (

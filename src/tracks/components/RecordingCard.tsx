@@ -8,11 +8,13 @@ import { RecordingStats } from "@/tracks/components/RecordingStats";
 import { pauseRecording, useRecorder } from "@/tracks/recorder";
 import { FloatingCard } from "@/ui/Card";
 import { IconButton } from "@/ui/IconButton";
+import { useWindowClass } from "@/ui/layout";
 
-/** In a narrower card the figures need the whole row, and Pause is in the recorder sheet only. */
+/** In a narrower card, or with large text, the figures need the whole row, and Pause is in the recorder sheet only. */
 const MIN_ROW_WIDTH_FOR_PAUSE_BUTTON = 314;
 
 export function RecordingCard() {
+  const { hasLargeText } = useWindowClass();
   const [rowWidth, setRowWidth] = useState(0);
   const { recording } = useRecorder();
   if (!recording) return null;
@@ -21,7 +23,7 @@ export function RecordingCard() {
     <FloatingCard>
       <View style={styles.row} onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}>
         <RecordingStats recording={recording} />
-        {!isPaused && rowWidth >= MIN_ROW_WIDTH_FOR_PAUSE_BUTTON && (
+        {!isPaused && !hasLargeText && rowWidth >= MIN_ROW_WIDTH_FOR_PAUSE_BUTTON && (
           <IconButton
             icon={Pause}
             label="Pause recording"

@@ -50,6 +50,7 @@ function VesselDetail({ vessel, nowMs }: { vessel: Vessel; nowMs: number }) {
   return (
     <Sheet title={name ?? `MMSI ${formatMmsi(mmsi)}`} subtitle={subtitle} size="half">
       {isSample && source === "server" && <Badge label="Sample data" />}
+      <ApproachCard vessel={vessel} nowMs={nowMs} />
       <Card>
         <StatRow>
           <Stat label="Speed" quantity={speedKn === null ? null : formatSpeed(speedKn)} />
@@ -57,7 +58,6 @@ function VesselDetail({ vessel, nowMs }: { vessel: Vessel; nowMs: number }) {
           <Stat label="Reported" quantity={formatAge(ageMs)} color={ageMs > STALE_AGE_MS ? "warning" : "text"} />
         </StatRow>
       </Card>
-      <ApproachCard vessel={vessel} nowMs={nowMs} />
       <RowGroup footnote="Many boats send no AIS, and reports can be late. Keep a good lookout.">
         <Row title="MMSI" value={formatMmsi(mmsi)} />
         {callSign && <Row title="Call sign" value={callSign} />}
