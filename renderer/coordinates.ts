@@ -1,4 +1,4 @@
-import { wrapLongitude, type Bounds, type Position } from "@/geo/position";
+import { type Bounds, type Position, unwrapEast, wrapLongitude } from "@/geo/position";
 import { Point, type MapLibreMap } from "maplibre-gl";
 
 export const MAX_MERCATOR_LATITUDE = 85.05;
@@ -8,8 +8,9 @@ export function toLngLat({ lat, lon }: Position): [number, number] {
 }
 
 /** Returns `bounds` with east above 180 where the box crosses longitude 180. */
-export function unwrapBounds([west, south, east, north]: Bounds): [number, number, number, number] {
-  return [west, south, east < west ? east + 360 : east, north];
+export function unwrapBounds(bounds: Bounds): [number, number, number, number] {
+  const [west, south, , north] = bounds;
+  return [west, south, unwrapEast(bounds), north];
 }
 
 export function unprojectPoint(map: MapLibreMap, point: Point): Position {

@@ -6,8 +6,7 @@ import {
   type InternalAxiosRequestConfig,
 } from "axios";
 import { proxy } from "valtio";
-
-import type { JsonObject } from "@/devices/signalK/client";
+import type { JsonObject } from "@/devices/signalK/json";
 
 const TOKEN = "stand-in-plotter-token";
 const REQUEST_PATH = "/signalk/v1/requests/1";

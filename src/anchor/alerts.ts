@@ -20,7 +20,7 @@ export const ALERT_TEXTS: Record<AlertKind, Omit<AlarmNotification, "id">> = {
 
 const enqueue = createSerialQueue();
 /** Undefined at launch, when an earlier process may have left notifications behind. */
-let shown: { kind: AlertKind; timeMs: number } | null | undefined;
+let shownAlert: { kind: AlertKind; timeMs: number } | null | undefined;
 let watchdogKey: string | null | undefined;
 
 export function getAlertKind(watch: AnchorWatch | null, isTesting: boolean): AlertKind | null {
@@ -28,7 +28,7 @@ export function getAlertKind(watch: AnchorWatch | null, isTesting: boolean): Ale
 }
 
 export function resetAlerts(): void {
-  shown = undefined;
+  shownAlert = undefined;
   watchdogKey = undefined;
 }
 
@@ -55,16 +55,16 @@ async function updateSound(kind: AlertKind | null): Promise<void> {
 
 async function updateAlarmNotification(kind: AlertKind | null, nowMs: number): Promise<void> {
   const isCurrent = kind
-    ? shown?.kind === kind && Math.abs(nowMs - shown.timeMs) < NOTIFICATION_REPEAT_MS
-    : shown === null;
+    ? shownAlert?.kind === kind && Math.abs(nowMs - shownAlert.timeMs) < NOTIFICATION_REPEAT_MS
+    : shownAlert === null;
   if (isCurrent) return;
-  shown = kind && { kind, timeMs: nowMs };
+  shownAlert = kind && { kind, timeMs: nowMs };
   await callNotifications(
     async (notifications) => {
       if (kind) await notifications.show({ id: ALARM_ID, ...ALERT_TEXTS[kind] });
       else await Promise.all([notifications.dismiss(ALARM_ID), notifications.dismiss(WATCHDOG_ID)]);
     },
-    () => (shown = undefined),
+    () => (shownAlert = undefined),
   );
 }
 

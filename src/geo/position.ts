@@ -19,8 +19,13 @@ export function wrapBounds(west: number, south: number, east: number, north: num
   return east - west >= 360 ? [-180, south, 180, north] : [wrapLongitude(west), south, wrapLongitude(east), north];
 }
 
-export function getLonSpanDeg([west, , east]: Bounds): number {
-  return west <= east ? east - west : east - west + 360;
+/** Returns the east edge, above 180 where the box crosses longitude 180. */
+export function unwrapEast([west, , east]: Bounds): number {
+  return east < west ? east + 360 : east;
+}
+
+export function getLonSpanDeg(bounds: Bounds): number {
+  return unwrapEast(bounds) - bounds[0];
 }
 
 /** Returns the box around the path through `positions`, which must not be empty. */

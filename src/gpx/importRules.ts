@@ -14,10 +14,9 @@ import {
   MAX_NOTES_LENGTH,
   MAX_ROUTE_POINTS,
   type RoutePoint,
-  type TrackGeometry,
   type TrackPoint,
 } from "@/records/types";
-import { getSegments } from "@/tracks/segments";
+import { measureTrack } from "@/tracks/measureTrack";
 import type { Task } from "@/utils/task";
 
 const MAX_CRUISE_SPEED_KN = 100;
@@ -159,24 +158,4 @@ function getSourceNotes({ desc, cmt }: SourceText, fullName: string): string {
   const description = desc ? cleanNote(desc, fullName) : "";
   const comment = cmt && cmt !== desc ? cleanNote(cmt, fullName) : "";
   return description && comment ? `${description}\n${comment}` : description || comment;
-}
-
-/** The gaps between segments add no distance. A track without times has no start and end. */
-export function* measureTrack(geometry: TrackGeometry): Task<Pick<GpxTrack, "distanceM" | "startedAt" | "endedAt">> {
-  let distanceM = 0;
-  let startedAt: string | undefined;
-  let endedAt: string | undefined;
-  for (const segment of getSegments(geometry)) {
-    for (let startIndex = 0; startIndex < segment.length; startIndex += POINTS_PER_STEP) {
-      const stepPoints = segment.slice(startIndex, startIndex + POINTS_PER_STEP + 1);
-      distanceM += getPathLengthM(stepPoints);
-      for (const { t } of stepPoints) {
-        if (!t) continue;
-        if (!endedAt || t > endedAt) endedAt = t;
-        if (!startedAt || (t !== endedAt && t < startedAt)) startedAt = t;
-      }
-      yield;
-    }
-  }
-  return startedAt ? { distanceM, startedAt, endedAt } : { distanceM };
 }

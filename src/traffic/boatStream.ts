@@ -1,7 +1,7 @@
 import { openReconnectingSocket } from "@/api/reconnectingSocket";
 import { getServices } from "@/platform/services";
 import { parseMmsi, readVesselFields, SUBSCRIBED_PATHS, type VesselFields } from "@/traffic/signalKDelta";
-import { publishVessels, reports, trafficState } from "@/traffic/state";
+import { publishVessels, trafficState, vesselReports } from "@/traffic/state";
 import { MINUTE_MS } from "@/ui/time";
 
 /** Signal K has no heartbeat; the boat's own position normally keeps the stream busy. */
@@ -40,7 +40,7 @@ export function openBoatStream(baseUrl: string, token: string | null): () => voi
     }
     const { lat, lon, timeMs } = fields;
     if (lat === undefined || lon === undefined || timeMs === undefined) return;
-    reports.boat.set(mmsi, {
+    vesselReports.boat.set(mmsi, {
       speedKn: null,
       courseDeg: null,
       headingDeg: null,

@@ -4,7 +4,7 @@ import { openReconnectingSocket } from "@/api/reconnectingSocket";
 import { viewportState } from "@/chart/camera";
 import type { Bounds } from "@/geo/position";
 import { getServices } from "@/platform/services";
-import { publishVessels, reports, trafficState } from "@/traffic/state";
+import { publishVessels, trafficState, vesselReports } from "@/traffic/state";
 import { chooseRequestBounds } from "@/traffic/viewBounds";
 
 /** The server sends a message at least every 15 seconds. */
@@ -12,10 +12,10 @@ const SILENCE_TIMEOUT_MS = 40_000;
 
 function applyUpdate({ feed, isSample, isComplete, isOverLimit, sentAtMs, vessels }: Schemas["TrafficUpdate"]): void {
   const clockOffsetMs = getServices().clock.now() - sentAtMs;
-  if (isComplete) reports.server.clear();
+  if (isComplete) vesselReports.server.clear();
   for (const { reportedAtMs, speedKn = null, courseDeg = null, headingDeg = null, ...vessel } of vessels) {
     const timeMs = reportedAtMs + clockOffsetMs;
-    reports.server.set(vessel.mmsi, { ...vessel, timeMs, speedKn, courseDeg, headingDeg, source: "server" });
+    vesselReports.server.set(vessel.mmsi, { ...vessel, timeMs, speedKn, courseDeg, headingDeg, source: "server" });
   }
   trafficState.serverStatus = isOverLimit ? "overLimit" : feed;
   trafficState.isSample = isSample;

@@ -26,7 +26,7 @@ export const trafficState = proxy<TrafficState>({
 });
 
 /** The latest report of each source, by MMSI. Call publishVessels after a change. */
-export const reports = { server: new Map<number, Vessel>(), boat: new Map<number, Vessel>() };
+export const vesselReports = { server: new Map<number, Vessel>(), boat: new Map<number, Vessel>() };
 
 let cancelThrottle: (() => void) | undefined;
 let hasPendingChange = false;
@@ -41,10 +41,10 @@ export function publishVessels(): void {
   if (hasPendingChange) return;
   const { clock } = getServices();
   const nowMs = clock.now();
-  for (const source of [reports.server, reports.boat]) {
+  for (const source of [vesselReports.server, vesselReports.boat]) {
     for (const { mmsi, timeMs } of source.values()) if (nowMs - timeMs > MAX_AGE_MS) source.delete(mmsi);
   }
-  const vessels = mergeVessels([...reports.server.values(), ...reports.boat.values()]);
+  const vessels = mergeVessels([...vesselReports.server.values(), ...vesselReports.boat.values()]);
   trafficState.vessels = ref(vessels.filter(({ mmsi }) => mmsi !== trafficState.ownMmsi));
   cancelThrottle = clock.setTimer(() => {
     cancelThrottle = undefined;
@@ -55,7 +55,7 @@ export function publishVessels(): void {
 export function clearTraffic(): void {
   cancelThrottle?.();
   cancelThrottle = undefined;
-  reports.server.clear();
-  reports.boat.clear();
+  vesselReports.server.clear();
+  vesselReports.boat.clear();
   Object.assign(trafficState, { vessels: ref([]), serverStatus: "connecting", isSample: false, ownMmsi: null });
 }

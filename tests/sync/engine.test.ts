@@ -36,7 +36,11 @@ async function shareWaypoint(name: string): Promise<string> {
 }
 
 /** Returns a client that runs `action` once, after the server has answered `method`. */
-function interleave(phone: SimulatedPhone, method: keyof SyncClient, action: () => Promise<void>): SyncClient {
+function createInterleavedClient(
+  phone: SimulatedPhone,
+  method: keyof SyncClient,
+  action: () => Promise<void>,
+): SyncClient {
   const { client } = phone.account;
   const actions = [action];
   const runAction = async <T>(name: string, reply: T) => {
@@ -158,7 +162,7 @@ test("a spot made on the plotter reaches the cloud once through two phones", asy
 test("keeps an edit made during a push queued, and sends it without a conflict", async () => {
   const { id } = await phoneA.waypointStore.create(createWaypointFields("Before"));
 
-  await phoneA.sync(interleave(phoneA, "push", () => phoneA.waypointStore.update(id, { name: "During" })));
+  await phoneA.sync(createInterleavedClient(phoneA, "push", () => phoneA.waypointStore.update(id, { name: "During" })));
 
   expect(phoneA.describeWaypoints()).toEqual(["During: local"]);
   await syncInTurn(phoneA, phoneB);
@@ -169,7 +173,7 @@ test("keeps a waypoint whose delete is undone during the push", async () => {
   const id = await shareWaypoint("Keeper");
   await phoneA.waypointStore.setDeleted([id], true);
 
-  await phoneA.sync(interleave(phoneA, "push", () => phoneA.waypointStore.setDeleted([id], false)));
+  await phoneA.sync(createInterleavedClient(phoneA, "push", () => phoneA.waypointStore.setDeleted([id], false)));
   await syncInTurn(phoneA, phoneB);
 
   expect(phoneB.describeWaypoints()).toEqual(["Keeper: synced"]);
@@ -181,7 +185,7 @@ test("does not overwrite an edit made during a pull", async () => {
   await phoneA.sync();
   phoneB.nowMs += HOUR_MS;
 
-  await phoneB.sync(interleave(phoneB, "pull", () => phoneB.waypointStore.update(id, { name: "From B" })));
+  await phoneB.sync(createInterleavedClient(phoneB, "pull", () => phoneB.waypointStore.update(id, { name: "From B" })));
   await phoneB.sync();
 
   expect(phoneB.describeWaypoints()).toEqual(["From A (conflict): conflict", "From B: synced"]);

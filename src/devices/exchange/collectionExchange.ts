@@ -2,16 +2,12 @@ import type { AxiosInstance } from "axios";
 import { loadBaselines, saveBaselines, type Baseline, type Baselines } from "@/devices/exchange/baselines";
 import { decideAction, isInCloud, type Decision } from "@/devices/exchange/decide";
 import { getVersion, hashSharedContent } from "@/devices/exchange/fingerprints";
+import { formatResource } from "@/devices/exchange/formatResource";
+import { getRefillId, getResourceName, parseResource, type PlotterItem } from "@/devices/exchange/parseResource";
 import { PhoneRecords, type ExchangeStores } from "@/devices/exchange/phoneRecords";
-import {
-  formatResource,
-  getRefillId,
-  getResourceName,
-  parseResource,
-  type PlotterItem,
-} from "@/devices/exchange/resources";
 import type { ItemResult, Outcome } from "@/devices/exchange/results";
-import { deleteResource, getFailureStatus, getResource, type JsonObject, putResource } from "@/devices/signalK/client";
+import { deleteResource, getFailureStatus, getResource, putResource } from "@/devices/signalK/client";
+import type { JsonObject } from "@/devices/signalK/json";
 import type { Storage } from "@/platform/storage";
 import type { RecordKind, SyncedRecord } from "@/records/types";
 import { createTimeSlicer } from "@/utils/task";

@@ -1,5 +1,5 @@
 import type { Baseline } from "@/devices/exchange/baselines";
-import type { PlotterItem } from "@/devices/exchange/resources";
+import type { PlotterItem } from "@/devices/exchange/parseResource";
 import type { SyncedRecord } from "@/records/types";
 
 /** `isLoserKept` saves the version that is replaced or deleted as a conflict copy. */

@@ -1,5 +1,5 @@
 /** The fields of a record that Signal K has no place for. They travel in the resource's `leadline` property. */
-import type { JsonObject } from "@/devices/signalK/client";
+import type { JsonObject } from "@/devices/signalK/json";
 import { cleanName } from "@/gpx/text";
 import { parseDatetime } from "@/gpx/values";
 import { isWaypointColour, type RecordKind } from "@/records/types";

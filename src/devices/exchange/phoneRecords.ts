@@ -1,7 +1,6 @@
 import { pickDetails } from "@/devices/exchange/details";
 import { hashGeometry } from "@/devices/exchange/fingerprints";
-import type { PlotterItem } from "@/devices/exchange/resources";
-import { measureTrack } from "@/gpx/importRules";
+import type { PlotterItem } from "@/devices/exchange/parseResource";
 import { appendSuffix } from "@/gpx/text";
 import type { GpxItem } from "@/gpx/types";
 import type { RecordStore } from "@/records/recordStore";
@@ -14,6 +13,7 @@ import {
   type Waypoint,
 } from "@/records/types";
 import type { TrackGeometryStore } from "@/tracks/geometryStore";
+import { measureTrack } from "@/tracks/measureTrack";
 import { runTask } from "@/utils/task";
 
 const CONFLICT_SUFFIX = " (conflict)";

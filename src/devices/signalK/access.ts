@@ -1,5 +1,6 @@
 import type { AxiosInstance } from "axios";
-import { getFailureStatus, hasWaypointCollection, isJsonObject } from "@/devices/signalK/client";
+import { getFailureStatus, hasWaypointCollection } from "@/devices/signalK/client";
+import { isJsonObject } from "@/devices/signalK/json";
 
 export type AccessFailure = "unreachable" | "notSignalK" | "noResources" | "requestsDisabled" | "denied" | "expired";
 

@@ -1,8 +1,7 @@
 import type { AxiosInstance, CreateAxiosDefaults } from "axios";
 import { formatBearer, getApiFailure, REQUEST_TIMEOUT_MS } from "@/api/client";
+import { isJsonObject, type JsonObject } from "@/devices/signalK/json";
 import type { RecordKind } from "@/records/types";
-
-export type JsonObject = Record<string, unknown>;
 
 const RESOURCES_PATH = "/signalk/v2/api/resources";
 const DEFAULT_PORT = 3000;
@@ -27,10 +26,6 @@ export function parseAddress(text: string): string | null {
   if (isMalformedIpv4) return null;
   const portSuffix = port || !scheme ? `:${port ?? DEFAULT_PORT}` : "";
   return `${scheme ?? "http"}://${host}${portSuffix}`.toLowerCase();
-}
-
-export function isJsonObject(value: unknown): value is JsonObject {
-  return typeof value === "object" && value !== null && !Array.isArray(value);
 }
 
 /** Returns the status of a refused request, or null when there was no reply. Rethrows any other error. */

@@ -1,7 +1,14 @@
-/** Converts between the app's items and Signal K resources. The server checks little, so everything read is validated. */
+/** Converts Signal K resources to the app's items. The server checks little, so everything read is validated. */
 import { pickDetails, pickPointDetails } from "@/devices/exchange/details";
 import { hashSharedContent } from "@/devices/exchange/fingerprints";
-import { isJsonObject, type JsonObject } from "@/devices/signalK/client";
+import { parseStamp, type Stamp } from "@/devices/exchange/stamp";
+import {
+  isJsonObject,
+  type JsonObject,
+  toArrayOrEmpty,
+  toObjectOrEmpty,
+  toStringOrEmpty,
+} from "@/devices/signalK/json";
 import { getPathLengthM } from "@/geo/distance";
 import { cleanName, cleanText, shortenText } from "@/gpx/text";
 import type { GpxItem } from "@/gpx/types";
@@ -17,22 +24,6 @@ import {
   type RoutePoint,
   type TrackPoint,
 } from "@/records/types";
-import { getSegments } from "@/tracks/segments";
-
-const STAMP_FORMAT_VERSION = 1;
-
-/** What Leadline notes in a resource that it writes. */
-export type Stamp = {
-  /** The registered device, which the phones of one account share. */
-  deviceId: string;
-  version: string;
-  updatedAt: string;
-  /** The writer's cloud revision, and whether the cloud held exactly this version. */
-  revision: number;
-  isSynced: boolean;
-  /** Set when a phone fills an empty plotter. A new value tells the other phones that what is missing was not deleted. */
-  refillId?: string;
-};
 
 export type PlotterItem = {
   item: GpxItem & { createdAt?: string };
@@ -43,50 +34,6 @@ export type PlotterItem = {
   updatedAt?: string;
   resource: JsonObject;
 };
-
-/** `previous` is the resource to replace. What other clients keep in it is preserved. */
-export function formatResource(kind: RecordKind, item: GpxItem, stamp: Stamp, previous: JsonObject = {}): JsonObject {
-  const { timestamp: _timestamp, $source: _source, feature, ...foreignFields } = previous;
-  const { geometry, properties, distance } = formatGeometry(item);
-  const points: readonly object[] = "points" in item ? item.points : [];
-  const pointDetails = points.map(pickPointDetails);
-  const leadline = {
-    formatVersion: STAMP_FORMAT_VERSION,
-    ...stamp,
-    hash: hashSharedContent(item),
-    details: pickDetails(kind, item, "all"),
-    ...(pointDetails.some((details) => Object.keys(details).length > 0) && { pointDetails }),
-  };
-  return {
-    ...foreignFields,
-    name: item.name,
-    description: item.notes ?? "",
-    distance,
-    feature: {
-      type: "Feature",
-      geometry,
-      properties: { ...toObjectOrEmpty(toObjectOrEmpty(feature).properties), ...properties, leadline },
-    },
-  };
-}
-
-function formatGeometry(item: GpxItem): { geometry: JsonObject; properties?: JsonObject; distance?: number } {
-  const toCoordinates = ({ lon, lat }: RoutePoint) => [lon, lat];
-  if (!("points" in item)) return { geometry: { type: "Point", coordinates: toCoordinates(item) } };
-  if ("lengthM" in item) {
-    const hasNames = item.points.some(({ name }) => name);
-    return {
-      geometry: { type: "LineString", coordinates: item.points.map(toCoordinates) },
-      properties: { coordinatesMeta: hasNames ? item.points.map(({ name = "" }) => ({ name })) : undefined },
-      distance: item.lengthM,
-    };
-  }
-  const segments = getSegments(item);
-  return {
-    geometry: { type: "MultiLineString", coordinates: segments.map((segment) => segment.map(toCoordinates)) },
-    properties: { coordTimes: segments.map((segment) => segment.map(({ t }) => t ?? null)) },
-  };
-}
 
 /** Returns the item in `resource`, or a message for the user that says why it cannot be saved. */
 export function parseResource(kind: RecordKind, resource: unknown): PlotterItem | string {
@@ -187,29 +134,4 @@ function parseGeometry(kind: RecordKind, { type, coordinates }: JsonObject, prop
   }
   // Measuring a long track is slow, so that waits until the track is saved.
   return { name: "", points, segmentStarts, distanceM: 0, state: "saved" };
-}
-
-function parseStamp(leadline: JsonObject): Stamp | undefined {
-  const { formatVersion, deviceId, version, updatedAt, revision, isSynced } = leadline;
-  const time = parseDatetime(toStringOrEmpty(updatedAt));
-  if (formatVersion !== STAMP_FORMAT_VERSION || !time || typeof revision !== "number") return undefined;
-  return {
-    deviceId: toStringOrEmpty(deviceId),
-    version: toStringOrEmpty(version),
-    updatedAt: time,
-    revision,
-    isSynced: isSynced === true,
-  };
-}
-
-function toObjectOrEmpty(value: unknown): JsonObject {
-  return isJsonObject(value) ? value : {};
-}
-
-function toArrayOrEmpty(value: unknown): unknown[] {
-  return Array.isArray(value) ? value : [];
-}
-
-function toStringOrEmpty(value: unknown): string {
-  return typeof value === "string" ? value : "";
 }
