@@ -62,7 +62,7 @@ export function DiscoverResults({ isFiltered }: { isFiltered: boolean }) {
           hasChevron
           icon={MapIcon}
           title="Explore waters"
-          subtitle="Bays and harbours, with ramps and spots"
+          subtitle="Bays with their ramps and spots"
           onPress={() => pushSheet(<WatersSheet />)}
         />
       </RowGroup>

@@ -1,12 +1,13 @@
 import { PositionSheet } from "@/chart/components/PositionSheet";
 import { getBottomLabel, getDanger, getKindLabel, getTitle, toWaypointFields } from "@/discover/descriptions";
 import type { Structure } from "@/discover/filters";
-import { toText } from "@/geo/units";
+import type { Quantity } from "@/geo/units";
 import { useFormatters } from "@/settings/formatters";
 import { useSettings } from "@/settings/state";
-import { RowGroup } from "@/ui/Card";
+import { Card, RowGroup } from "@/ui/Card";
 import { Notice } from "@/ui/Notice";
 import { Row } from "@/ui/Row";
+import { Stat, StatRow } from "@/ui/Stat";
 
 const DEPTH_LABELS: Partial<Record<Structure["kind"], readonly [depth: string, surrounding: string]>> = {
   hole: ["Deepest", "Rim"],
@@ -20,10 +21,11 @@ export function StructureSheet({ structure }: { structure: Structure }) {
   const danger = getDanger(structure, useSettings().safetyM, formatters);
   const bottom = getBottomLabel(structure);
   const [depthLabel, surroundingLabel] = DEPTH_LABELS[structure.kind] ?? ["Top", "Around it"];
-  const describeDepth = (valueM: number | undefined, isEstimate: boolean) => {
-    if (valueM === undefined) return "Not charted";
-    if (valueM < 0) return "Dries";
-    return `${isEstimate ? "About " : ""}${toText(formatters.formatDepth(valueM))}`;
+  const describeDepth = (valueM: number | undefined, isEstimate: boolean): Quantity | null => {
+    if (valueM === undefined) return null;
+    if (valueM < 0) return { value: "Dries", unit: "" };
+    const { value, unit } = formatters.formatDepth(valueM);
+    return { value: isEstimate ? `≈${value}` : value, unit };
   };
   return (
     <PositionSheet
@@ -32,10 +34,14 @@ export function StructureSheet({ structure }: { structure: Structure }) {
       waypointFields={toWaypointFields(structure, formatters)}
     >
       {danger && <Notice tone="danger" {...danger} />}
-      <RowGroup footnote="Depths at low water. “About” marks a depth interpolated between the chart’s soundings.">
+      <Card>
+        <StatRow>
+          <Stat label={depthLabel} quantity={describeDepth(depthM, isInterpolated)} />
+          <Stat label={surroundingLabel} quantity={describeDepth(surroundingDepthM, true)} />
+        </StatRow>
+      </Card>
+      <RowGroup footnote="Depths at low water. ≈ marks a depth interpolated between the chart’s soundings.">
         <Row title="Type" value={getKindLabel(structure)} />
-        <Row title={depthLabel} value={describeDepth(depthM, isInterpolated)} />
-        <Row title={surroundingLabel} value={describeDepth(surroundingDepthM, true)} />
         {!!bottom && <Row title="Bottom" value={bottom} />}
       </RowGroup>
     </PositionSheet>
