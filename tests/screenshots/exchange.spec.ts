@@ -33,7 +33,7 @@ test("import and export", async ({ phone, page }) => {
   await chooseFile(phone, "Boston spots.gpx", SAMPLE_FILE);
   await captureWhenVisible(phone, "Nothing new", "gpx-duplicates");
   await phone.press("Back");
-  await phone.press("Choose what to export");
+  await phone.press(/^Choose what to export/);
   await page.getByRole("checkbox", { name: /^Imported 1/ }).tap();
   await captureWhenVisible(phone, "Export 4 items", "gpx-export");
 });

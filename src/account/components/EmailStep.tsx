@@ -7,6 +7,7 @@ import { getEmailError } from "@/account/messages";
 import { requestSignInLink } from "@/account/signIn";
 import { useSubmission } from "@/account/useSubmission";
 import { Button } from "@/ui/Button";
+import { useWindowClass } from "@/ui/layout";
 import { Notice } from "@/ui/Notice";
 import { goBack, Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
@@ -22,6 +23,7 @@ type Props = {
 
 export function EmailStep({ email, isSessionExpired, onChangeEmail, onLinkSent, onUsePassword }: Props) {
   const { isBusy, error, setError, submit } = useSubmission();
+  const { isShort, hasLargeText } = useWindowClass();
 
   function validateEmail(): boolean {
     const message = getEmailError(email);
@@ -40,7 +42,7 @@ export function EmailStep({ email, isSessionExpired, onChangeEmail, onLinkSent, 
         <Button variant="plain" label={isSessionExpired ? "Not now" : "Continue without an account"} onPress={goBack} />
       }
     >
-      <WelcomeArtwork />
+      {!isShort && !hasLargeText && <WelcomeArtwork />}
       <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.4}>
         {isSessionExpired ? "Sign in again" : "Welcome to Leadline"}
       </Text>

@@ -3,7 +3,6 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Circle, G, Path, Rect, Text as SvgText } from "react-native-svg";
 
 import { DEFAULT_WAYPOINT_COLOUR } from "@/records/types";
-import { useWindowClass } from "@/ui/layout";
 import { adaptColor, type ColorRole } from "@/ui/palette";
 import { RADIUS, useTheme } from "@/ui/theme";
 
@@ -58,12 +57,11 @@ function useIsKeyboardVisible(): boolean {
   return isVisible;
 }
 
-/** A fictional chart with a route to a saved spot. It is hidden when the form needs its space. */
+/** A fictional chart with a route to a saved spot. It is hidden while the keyboard is open. */
 export function WelcomeArtwork() {
   const { name, colors } = useTheme();
   const { height } = useWindowDimensions();
-  const { isShort, hasLargeText } = useWindowClass();
-  if (useIsKeyboardVisible() || isShort || hasLargeText) return null;
+  if (useIsKeyboardVisible()) return null;
   return (
     <View aria-hidden style={[styles.frame, { height: Math.min(280, height - 520) }]}>
       <Svg width="100%" height="100%" viewBox="0 0 360 240" preserveAspectRatio="xMidYMid slice">

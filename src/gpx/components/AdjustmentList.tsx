@@ -52,15 +52,16 @@ type GroupProps = { title: string; members: Adjustment[]; isInitiallyExpanded: b
 function AdjustmentGroup({ title, members, isInitiallyExpanded }: GroupProps) {
   const [shownCount, setShownCount] = useState(isInitiallyExpanded ? PAGE_SIZE : 0);
   const isExpanded = shownCount > 0;
-  const chevron = (
-    <View style={styles.chevron}>
+  const summary = (
+    <View style={styles.summary}>
+      <Text variant="secondary">{members.length.toLocaleString("en-US")}</Text>
       <Icon glyph={isExpanded ? ChevronUp : ChevronDown} color="secondaryText" size={18} />
     </View>
   );
   return (
     <>
       <Touchable aria-expanded={isExpanded} onPress={() => setShownCount(isExpanded ? 0 : PAGE_SIZE)}>
-        <Row title={title} value={members.length.toLocaleString("en-US")} trailing={chevron} />
+        <Row title={title} trailing={summary} />
       </Touchable>
       {isExpanded && (
         <View style={styles.messages}>
@@ -79,6 +80,6 @@ function AdjustmentGroup({ title, members, isInitiallyExpanded }: GroupProps) {
 }
 
 const styles = StyleSheet.create({
-  chevron: { marginLeft: -6, paddingRight: 6 },
+  summary: { flexDirection: "row", alignItems: "center", gap: 8, paddingRight: 6 },
   messages: { gap: 6, paddingHorizontal: GUTTER.large - 2, paddingBottom: GUTTER.small, marginTop: -6 },
 });
