@@ -21,7 +21,8 @@ type Expected = {
 
 const GPSBABEL_MISSING_TIME = "1970-01-01T00:00:00Z";
 const dataDirectory = process.env.TEST_DATA_DIR;
-const hasTools = hasProgram("xmllint") && hasProgram("gpsbabel");
+const schemaPath = process.env.GPX_SCHEMA_FILE;
+const hasTools = schemaPath !== undefined && hasProgram("xmllint") && hasProgram("gpsbabel");
 const readSample = (fileName: string) => readFileSync(join(dataDirectory ?? "", "gpx", fileName));
 
 async function exportItems(items: GpxItems): Promise<string> {
@@ -29,7 +30,7 @@ async function exportItems(items: GpxItems): Promise<string> {
 }
 
 function validateSchema(document: string): void {
-  execFileSync("xmllint", ["--nonet", "--noout", "--schema", join(__dirname, "gpx-1.1.xsd"), "-"], {
+  execFileSync("xmllint", ["--nonet", "--noout", "--schema", schemaPath ?? "", "-"], {
     input: document,
     stdio: "pipe",
   });
@@ -69,7 +70,7 @@ function expectGpsbabelToAgree(document: string, { waypoints, routes, tracks }: 
   );
 }
 
-describeIfAvailable(hasTools, "xmllint and gpsbabel", () => {
+describeIfAvailable(hasTools, "GPX_SCHEMA_FILE, xmllint and gpsbabel", () => {
   test("field case 12: an export is schema-valid, escapes text and writes longitude 180 as -180", async () => {
     const waypoint = createWaypoint({ name: "Rock & <Reef>", lat: 1e-7, lon: 180, notes: "a ]]> b\x01", depthM: 4.2 });
     const items = { waypoints: [waypoint], routes: [createRoute()], tracks: [createTrack()] };
@@ -80,78 +81,82 @@ describeIfAvailable(hasTools, "xmllint and gpsbabel", () => {
   });
 });
 
-describeIfAvailable(dataDirectory !== undefined && hasTools, "TEST_DATA_DIR, xmllint and gpsbabel", () => {
-  const fileNames = readdirSync(join(dataDirectory ?? "", "gpx")).filter((name) => name.endsWith(".gpx"));
-  const expectations: Record<string, Expected> = JSON.parse(readSample("expected.json").toString());
-  const readableNames = fileNames.filter(
-    (name) => expectations[name]?.wellFormed && name !== "non_numeric_coordinates.gpx",
-  );
-
-  test.each(readableNames)("%s gives its expected items", async (fileName) => {
-    const expected = expectations[fileName] as Expected;
-    const { waypoints, routes, tracks } = await readGpx(readSample(fileName));
-    const onePointRouteCount = expected.routePointCounts.filter((count) => count === 1).length;
-    expect(waypoints).toHaveLength(expected.waypointCount + onePointRouteCount);
-    expect(routes.map(({ points }) => points.length)).toEqual(
-      expected.routePointCounts
-        .filter((count) => count > 1)
-        .flatMap((count) => (count > 500 ? [500, count - 499] : count)),
+describeIfAvailable(
+  dataDirectory !== undefined && hasTools,
+  "TEST_DATA_DIR, GPX_SCHEMA_FILE, xmllint and gpsbabel",
+  () => {
+    const fileNames = readdirSync(join(dataDirectory ?? "", "gpx")).filter((name) => name.endsWith(".gpx"));
+    const expectations: Record<string, Expected> = JSON.parse(readSample("expected.json").toString());
+    const readableNames = fileNames.filter(
+      (name) => expectations[name]?.wellFormed && name !== "non_numeric_coordinates.gpx",
     );
-    expect(tracks.map(({ points }) => points.length)).toEqual(expected.trackPointCounts.filter(Boolean));
-    expect(tracks.map(({ segmentStarts }) => segmentStarts.length)).toEqual(
-      expected.trackSegmentCounts.filter((_, index) => expected.trackPointCounts[index]),
-    );
-    if (!expected.firstWaypoint) return;
-    const { name, lat, lon, depthM } = expected.firstWaypoint;
-    expect(waypoints[0]).toMatchObject({ name: name.slice(0, 40).trimEnd(), lat, lon });
-    expect(waypoints[0]?.depthM ?? null).toBe(depthM);
-  });
 
-  test.each(readableNames)("%s exports as valid GPX that GPSBabel and the reader read alike", async (fileName) => {
-    const { adjustments: _adjustments, ...items } = await readGpx(readSample(fileName));
-    const document = await exportItems(items);
-    validateSchema(document);
-    expectGpsbabelToAgree(document, items);
-    expect(await readGpx(Buffer.from(document))).toMatchObject({ ...items, adjustments: [] });
-  });
+    test.each(readableNames)("%s gives its expected items", async (fileName) => {
+      const expected = expectations[fileName] as Expected;
+      const { waypoints, routes, tracks } = await readGpx(readSample(fileName));
+      const onePointRouteCount = expected.routePointCounts.filter((count) => count === 1).length;
+      expect(waypoints).toHaveLength(expected.waypointCount + onePointRouteCount);
+      expect(routes.map(({ points }) => points.length)).toEqual(
+        expected.routePointCounts
+          .filter((count) => count > 1)
+          .flatMap((count) => (count > 500 ? [500, count - 499] : count)),
+      );
+      expect(tracks.map(({ points }) => points.length)).toEqual(expected.trackPointCounts.filter(Boolean));
+      expect(tracks.map(({ segmentStarts }) => segmentStarts.length)).toEqual(
+        expected.trackSegmentCounts.filter((_, index) => expected.trackPointCounts[index]),
+      );
+      if (!expected.firstWaypoint) return;
+      const { name, lat, lon, depthM } = expected.firstWaypoint;
+      expect(waypoints[0]).toMatchObject({ name: name.slice(0, 40).trimEnd(), lat, lon });
+      expect(waypoints[0]?.depthM ?? null).toBe(depthM);
+    });
 
-  test.each([
-    ["garmin_basecamp_truncated.gpx", "cut short"],
-    ["g7towin_misdeclared_encoding.gpx", "encoding mismatch"],
-  ])("%s is rejected as %s", async (fileName, cause) => {
-    await expect(readGpx(readSample(fileName))).rejects.toThrow(cause);
-  });
+    test.each(readableNames)("%s exports as valid GPX that GPSBabel and the reader read alike", async (fileName) => {
+      const { adjustments: _adjustments, ...items } = await readGpx(readSample(fileName));
+      const document = await exportItems(items);
+      validateSchema(document);
+      expectGpsbabelToAgree(document, items);
+      expect(await readGpx(Buffer.from(document))).toMatchObject({ ...items, adjustments: [] });
+    });
 
-  test("non_numeric_coordinates.gpx reports each skipped item", async () => {
-    const preview = await readGpx(readSample("non_numeric_coordinates.gpx"));
-    expect(getAdjustmentKinds(preview)).toEqual(Array(4).fill("itemSkipped"));
-  });
+    test.each([
+      ["garmin_basecamp_truncated.gpx", "cut short"],
+      ["g7towin_misdeclared_encoding.gpx", "encoding mismatch"],
+    ])("%s is rejected as %s", async (fileName, cause) => {
+      await expect(readGpx(readSample(fileName))).rejects.toThrow(cause);
+    });
 
-  test("an ISO-8859-1 file and a UTF-16 file keep their characters", async () => {
-    expect((await readGpx(readSample("iso_8859_1_waypoints.gpx"))).waypoints[5]?.notes).toBe("Steinmänner");
-    expect(await readGpx(readSample("utf16le_bom_route.gpx"))).toEqual(
-      await readGpx(readSample("opencpn_route_apostrophes.gpx")),
-    );
-  });
+    test("non_numeric_coordinates.gpx reports each skipped item", async () => {
+      const preview = await readGpx(readSample("non_numeric_coordinates.gpx"));
+      expect(getAdjustmentKinds(preview)).toEqual(Array(4).fill("itemSkipped"));
+    });
 
-  test("field case 11: a second import is reported as a duplicate, and an edited copy is added", async () => {
-    const bytes = readSample("opencpn_route_crlf.gpx");
-    const savedItems = toSavedItems(await readGpx(bytes));
-    const repeated = await readGpx(bytes, savedItems);
-    expect(repeated.routes).toEqual([]);
-    expect(getAdjustmentKinds(repeated)).toEqual(["duplicateSkipped"]);
+    test("an ISO-8859-1 file and a UTF-16 file keep their characters", async () => {
+      expect((await readGpx(readSample("iso_8859_1_waypoints.gpx"))).waypoints[5]?.notes).toBe("Steinmänner");
+      expect(await readGpx(readSample("utf16le_bom_route.gpx"))).toEqual(
+        await readGpx(readSample("opencpn_route_apostrophes.gpx")),
+      );
+    });
 
-    const edited = await readGpx(Buffer.from(bytes.toString().replace("48.660069943", "48.660079943")), savedItems);
-    expect(edited.routes).toHaveLength(1);
-    expect(edited.adjustments).toEqual([]);
-  });
+    test("field case 11: a second import is reported as a duplicate, and an edited copy is added", async () => {
+      const bytes = readSample("opencpn_route_crlf.gpx");
+      const savedItems = toSavedItems(await readGpx(bytes));
+      const repeated = await readGpx(bytes, savedItems);
+      expect(repeated.routes).toEqual([]);
+      expect(getAdjustmentKinds(repeated)).toEqual(["duplicateSkipped"]);
 
-  test("field case 14: a Humminbird depth is in centimetres, and an unknown sym is exported unchanged", async () => {
-    expect(await exportItems(await readGpx(readSample("humminbird_depth_centimetres.gpx")))).toContain(
-      "<name>030-030</name><sym>Normal</sym><extensions><gpxx:WaypointExtension><gpxx:Depth>30</gpxx:Depth>",
-    );
-    const lowranceFile = readSample("lowrance_waypoints_trail.gpx");
-    const findSymbols = (text: string) => text.match(/<sym>.*?<\/sym>/g);
-    expect(findSymbols(await exportItems(await readGpx(lowranceFile)))).toEqual(findSymbols(lowranceFile.toString()));
-  });
-});
+      const edited = await readGpx(Buffer.from(bytes.toString().replace("48.660069943", "48.660079943")), savedItems);
+      expect(edited.routes).toHaveLength(1);
+      expect(edited.adjustments).toEqual([]);
+    });
+
+    test("field case 14: a Humminbird depth is in centimetres, and an unknown sym is exported unchanged", async () => {
+      expect(await exportItems(await readGpx(readSample("humminbird_depth_centimetres.gpx")))).toContain(
+        "<name>030-030</name><sym>Normal</sym><extensions><gpxx:WaypointExtension><gpxx:Depth>30</gpxx:Depth>",
+      );
+      const lowranceFile = readSample("lowrance_waypoints_trail.gpx");
+      const findSymbols = (text: string) => text.match(/<sym>.*?<\/sym>/g);
+      expect(findSymbols(await exportItems(await readGpx(lowranceFile)))).toEqual(findSymbols(lowranceFile.toString()));
+    });
+  },
+);
