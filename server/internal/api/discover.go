@@ -2,7 +2,6 @@ package api
 
 import (
 	"context"
-	"slices"
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/geo"
@@ -58,7 +57,7 @@ func (h DiscoverHandlers) ListStructures(_ context.Context, request ListStructur
 }
 
 // ListWaters implements GET /waters.
-func (h DiscoverHandlers) ListWaters(ctx context.Context, request ListWatersRequestObject) (ListWatersResponseObject, error) {
+func (h DiscoverHandlers) ListWaters(_ context.Context, request ListWatersRequestObject) (ListWatersResponseObject, error) {
 	catalog, err := h.Catalog.Get()
 	if err != nil {
 		return nil, err
@@ -71,7 +70,7 @@ func (h DiscoverHandlers) ListWaters(ctx context.Context, request ListWatersRequ
 	for _, water := range catalog.ListWaters(orb.Point{request.Params.Lon, request.Params.Lat}, limit) {
 		bounds, centre := pack.NewBounds(water.Bound), water.Bound.Center()
 		item := Water{Name: water.Name, Lat: centre.Lat(), Lon: centre.Lon(), Bbox: bounds[:]}
-		if item.Ramps, err = h.findRamps(ctx, geo.BoundPad(water.Bound, rampReachM)); err != nil {
+		if item.Ramps, err = h.findRamps(geo.BoundPad(water.Bound, rampReachM)); err != nil {
 			return nil, err
 		}
 		item.Structures, item.StructureCount = catalog.ListStructures(structure.Query{Bound: water.Bound, Limit: structuresPerWater})
@@ -81,12 +80,7 @@ func (h DiscoverHandlers) ListWaters(ctx context.Context, request ListWatersRequ
 }
 
 // findRamps returns the ramps in bound, nearest to its centre first.
-func (h DiscoverHandlers) findRamps(ctx context.Context, bound orb.Bound) ([]Place, error) {
-	bounds := pack.NewBounds(bound)
-	response, err := h.Places.FindPlaces(ctx, FindPlacesRequestObject{Params: FindPlacesParams{Bbox: new(bounds[:])}})
-	if err != nil {
-		return nil, err
-	}
-	places := response.(FindPlaces200JSONResponse).Places
-	return slices.DeleteFunc(places, func(found Place) bool { return found.Kind != string(place.Ramp) }), nil
+func (h DiscoverHandlers) findRamps(bound orb.Bound) ([]Place, error) {
+	found, err := h.Places.searchPlaces(place.Query{Kind: place.Ramp, Bounds: &bound, Origin: new(bound.Center()), Limit: defaultPlaceAreaLimit})
+	return found.Places, err
 }

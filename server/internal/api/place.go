@@ -28,9 +28,13 @@ func (h PlaceHandlers) FindPlaces(_ context.Context, request FindPlacesRequestOb
 	if err != nil {
 		return nil, err
 	}
+	return h.searchPlaces(query)
+}
+
+func (h PlaceHandlers) searchPlaces(query place.Query) (FindPlaces200JSONResponse, error) {
 	index, err := h.PlaceIndex.Get()
 	if err != nil {
-		return nil, err
+		return FindPlaces200JSONResponse{}, err
 	}
 	places, isTruncated := index.Search(query)
 	response := FindPlaces200JSONResponse{Places: make([]Place, len(places)), IsTruncated: isTruncated}

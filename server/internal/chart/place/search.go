@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"math"
 	"slices"
+	"sort"
 	"strings"
 
 	"github.com/paulmach/orb"
@@ -39,6 +40,7 @@ var categoryWords = map[Kind]string{
 
 // Index searches a fixed list of places. It is safe for concurrent use.
 type Index struct {
+	// entries is ordered by latitude.
 	entries []indexEntry
 }
 
@@ -46,6 +48,19 @@ type Index struct {
 type indexEntry struct {
 	*Place
 	name, category, info string
+	pairs                pairSet
+}
+
+// pairSet is a Bloom filter of the adjacent bytes within words. It rules out most entries without a substring test.
+type pairSet uint64
+
+func newPairSet(text string) (pairs pairSet) {
+	for index := 1; index < len(text); index++ {
+		if first, second := text[index-1], text[index]; first != ' ' && second != ' ' {
+			pairs |= 1 << ((31*uint(first) + uint(second)) % 64)
+		}
+	}
+	return pairs
 }
 
 // NewIndex indexes places, and those of worldNames that places does not hold already.
@@ -62,14 +77,26 @@ func NewIndex(places, worldNames []Place) *Index {
 		}
 		positionsByName[name] = append(positionsByName[name], current.Position)
 		entry := indexEntry{Place: &current, name: name, category: categoryWords[current.Kind], info: " " + normalizeText(current.Info)}
+		entry.pairs = newPairSet(entry.name + entry.category + entry.info)
 		index.entries = append(index.entries, entry)
 	}
+	slices.SortFunc(index.entries, func(a, b indexEntry) int { return cmp.Compare(a.Position.Lat(), b.Position.Lat()) })
 	return index
+}
+
+// selectByLatitude returns the entries from the south edge of bounds to its north edge, or all without bounds.
+func (i *Index) selectByLatitude(bounds *orb.Bound) []indexEntry {
+	if bounds == nil {
+		return i.entries
+	}
+	entries := i.entries[sort.Search(len(i.entries), func(index int) bool { return i.entries[index].Position.Lat() >= bounds.Bottom() }):]
+	return entries[:sort.Search(len(entries), func(index int) bool { return entries[index].Position.Lat() > bounds.Top() })]
 }
 
 // Query selects places. Each field but Limit is optional.
 type Query struct {
 	Text string
+	Kind Kind
 	// Bounds has Min.Lon() greater than Max.Lon() when it crosses longitude 180.
 	Bounds *orb.Bound
 	// Origin is the position whose nearer places rank higher.
@@ -85,8 +112,12 @@ func (i *Index) Search(query Query) (places []Place, isTruncated bool) {
 	}
 	text := newTextQuery(query.Text)
 	var results []result
-	for index := range i.entries {
-		entry := &i.entries[index]
+	candidates := i.selectByLatitude(query.Bounds)
+	for index := range candidates {
+		entry := &candidates[index]
+		if entry.pairs&text.pairs != text.pairs || query.Kind != "" && entry.Kind != query.Kind {
+			continue
+		}
 		if query.Bounds != nil && !isInBounds(*query.Bounds, entry.Position) {
 			continue
 		}
@@ -123,10 +154,12 @@ type textQuery struct {
 	isAbsent bool
 	phrase   string
 	words    []string
+	pairs    pairSet
 }
 
 func newTextQuery(text string) textQuery {
 	query := textQuery{isAbsent: strings.TrimSpace(text) == "", phrase: " " + normalizeText(text)}
+	query.pairs = newPairSet(query.phrase)
 	for word := range strings.FieldsSeq(query.phrase) {
 		query.words = append(query.words, " "+word)
 	}
