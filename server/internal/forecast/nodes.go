@@ -33,7 +33,7 @@ func (s sampler) readSurroundingNodes(position Position) ([]weightedNode, error)
 	var nodes []weightedNode
 	for row := int(y); row <= int(math.Ceil(y)); row++ {
 		for column := int(x); column <= int(math.Ceil(x)); column++ {
-			node, err := s.run.ReadNode(column%grid.ColumnCount, row)
+			node, err := s.readNode(column%grid.ColumnCount, row)
 			if err != nil {
 				return nil, err
 			}
@@ -54,7 +54,7 @@ func (s sampler) readSeaNodes(position Position) (nodes []weightedNode, sourceDi
 		return nodes, math.NaN(), nil
 	}
 	for _, candidate := range listNearbyNodes(s.run.Grid, position) {
-		node, err := s.run.ReadNode(candidate.column, candidate.row)
+		node, err := s.readNode(candidate.column, candidate.row)
 		if err != nil {
 			return nil, math.NaN(), err
 		}

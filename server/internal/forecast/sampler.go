@@ -13,6 +13,8 @@ type sampler struct {
 	run *runfile.Reader
 	// timeIndexes holds, for each requested time, its fractional index in the run's valid times, or NaN outside them.
 	timeIndexes []float64
+	// nodes holds those already read, by column and row, since nearby positions share them.
+	nodes map[[2]int]runfile.Node
 }
 
 type weightedNode struct {
@@ -34,7 +36,18 @@ func newSampler(run *runfile.Reader, times []time.Time) sampler {
 			timeIndexes[index] = float64(next-1) + requested.Sub(previousTime).Seconds()/run.ValidTimes[next].Sub(previousTime).Seconds()
 		}
 	}
-	return sampler{run: run, timeIndexes: timeIndexes}
+	return sampler{run: run, timeIndexes: timeIndexes, nodes: map[[2]int]runfile.Node{}}
+}
+
+func (s sampler) readNode(column, row int) (node runfile.Node, err error) {
+	node, isRead := s.nodes[[2]int{column, row}]
+	if isRead {
+		return node, nil
+	}
+	if node, err = s.run.ReadNode(column, row); err == nil {
+		s.nodes[[2]int{column, row}] = node
+	}
+	return node, err
 }
 
 func (s sampler) close() {
@@ -54,10 +67,7 @@ func (s sampler) interpolate(nodes []weightedNode, variable Variable) []float64 
 	if variableIndex < 0 {
 		return values
 	}
-	stepValues := make([]float64, len(s.run.ValidTimes))
-	for timeIndex := range stepValues {
-		stepValues[timeIndex] = averageNodes(nodes, variableIndex, timeIndex)
-	}
+	stepValues := averageNodes(nodes, variableIndex, len(s.run.ValidTimes))
 	for index, timeIndex := range s.timeIndexes {
 		if math.IsNaN(timeIndex) {
 			continue
@@ -71,14 +81,14 @@ func (s sampler) interpolate(nodes []weightedNode, variable Variable) []float64 
 	return values
 }
 
-// averageNodes leaves masked nodes out, so that land never counts as a calm sea. It returns NaN when all are masked.
-func averageNodes(nodes []weightedNode, variableIndex, timeIndex int) float64 {
-	var sum, totalWeight float64
+// averageNodes leaves masked nodes out, so that land never counts as a calm sea. A step is NaN when all are masked.
+func averageNodes(nodes []weightedNode, variableIndex, stepCount int) []float64 {
+	sums, totalWeights := make([]float64, stepCount), make([]float64, stepCount)
 	for _, node := range nodes {
-		if value := node.GetValue(variableIndex, timeIndex); !math.IsNaN(value) {
-			sum += node.weight * value
-			totalWeight += node.weight
-		}
+		node.AddWeighted(variableIndex, node.weight, sums, totalWeights)
 	}
-	return sum / totalWeight
+	for index := range sums {
+		sums[index] /= totalWeights[index]
+	}
+	return sums
 }

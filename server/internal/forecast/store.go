@@ -6,6 +6,7 @@ import (
 	"io/fs"
 	"math"
 	"os"
+	"slices"
 	"time"
 
 	"leadline/server/internal/forecast/runfile"
@@ -78,7 +79,10 @@ func (s Store) openSampler(model Model, times []time.Time) (sampler, error) {
 func combineModels(sampleAtmosphere, sampleWaves func(Variable) []float64) []Conditions {
 	windEast, windNorth, gust := sampleAtmosphere(WindEast), sampleAtmosphere(WindNorth), sampleAtmosphere(Gust)
 	temperature, pressure, precipitationRate := sampleAtmosphere(Temperature), sampleAtmosphere(Pressure), sampleAtmosphere(PrecipitationRate)
-	seaWindEast, seaWindNorth := sampleWaves(waveModelWindEast), sampleWaves(waveModelWindNorth)
+	var seaWindEast, seaWindNorth []float64
+	if slices.ContainsFunc(windEast, math.IsNaN) {
+		seaWindEast, seaWindNorth = sampleWaves(waveModelWindEast), sampleWaves(waveModelWindNorth)
+	}
 	waveHeight, wavePeriod := sampleWaves(WaveHeight), sampleWaves(WavePeriod)
 
 	series := make([]Conditions, len(windEast))

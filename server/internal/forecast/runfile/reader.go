@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"math"
 	"os"
 )
 
@@ -77,4 +78,15 @@ func (r *Reader) ReadNode(column, row int) (Node, error) {
 func (n Node) GetValue(variableIndex, timeIndex int) float64 {
 	offset := (variableIndex*len(n.header.ValidTimes) + timeIndex) * bytesPerValue
 	return n.header.Variables[variableIndex].decode(binary.LittleEndian.Uint16(n.values[offset:]))
+}
+
+// AddWeighted adds weight × the variable to sums, and weight to totalWeights, at each valid time that has a value.
+func (n Node) AddWeighted(variableIndex int, weight float64, sums, totalWeights []float64) {
+	variable, values := n.header.Variables[variableIndex], n.values[variableIndex*len(n.header.ValidTimes)*bytesPerValue:]
+	for timeIndex := range sums {
+		if value := variable.decode(binary.LittleEndian.Uint16(values[timeIndex*bytesPerValue:])); !math.IsNaN(value) {
+			sums[timeIndex] += weight * value
+			totalWeights[timeIndex] += weight
+		}
+	}
 }
