@@ -30,6 +30,9 @@ func parseItem(text json.RawMessage) (Record, *apperror.Error) {
 	if !utf8.Valid(text) {
 		return Record{}, apperror.NewInvalidField("item", "expected UTF-8")
 	}
+	if hasTooManyFields(text) {
+		return Record{}, apperror.NewInvalidField("content", "expected at most %d fields in an item of over %d bytes", maxFieldCount, maxUncountedBytes)
+	}
 	if err := json.Unmarshal(text, &item); err != nil {
 		field := "item"
 		if typeError, isTypeError := errors.AsType[*json.UnmarshalTypeError](err); isTypeError && typeError.Field == "content" {
