@@ -1210,6 +1210,7 @@ info:
     Operations may carry these extensions, which the server enforces:
     `x-premium` requires an active trial or subscription;
     `x-max-body-bytes` replaces the default request body limit of 64 KiB;
+    `x-cpu-bound` makes the handler wait for a free core;
     `x-streaming` removes the request timeout, for WebSocket connections;
     `x-handler-validates` skips schema validation, because the handler checks its own input.
   title: Leadline API
@@ -1739,6 +1740,7 @@ paths:
           $ref: '#/components/responses/Error'
       summary: Finds POIs and place names by text, by area, or both. One of `q` and
         `bbox` is required.
+      x-cpu-bound: true
   /regions/blocks/{sha256}:
     get:
       operationId: getRegionBlock
@@ -1786,6 +1788,7 @@ paths:
       security:
       - sessionToken: []
       summary: Returns the places and the fishing structure of an offline region.
+      x-cpu-bound: true
       x-premium: true
   /regions/manifest:
     get:
@@ -1810,6 +1813,7 @@ paths:
       security:
       - sessionToken: []
       summary: Lists the files of an offline region, with their exact sizes.
+      x-cpu-bound: true
       x-premium: true
   /route:
     post:
@@ -1929,6 +1933,7 @@ paths:
         default:
           $ref: '#/components/responses/Error'
       summary: Lists the fishing structure in a box, best first.
+      x-cpu-bound: true
   /sync:
     get:
       description: Fails with 409 `cursor_ahead` when the database was restored to
@@ -2144,6 +2149,7 @@ paths:
           $ref: '#/components/responses/Error'
       summary: Lists the named bays and harbours that have detailed charts, nearest
         to a position first.
+      x-cpu-bound: true
   /weather:
     get:
       description: Hours that the stored run does not reach are left out. With none
@@ -2177,6 +2183,7 @@ paths:
           $ref: '#/components/responses/Error'
       summary: Returns the hourly forecast at a position, from the current hour for
         five days.
+      x-cpu-bound: true
   /weather/grid:
     get:
       description: |
@@ -2245,6 +2252,7 @@ paths:
         default:
           $ref: '#/components/responses/Error'
       summary: Returns one quantity on a grid, every three hours for five days.
+      x-cpu-bound: true
   /weather/route:
     post:
       description: With no wind at any position, the reply is 404 `no_forecast`.
@@ -2274,3 +2282,4 @@ paths:
         default:
           $ref: '#/components/responses/Error'
       summary: Returns five days of hourly wind and waves at each sample of a route.
+      x-cpu-bound: true

@@ -39,6 +39,7 @@ func runServer(ctx context.Context) error {
 	environment := env.ToMap(os.Environ())
 	environment["DATABASE_URL"] = cmp.Or(environment["DATABASE_URL"], "postgres://localhost:5432/leadline")
 	environment["HOST"] = cmp.Or(environment["HOST"], "127.0.0.1")
+	environment["REQUESTS_PER_MINUTE"] = cmp.Or(environment["REQUESTS_PER_MINUTE"], "0")
 	environment["ROUTE_REQUESTS_PER_MINUTE"] = cmp.Or(environment["ROUTE_REQUESTS_PER_MINUTE"], "0")
 	configuration, err := config.Load(environment)
 	if err != nil {

@@ -8,6 +8,7 @@ info:
     Operations may carry these extensions, which the server enforces:
     `x-premium` requires an active trial or subscription;
     `x-max-body-bytes` replaces the default request body limit of 64 KiB;
+    `x-cpu-bound` makes the handler wait for a free core;
     `x-streaming` removes the request timeout, for WebSocket connections;
     `x-handler-validates` skips schema validation, because the handler checks its own input.
 paths:

@@ -34,6 +34,7 @@ paths:
   /places:
     get:
       operationId: findPlaces
+      x-cpu-bound: true
       summary: Finds POIs and place names by text, by area, or both. One of `q` and `bbox` is required.
       parameters:
         - name: q

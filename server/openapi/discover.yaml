@@ -2,6 +2,7 @@ paths:
   /structures:
     get:
       operationId: listStructures
+      x-cpu-bound: true
       summary: Lists the fishing structure in a box, best first.
       parameters:
         - name: bbox
@@ -43,6 +44,7 @@ paths:
   /waters:
     get:
       operationId: listWaters
+      x-cpu-bound: true
       summary: Lists the named bays and harbours that have detailed charts, nearest to a position first.
       parameters:
         - { name: lat, in: query, required: true, schema: { type: number, format: double, minimum: -90, maximum: 90 } }

@@ -2,6 +2,7 @@ paths:
   /regions/manifest:
     get:
       operationId: getRegionManifest
+      x-cpu-bound: true
       summary: Lists the files of an offline region, with their exact sizes.
       description: A region of more than 2 GB is refused with 422 `region_too_large`.
       security: [{ sessionToken: [] }]
@@ -18,6 +19,7 @@ paths:
   /regions/catalog:
     get:
       operationId: getRegionCatalog
+      x-cpu-bound: true
       summary: Returns the places and the fishing structure of an offline region.
       security: [{ sessionToken: [] }]
       x-premium: true

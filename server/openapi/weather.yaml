@@ -2,6 +2,7 @@ paths:
   /weather:
     get:
       operationId: getWeather
+      x-cpu-bound: true
       summary: Returns the hourly forecast at a position, from the current hour for five days.
       description: Hours that the stored run does not reach are left out. With none left, the reply is 404 `no_forecast`.
       parameters:
@@ -17,6 +18,7 @@ paths:
   /weather/route:
     post:
       operationId: getRouteWeather
+      x-cpu-bound: true
       summary: Returns five days of hourly wind and waves at each sample of a route.
       description: With no wind at any position, the reply is 404 `no_forecast`.
       requestBody:
@@ -42,6 +44,7 @@ paths:
   /weather/grid:
     get:
       operationId: getWeatherGrid
+      x-cpu-bound: true
       summary: Returns one quantity on a grid, every three hours for five days.
       description: |
         The box crosses longitude 180 when `west` is not less than `east`.

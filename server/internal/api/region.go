@@ -104,7 +104,7 @@ func (c encodedCatalog) VisitGetRegionCatalogResponse(writer http.ResponseWriter
 	return err
 }
 
-// forbidCaching keeps Premium data out of shared caches, and a second copy out of the phone's HTTP cache.
+// forbidCaching keeps Premium and user data out of shared caches, and a second copy out of the phone's HTTP cache.
 func forbidCaching(ctx context.Context) {
 	getEchoContext(ctx).Response().Header().Set("Cache-Control", "no-store")
 }

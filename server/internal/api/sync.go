@@ -1,7 +1,6 @@
 package api
 
 import (
-	"compress/gzip"
 	"context"
 	"errors"
 	"net/http"
@@ -9,8 +8,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
-	"github.com/labstack/echo/v5"
-	"github.com/labstack/echo/v5/middleware"
 
 	"leadline/server/internal/apperror"
 	"leadline/server/internal/record"
@@ -20,8 +17,6 @@ const (
 	syncPingInterval = 25 * time.Second
 	syncWriteTimeout = 10 * time.Second
 )
-
-var compressSyncReply = middleware.GzipWithConfig(middleware.GzipConfig{Level: gzip.BestSpeed, MinLength: 1024})
 
 // SyncHandlers serves the sync operations.
 type SyncHandlers struct {
@@ -64,10 +59,8 @@ func (h SyncHandlers) writeSyncReply(ctx context.Context, body any) error {
 			return err
 		}
 	}
-	return compressSyncReply(func(c *echo.Context) error {
-		c.Response().Header().Set(echo.HeaderCacheControl, "no-store")
-		return c.JSON(http.StatusOK, body)
-	})(getEchoContext(ctx))
+	forbidCaching(ctx)
+	return getEchoContext(ctx).JSON(http.StatusOK, body)
 }
 
 // WatchChanges implements GET /sync/live.

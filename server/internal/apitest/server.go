@@ -37,7 +37,7 @@ func Start(t testing.TB, configure ...func(*Options)) *Server {
 	t.Helper()
 	configuration, err := config.Load(map[string]string{"DATABASE_URL": databasetest.CreateURL(t), "DATA_DIR": t.TempDir()})
 	require.NoError(t, err)
-	configuration.DatabaseMaxConnections = 8
+	configuration.DatabaseMaxConnections, configuration.RequestsPerMinute = 8, 0
 	manualClock := clock.NewManual(time.Date(2027, time.June, 5, 12, 0, 0, 0, time.UTC))
 	options := Options{Config: configuration, Dependencies: app.Dependencies{Clock: manualClock}}
 	defaults := []func(*Options){configureAccounts, configureBilling, configureTraffic, configureWeather}

@@ -19,7 +19,7 @@ type Config struct {
 	Port                   int            `env:"PORT" envDefault:"8080"`
 	DataDirectory          string         `env:"DATA_DIR" envDefault:"data"`
 	TrustedProxies         []netip.Prefix `env:"TRUSTED_PROXIES"`
-	RequestsPerMinute      uint           `env:"REQUESTS_PER_MINUTE" envDefault:"0"`
+	RequestsPerMinute      uint           `env:"REQUESTS_PER_MINUTE" envDefault:"1200"`
 
 	Accounts Accounts
 	Billing  Billing
