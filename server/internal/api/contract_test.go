@@ -49,21 +49,32 @@ func TestEveryProtectedOperationRefusesAnInvalidToken(t *testing.T) {
 	})
 }
 
+// sendHeadersOnly returns the status of the reply to a request that announces a body and never sends it.
+func sendHeadersOnly(t *testing.T, request contractRequest, contentLength int) int {
+	connection, err := net.Dial("tcp", strings.TrimPrefix(request.serverURL, "http://"))
+	require.NoError(t, err)
+	defer connection.Close()
+	require.NoError(t, connection.SetDeadline(time.Now().Add(refusalTimeout)))
+	_, err = fmt.Fprintf(connection, "%s %s HTTP/1.1\r\nHost: localhost\r\nAuthorization: Bearer %s\r\nExpect: 100-continue\r\n"+
+		"Content-Type: application/json\r\nContent-Length: %d\r\n\r\n", request.method, request.getTarget(), request.token, contentLength)
+	require.NoError(t, err)
+	response, err := http.ReadResponse(bufio.NewReader(connection), nil)
+	require.NoError(t, err)
+	defer response.Body.Close()
+	return response.StatusCode
+}
+
 func TestEveryOperationRefusesAnOversizedBodyBeforeItArrives(t *testing.T) {
 	walkOperations(t, contractRequest.hasBody, func(t *testing.T, request contractRequest) {
-		connection, err := net.Dial("tcp", strings.TrimPrefix(request.serverURL, "http://"))
-		require.NoError(t, err)
-		defer connection.Close()
-		require.NoError(t, connection.SetDeadline(time.Now().Add(refusalTimeout)))
+		require.Equal(t, http.StatusRequestEntityTooLarge, sendHeadersOnly(t, request, 1<<30))
+	})
+}
 
-		_, err = fmt.Fprintf(connection, "%s %s HTTP/1.1\r\nHost: localhost\r\nAuthorization: Bearer %s\r\n"+
-			"Content-Type: application/json\r\nContent-Length: %d\r\n\r\n", request.method, request.getTarget(), request.token, 1<<30)
-		require.NoError(t, err)
-
-		response, err := http.ReadResponse(bufio.NewReader(connection), nil)
-		require.NoError(t, err)
-		defer response.Body.Close()
-		require.Equal(t, http.StatusRequestEntityTooLarge, response.StatusCode)
+func TestEveryProtectedOperationRefusesAnInvalidTokenBeforeTheBodyArrives(t *testing.T) {
+	isSelected := func(request contractRequest) bool { return request.hasBody() && request.needsToken() }
+	walkOperations(t, isSelected, func(t *testing.T, request contractRequest) {
+		request.token = "invalid"
+		require.Equal(t, http.StatusUnauthorized, sendHeadersOnly(t, request, 1000))
 	})
 }
 

@@ -37,7 +37,7 @@ func buildOperationMiddleware(specification *openapi3.T, options Options) map[st
 				chain = append(chain, limitDuration)
 			}
 			if operation.RequestBody != nil {
-				chain = append(chain, middleware.BodyLimit(getMaxBodyBytes(operation)))
+				chain = append(chain, copyRequest, middleware.BodyLimit(getMaxBodyBytes(operation)))
 			}
 			if operation.Security != nil {
 				chain = append(chain, authenticate(options.Authenticator, *operation.Security))
@@ -73,6 +73,15 @@ func getMaxBodyBytes(operation *openapi3.Operation) int64 {
 		return int64(limit)
 	}
 	return defaultMaxBodyBytes
+}
+
+// copyRequest lets later middleware replace the body. If net/http finds another body in its own request,
+// it holds a refusal back to read that body, which a client that waits for 100 Continue never sends.
+func copyRequest(next echo.HandlerFunc) echo.HandlerFunc {
+	return func(c *echo.Context) error {
+		c.SetRequest(c.Request().WithContext(c.Request().Context()))
+		return next(c)
+	}
 }
 
 func limitDuration(next echo.HandlerFunc) echo.HandlerFunc {
