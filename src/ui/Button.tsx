@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { Icon, type IconGlyph } from "@/ui/Icon";
 import type { ColorRole } from "@/ui/palette";
-import { Text } from "@/ui/Text";
+import { MaxFontScaleContext, Text } from "@/ui/Text";
 import { GUTTER, RADIUS, TOUCH_TARGET, useTheme } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 
@@ -27,6 +27,7 @@ const IsInsideRowContext = createContext(false);
 
 export function Button({ label, onPress, variant = "primary", icon, isDisabled, isBusy }: Props) {
   const { colors } = useTheme();
+  const maxFontScale = Math.min(use(MaxFontScaleContext), 1.5);
   const isInsideRow = use(IsInsideRowContext);
   const { background, foreground } = VARIANTS[variant];
   return (
@@ -46,7 +47,7 @@ export function Button({ label, onPress, variant = "primary", icon, isDisabled, 
       ) : (
         icon && <Icon glyph={icon} color={foreground} size={20} />
       )}
-      <Text variant="headline" color={foreground} maxFontSizeMultiplier={1.5} style={styles.label}>
+      <Text variant="headline" color={foreground} maxFontSizeMultiplier={maxFontScale} style={styles.label}>
         {label}
       </Text>
     </Touchable>

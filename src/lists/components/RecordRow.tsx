@@ -81,13 +81,13 @@ export function RecordRow({
           </View>
           {value !== undefined && !hasLargeText && <Text variant="secondary">{value}</Text>}
         </Touchable>
+        {/* Out of the flow: FlashList ignores a height change of 1 pt when a row stops being the first. */}
+        {!isFirst && (
+          <View style={styles.separator}>
+            <Separator />
+          </View>
+        )}
       </Swipeable>
-      {/* Out of the flow: FlashList ignores a height change of 1 pt when a row stops being the first. */}
-      {!isFirst && (
-        <View style={styles.separator}>
-          <Separator />
-        </View>
-      )}
     </View>
   );
 }
@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   texts: { flex: 1, gap: 1 },
-  delete: { width: 80, alignItems: "center", justifyContent: "center" },
+  delete: { width: 62, alignItems: "center", justifyContent: "center" },
 });

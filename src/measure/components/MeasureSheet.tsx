@@ -1,6 +1,7 @@
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import { useState } from "react";
 
+import { useRotationFraming } from "@/chart/components/useRotationFraming";
 import { useChartGestures } from "@/chart/gestures";
 import type { OverlayShape } from "@/chart/messages";
 import { useChartOverlay, Z_INDEX } from "@/chart/overlays";
@@ -53,6 +54,7 @@ export function MeasureSheet({ start }: { start?: Position }) {
     })),
   ];
   useChartOverlay("measure", shapes, { zIndex: Z_INDEX.tool, onDrag: movePoint });
+  useRotationFraming(points);
   useChartGestures(({ position }) => addPoint(position));
 
   return (

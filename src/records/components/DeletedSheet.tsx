@@ -7,7 +7,11 @@ import { Sheet } from "@/ui/Sheet";
 export function DeletedSheet({ title }: { title: string }) {
   return (
     <Sheet title={title}>
-      <EmptyState icon={Trash} title={`This ${title.toLowerCase()} was deleted`} />
+      <EmptyState
+        icon={Trash}
+        title={`This ${title.toLowerCase()} was deleted`}
+        detail="A delete on any of your devices removes it here too."
+      />
     </Sheet>
   );
 }

@@ -13,6 +13,7 @@ import { useFormatters } from "@/settings/formatters";
 import { Button } from "@/ui/Button";
 import { FloatingCard } from "@/ui/Card";
 import { IconButton } from "@/ui/IconButton";
+import { useWindowClass } from "@/ui/layout";
 import { Stat, StatRow } from "@/ui/Stat";
 import { Text } from "@/ui/Text";
 import { formatTime } from "@/ui/time";
@@ -44,6 +45,7 @@ function GuidanceStats({ guidance: { bearingDeg, distanceM, crossTrackM } }: { g
 function useCardContent({ name, points, cruiseSpeedKn }: ActiveRoute, nextIndex: number) {
   const fix = useLiveFix();
   const { formatDistance } = useFormatters();
+  const { isNarrow, hasLargeText } = useWindowClass();
   if (nextIndex >= points.length) return { title: "You have arrived", subtitle: name };
   const guidance = fix && getGuidance(points, nextIndex, fix);
   if (!fix || !guidance) {
@@ -58,7 +60,7 @@ function useCardContent({ name, points, cruiseSpeedKn }: ActiveRoute, nextIndex:
   const arrivalMs = fix.timeMs + getTravelTimeS(guidance.remainingM, speedKn) * 1000;
   return {
     title: `Next: ${points[nextIndex]?.name ?? `point ${nextIndex + 1} of ${points.length}`}`,
-    subtitle: `Arrive ${formatTime(arrivalMs)} · ${toText(formatDistance(guidance.remainingM))} to go`,
+    subtitle: `Arrive ${formatTime(arrivalMs)} · ${toText(formatDistance(guidance.remainingM))}${isNarrow || hasLargeText ? "" : " to go"}`,
     guidance,
   };
 }

@@ -2,6 +2,7 @@ import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import Undo from "lucide-react-native/icons/undo-2";
 import { useState } from "react";
 
+import { useRotationFraming } from "@/chart/components/useRotationFraming";
 import { useChartOverlay, Z_INDEX } from "@/chart/overlays";
 import { getPathLengthM } from "@/geo/distance";
 import { toText } from "@/geo/units";
@@ -36,6 +37,7 @@ export function RouteEditorSheet({ initialFields, routeId, onSaved }: Props) {
   useChartOverlay("unsafe-stretches", check.status === "success" ? createUnsafeMarks(check.data.unsafeStretches) : [], {
     zIndex: Z_INDEX.tool,
   });
+  useRotationFraming(points);
   const nameError = getNameError(name);
   const isComplete = points.length >= MIN_ROUTE_POINTS;
 

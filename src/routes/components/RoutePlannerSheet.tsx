@@ -6,7 +6,7 @@ import { useAutoroute } from "@/routes/api";
 import { DepartureRow } from "@/routes/components/DepartureRow";
 import { openRouteDetail } from "@/routes/components/RouteDetailSheet";
 import { RouteEditorSheet } from "@/routes/components/RouteEditorSheet";
-import { RouteSummary, RouteWarnings } from "@/routes/components/RouteSummary";
+import { RouteSummary, RouteWarnings, WarningCountBadge } from "@/routes/components/RouteSummary";
 import { SaveRouteSheet } from "@/routes/components/SaveRouteSheet";
 import { StopList } from "@/routes/components/StopList";
 import { formatDeparture, resolveDepartureMs } from "@/routes/departure";
@@ -56,6 +56,7 @@ export function RoutePlannerSheet() {
           : `Tap the chart to set the ${destination ? "start" : "destination"}`
       }
       size="half"
+      header={route && <WarningCountBadge report={route} />}
       footer={
         <ButtonRow>
           <Button

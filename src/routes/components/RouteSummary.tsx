@@ -5,7 +5,7 @@ import { DepthProfile } from "@/routes/components/DepthProfile";
 import { describeWarnings } from "@/routes/messages";
 import { useFormatters } from "@/settings/formatters";
 import { Card } from "@/ui/Card";
-import { Notice } from "@/ui/Notice";
+import { Badge, Notice } from "@/ui/Notice";
 import { Stat, StatRow } from "@/ui/Stat";
 import { formatTime } from "@/ui/time";
 
@@ -29,4 +29,10 @@ export function RouteSummary({ lengthM, speedKn, departureMs, report }: Props) {
 
 export function RouteWarnings({ report }: { report: Report }) {
   return describeWarnings(report, useFormatters()).map((warning, index) => <Notice key={index} {...warning} />);
+}
+
+/** For a sheet's header, where it stays visible when the later warnings are scrolled out of view. */
+export function WarningCountBadge({ report }: { report: Report }) {
+  const count = describeWarnings(report, useFormatters()).length;
+  return count > 1 && <Badge label={`${count} warnings`} />;
 }
