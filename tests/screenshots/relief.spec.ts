@@ -3,10 +3,10 @@ import { capture } from "@tests/support/capture";
 import { test } from "@tests/support/phone";
 import { showLayers } from "@tests/support/relief";
 
-test("layers, locked", async ({ phone, page }) => {
+test("layers, locked", async ({ phone }) => {
   await phone.open();
   await phone.press("Layers");
-  await page.getByRole("switch", { name: "Weather" }).tap();
+  await showLayers(phone, "weather");
   await capture(phone, "layers-free");
 });
 

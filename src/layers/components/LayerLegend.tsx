@@ -9,6 +9,8 @@ import { useTheme } from "@/ui/theme";
 
 const MAX_BAND_COUNT = 7;
 const RELIEF_BAND_COUNT = 6;
+const BAND_WIDTH = 22;
+const PADDING = 8;
 
 function BandScale({ bands, unit }: { bands: readonly ShadingBand[]; unit: DepthUnit }) {
   return (
@@ -60,17 +62,17 @@ export function LayerLegend() {
 }
 
 const styles = StyleSheet.create({
-  // A minimum width keeps the labels whole where the buttons leave less; the legend is above those.
+  // On a narrow screen the legend is wider than its column, and extends above the row of buttons.
   container: {
-    minWidth: 150,
+    minWidth: MAX_BAND_COUNT * BAND_WIDTH + 2 * PADDING,
     gap: 3,
-    paddingHorizontal: 8,
+    paddingHorizontal: PADDING,
     paddingVertical: 5,
     borderRadius: 10,
     pointerEvents: "none",
   },
   row: { flexDirection: "row" },
-  band: { flexGrow: 1, width: 22 },
+  band: { flexGrow: 1, width: BAND_WIDTH },
   swatch: { height: 7 },
   tick: { fontSize: 11, fontWeight: "400" },
   highlight: { alignItems: "center", gap: 5 },

@@ -25,12 +25,16 @@ const TITLE = "Offline charts";
 function LockedScreen({ regions }: { regions: readonly Region[] }) {
   const size = formatBytes(getTotalBytes(regions));
   const hasRegions = regions.length > 0;
+  const footer = (
+    <>
+      <Button label="See Premium" onPress={() => router.push("/paywall")} />
+      {hasRegions && (
+        <Button variant="plain" label={`Delete my downloads (${size})`} onPress={() => deleteRegions(regions)} />
+      )}
+    </>
+  );
   return (
-    <Screen
-      title={TITLE}
-      backLabel="Chart"
-      footer={<Button label="See Premium" onPress={() => router.push("/paywall")} />}
-    >
+    <Screen title={TITLE} backLabel="Chart" footer={footer}>
       <EmptyState
         icon={Lock}
         title="Offline charts are part of Premium"
@@ -40,9 +44,6 @@ function LockedScreen({ regions }: { regions: readonly Region[] }) {
             : "Take the chart, the bottom detail and every ramp and fuel dock where there is no signal."
         }
       />
-      {hasRegions && (
-        <Button variant="plain" label={`Delete my downloads (${size})`} onPress={() => deleteRegions(regions)} />
-      )}
     </Screen>
   );
 }

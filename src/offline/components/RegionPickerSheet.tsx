@@ -61,6 +61,7 @@ export function RegionPickerSheet() {
     <Sheet
       title="Choose a region"
       subtitle="Drag the corners, or tap to move it"
+      size="half"
       footer={
         <Button icon={Download} label="Download" isDisabled={!canDownload} isBusy={isSaving} onPress={startDownload} />
       }
