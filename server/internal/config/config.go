@@ -20,6 +20,7 @@ type Config struct {
 	DataDirectory          string         `env:"DATA_DIR" envDefault:"data"`
 	TrustedProxies         []netip.Prefix `env:"TRUSTED_PROXIES"`
 	RequestsPerMinute      uint           `env:"REQUESTS_PER_MINUTE" envDefault:"1200"`
+	SyncEpoch              string         `env:"SYNC_EPOCH"`
 
 	Accounts Accounts
 	Billing  Billing

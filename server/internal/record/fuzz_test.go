@@ -24,7 +24,7 @@ func FuzzParsePush(f *testing.F) {
 		if json.Unmarshal(body, &push) != nil {
 			return
 		}
-		if _, err := validatePush(push); err != nil {
+		if _, err := (Service{}).validatePush(push); err != nil {
 			return
 		}
 		for _, text := range push.Items {

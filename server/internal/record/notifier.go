@@ -148,5 +148,5 @@ func replaceNotices(subscribers map[chan Notice]struct{}, notice Notice) {
 }
 
 func formatPayload(userID uuid.UUID, revision int64) string {
-	return userID.String() + " " + formatCursor(revision)
+	return userID.String() + " " + formatRevision(revision)
 }

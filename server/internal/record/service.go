@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"slices"
 	"strconv"
+	"strings"
 
 	"github.com/google/uuid"
 
@@ -14,6 +15,7 @@ import (
 const (
 	maxItemsPerRequest = 2000
 	targetPageBytes    = 1 << 20
+	epochSeparator     = "@"
 )
 
 // Push is the SyncPush of the API contract. Items stay undecoded, so that a malformed one fails alone.
@@ -52,6 +54,8 @@ type Service struct {
 	Store Store
 	// QuotaBytes limits what one user stores.
 	QuotaBytes int64
+	// Epoch ends every cursor. It is empty until a restore from backup, which makes earlier cursors meaningless.
+	Epoch string
 }
 
 // DefaultQuotaBytes holds about 20 million track points.
@@ -59,7 +63,7 @@ const DefaultQuotaBytes = 2 << 30
 
 // PullChanges returns the first page of the changes of userID after the cursor since.
 func (s Service) PullChanges(ctx context.Context, userID uuid.UUID, since string) (Page, error) {
-	revision, err := parseCursor(since)
+	revision, err := s.parseCursor(since)
 	if err != nil {
 		return Page{}, err
 	}
@@ -74,12 +78,12 @@ func (s Service) PullChanges(ctx context.Context, userID uuid.UUID, since string
 	for index, stored := range records {
 		items[index], revision = stored.toItem(), stored.Revision
 	}
-	return Page{Items: items, Cursor: formatCursor(revision), HasMore: revision < headRevision}, nil
+	return Page{Items: items, Cursor: s.formatCursor(revision), HasMore: revision < headRevision}, nil
 }
 
 // PushChanges applies the valid items of push to the records of userID, in one transaction.
 func (s Service) PushChanges(ctx context.Context, userID uuid.UUID, push Push) (PushReply, error) {
-	sinceRevision, err := validatePush(push)
+	sinceRevision, err := s.validatePush(push)
 	if err != nil {
 		return PushReply{}, err
 	}
@@ -99,21 +103,21 @@ func (s Service) PushChanges(ctx context.Context, userID uuid.UUID, push Push) (
 			}
 		}
 		if sinceRevision == snapshot.Head.Revision && !pending.hasConflictCopies {
-			reply.Cursor = formatCursor(pending.changes.Head.Revision)
+			reply.Cursor = s.formatCursor(pending.changes.Head.Revision)
 		}
 		return pending.changes, nil
 	})
 	return reply, err
 }
 
-func validatePush(push Push) (sinceRevision int64, err error) {
+func (s Service) validatePush(push Push) (sinceRevision int64, err error) {
 	if push.Items == nil || len(push.Items) > maxItemsPerRequest {
 		return 0, apperror.NewInvalidField("items", "expected an array of at most %d items", maxItemsPerRequest)
 	}
 	if push.RetryID != "" && !isUUID(push.RetryID) {
 		return 0, apperror.NewInvalidField("retryId", "expected a UUID")
 	}
-	return parseCursor(push.Since)
+	return s.parseCursor(push.Since)
 }
 
 // parseItems returns one version per item and the keys of the valid ones. It sets the results of the invalid ones.
@@ -135,18 +139,26 @@ func parseItems(push Push, results []Result) (versions []Record, keys []Key) {
 	return versions, keys
 }
 
-func parseCursor(cursor string) (int64, error) {
+func (s Service) parseCursor(cursor string) (int64, error) {
 	if cursor == "" {
 		return 0, nil
 	}
-	revision, err := strconv.ParseUint(cursor, 10, 63)
+	revisionText, epoch, _ := strings.Cut(cursor, epochSeparator)
+	revision, err := strconv.ParseUint(revisionText, 10, 63)
 	if err != nil {
 		return 0, apperror.NewInvalidField("since", "expected the cursor of an earlier reply")
+	}
+	if epoch != s.Epoch {
+		return 0, newCursorAheadError(cursor)
 	}
 	return int64(revision), nil
 }
 
-func formatCursor(revision int64) string { return strconv.FormatInt(revision, 10) }
+func (s Service) formatCursor(revision int64) string {
+	return strings.TrimSuffix(formatRevision(revision)+epochSeparator+s.Epoch, epochSeparator)
+}
+
+func formatRevision(revision int64) string { return strconv.FormatInt(revision, 10) }
 
 func newCursorAheadError(since string) error {
 	return apperror.New(apperror.Conflict, "cursor_ahead", "since is %s, which is ahead of this account's changes", since)
