@@ -1,13 +1,12 @@
 import { proxy } from "valtio";
 
+import type { StandInContext } from "@dev/standIns/context";
+import { keepAcrossRestarts } from "@dev/standIns/storedState";
 import { sessionState } from "@/account/session";
 import { apiClient } from "@/api/client";
 import type { Store, StoreOffer, StoreTransaction } from "@/platform/billing";
 import { refreshEntitlement, type Tier } from "@/premium/entitlement";
 import { createStoreBilling } from "@/premium/storeBilling";
-
-import type { StandInContext } from "./context";
-import { keepAcrossRestarts } from "./storedState";
 
 export const STORE_REPLIES = ["purchased", "pending", "cancelled", "failed", "unavailable"] as const;
 

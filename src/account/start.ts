@@ -1,10 +1,9 @@
 import { router } from "expo-router";
-
-import { subscribeToResume } from "@/account/resume";
 import { revokePendingTokens } from "@/account/revocation";
 import { attachSession, loadSession } from "@/account/session";
 import { signInState } from "@/account/signIn";
 import { apiClient } from "@/api/client";
+import { subscribeToResume } from "@/api/resume";
 import { loadEntitlement, refreshEntitlement, updateTier } from "@/premium/entitlement";
 import { persistState } from "@/records/persistState";
 

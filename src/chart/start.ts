@@ -1,4 +1,4 @@
-import { subscribeToResume } from "@/account/resume";
+import { subscribeToResume } from "@/api/resume";
 import { subscribeToRenderer } from "@/chart/bridge";
 import { lastViewState, moveCamera, recordViewport } from "@/chart/camera";
 import type { Camera, RendererMessage } from "@/chart/messages";

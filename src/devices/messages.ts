@@ -2,8 +2,8 @@ import type { Outcome } from "@/devices/exchange/results";
 import type { AccessFailure } from "@/devices/signalK/access";
 import type { Device, Pairing } from "@/devices/state";
 import type { DeviceSyncReport } from "@/devices/syncDevice";
-import { formatCount } from "@/gpx/text";
 import { formatDate, formatTime } from "@/ui/time";
+import { formatCount } from "@/utils/text";
 
 export const UPDATE_MESSAGE = "Update device software to 20.0 or later";
 

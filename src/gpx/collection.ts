@@ -1,6 +1,6 @@
-import { formatCount } from "@/gpx/text";
 import { routeStore, trackStore, waypointStore } from "@/records/stores";
 import type { Route, TrackSummary, Waypoint } from "@/records/types";
+import { formatCount } from "@/utils/text";
 
 /** Items of the three kinds. */
 export type Collection<W = unknown, R = unknown, T = unknown> = {

@@ -2,7 +2,7 @@ import { getPathLengthM } from "@/geo/distance";
 import type { SourceItem, SourceText } from "@/gpx/document";
 import { getPartName, splitPath } from "@/gpx/split";
 import { getIconForSymbol } from "@/gpx/symbols";
-import { cleanName, cleanText, formatCount, shortenText } from "@/gpx/text";
+import { cleanName, cleanText, shortenText } from "@/gpx/text";
 import type { Adjustment, AdjustmentKind, GpxRoute, GpxTrack, GpxWaypoint } from "@/gpx/types";
 import { parseDatetime, parseDecimal } from "@/gpx/values";
 import {
@@ -18,6 +18,7 @@ import {
 } from "@/records/types";
 import { measureTrack } from "@/tracks/measureTrack";
 import type { Task } from "@/utils/task";
+import { formatCount } from "@/utils/text";
 
 const MAX_CRUISE_SPEED_KN = 100;
 const MAX_SYMBOL_LENGTH = 100;

@@ -1,12 +1,12 @@
 import { countItems, filterCollection, getSavedRecords, type RecordCollection } from "@/gpx/collection";
 import { fitToLimits, type FittedItems, type GpxLimits } from "@/gpx/fitToLimits";
-import { formatCount } from "@/gpx/text";
 import type { GpxTrack } from "@/gpx/types";
 import { writeGpx } from "@/gpx/write";
 import { getServices } from "@/platform/services";
 import { trackGeometryStore } from "@/tracks/geometryStore";
 import { showError, showToast } from "@/ui/toast";
 import { CancelledError, runTask, throwIfCancelled, type TaskOptions } from "@/utils/task";
+import { formatCount } from "@/utils/text";
 
 export type RecordSelection = {
   waypointIds?: readonly string[];

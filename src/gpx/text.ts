@@ -29,8 +29,3 @@ export function shortenText(text: string, maxLength: number): string {
 export function appendSuffix(name: string, suffix: string, maxLength = MAX_NAME_LENGTH): string {
   return truncateText(name, maxLength - suffix.length) + suffix;
 }
-
-/** Returns, for example, "1 waypoint" or "1,200 waypoints". */
-export function formatCount(count: number, noun: string): string {
-  return `${count < 1000 ? count : count.toLocaleString("en-US")} ${noun}${count === 1 ? "" : "s"}`;
-}

@@ -1,8 +1,7 @@
 import { proxy, ref } from "valtio";
 
 import type { SortOrder } from "@/lists/sortRecords";
-
-export type RecordKind = "waypoint" | "route" | "track";
+import type { RecordKind } from "@/records/types";
 
 /** `selectedIds` is null outside selection mode. */
 export const listState = proxy<{ kind: RecordKind; sortOrder: SortOrder; selectedIds: ReadonlySet<string> | null }>({

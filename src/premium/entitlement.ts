@@ -4,7 +4,7 @@ import { subscribeKey } from "valtio/utils";
 import { sessionState } from "@/account/session";
 import { apiClient, getApiFailure, type Schemas } from "@/api/client";
 import { getServices } from "@/platform/services";
-import { decodeStoredValue, encodeStoredValue } from "@/records/storedValue";
+import { readStoredValue, writeStoredValue } from "@/records/storedValue";
 import { DAY_MS, HOUR_MS } from "@/ui/time";
 
 const STORAGE_KEY = "entitlement";
@@ -73,8 +73,7 @@ export function updateTier(): void {
 }
 
 export async function loadEntitlement(): Promise<void> {
-  const [text] = await getServices().storage.getMany([STORAGE_KEY]);
-  const cached = text ? decodeStoredValue<Entitlement | null>(text) : null;
+  const cached = await readStoredValue<Entitlement>(getServices().storage, STORAGE_KEY);
   entitlementState.entitlement = cached?.userId === sessionState.account?.id ? cached : null;
   updateTier();
 }
@@ -86,9 +85,7 @@ export async function applyEntitlement(entitlement: Entitlement | null): Promise
   entitlementState.entitlement = entitlement;
   updateTier();
   // A full disk must not undo a purchase; the next refresh writes the cache again.
-  await getServices()
-    .storage.setMany([[STORAGE_KEY, encodeStoredValue(entitlement)]])
-    .catch(console.warn);
+  await writeStoredValue(getServices().storage, STORAGE_KEY, entitlement).catch(console.warn);
 }
 
 /** Asks the server. Returns false, and keeps the cache, while signed out or when the request fails. */

@@ -1,7 +1,6 @@
 import { subscribeKey } from "valtio/utils";
-
-import { subscribeToResume } from "@/account/resume";
 import { sessionState } from "@/account/session";
+import { subscribeToResume } from "@/api/resume";
 import { getServices } from "@/platform/services";
 
 let stopPreviousRun: (() => void) | undefined;

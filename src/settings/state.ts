@@ -7,6 +7,8 @@ import { persistState } from "@/records/persistState";
 import { DEFAULT_CRUISE_SPEED_KN } from "@/records/types";
 import type { ThemeName } from "@/ui/palette";
 
+export const MAX_SAFETY_DEPTH_M = 100;
+
 export type LayerName = "poi" | "weather" | "relief" | "bathy" | "traffic" | "shading";
 
 export type Settings = {

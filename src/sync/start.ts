@@ -1,9 +1,8 @@
 import { AppState } from "react-native";
 import { subscribeKey } from "valtio/utils";
-
-import { subscribeToResume } from "@/account/resume";
 import { sessionState } from "@/account/session";
 import { networkState } from "@/api/networkState";
+import { subscribeToResume } from "@/api/resume";
 import { getServices } from "@/platform/services";
 import { persistState } from "@/records/persistState";
 import { settingsState } from "@/settings/state";

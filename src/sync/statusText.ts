@@ -5,10 +5,7 @@ import { useNetwork } from "@/api/networkState";
 import { getServices } from "@/platform/services";
 import { syncHistory, syncStatus } from "@/sync/state";
 import { formatDate, formatTime, isSameDay } from "@/ui/time";
-
-export function formatChangeCount(count: number): string {
-  return count === 1 ? "1 change" : `${count.toLocaleString("en-US")} changes`;
-}
+import { formatCount } from "@/utils/text";
 
 /** "09:38" today, otherwise "12 May". */
 export function formatSyncTime(timeMs: number): string {
@@ -24,7 +21,7 @@ export function useSyncStatusText(): string | null {
   if (!account) return null;
   if (!token) return "sign in to sync";
   if (isSyncing && (queuedCount > 0 || lastSyncAtMs === null)) return "syncing…";
-  if (queuedCount > rejectedItems.length) return `${formatChangeCount(queuedCount)} to sync`;
+  if (queuedCount > rejectedItems.length) return `${formatCount(queuedCount, "change")} to sync`;
   if (rejectedItems.length > 0) return `${rejectedItems.length} can’t sync`;
   if (lastSyncAtMs === null) return "not synced yet";
   return `${failure || !isOnline ? "last synced" : "synced"} ${formatSyncTime(lastSyncAtMs)}`;

@@ -82,12 +82,16 @@ export function Sheet({ title, subtitle, size = "tall", onClose, headerAction, h
 
   return (
     <BottomSheet
+      // After a rotation the library can keep a position from the old window, so the sheet is laid out anew.
+      key={windowSize.width}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
       snapPoints={hasTwoStops ? [restingHeight, fullHeight] : [restingHeight]}
       enableDynamicSizing={false}
       enablePanDownToClose={!onClose}
+      // Beyond the scroll threshold of both platforms, so that a scroll view in the sheet takes the touch first.
+      activeOffsetY={[-20, 20]}
       onClose={close}
       animatedIndex={stopIndex}
       topInset={topInset}

@@ -6,12 +6,12 @@ import { signOut } from "@/account/signOut";
 import { useSubmission } from "@/account/useSubmission";
 import { syncNow } from "@/sync/scheduler";
 import { syncStatus } from "@/sync/state";
-import { formatChangeCount } from "@/sync/statusText";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { goBack, Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { showError, showToast } from "@/ui/toast";
+import { formatCount } from "@/utils/text";
 
 async function syncBeforeSignOut(): Promise<void> {
   if (!(await syncNow())) showError("Couldn’t sync. Check your signal, or export your spots as GPX from Saved.");
@@ -39,7 +39,7 @@ export function SignOutScreen() {
         <>
           <Notice
             tone="warning"
-            title={`${formatChangeCount(queuedCount)} not synced yet`}
+            title={`${formatCount(queuedCount, "change")} not synced yet`}
             detail="If you sign out now, anything that hasn’t synced is lost."
           />
           {token ? (

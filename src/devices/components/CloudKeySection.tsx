@@ -2,16 +2,14 @@ import Copy from "lucide-react-native/icons/copy";
 import KeyRound from "lucide-react-native/icons/key-round";
 import { useState } from "react";
 import { useSnapshot } from "valtio";
-
+import { replaceCloudToken, showRequestError } from "@/devices/actions";
+import { deviceSecrets } from "@/devices/state";
 import { getServices } from "@/platform/services";
 import { Button, ButtonRow } from "@/ui/Button";
 import { Card, RowGroup } from "@/ui/Card";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { showToast } from "@/ui/toast";
-
-import { replaceCloudToken, showRequestError } from "../actions";
-import { deviceSecrets } from "../state";
 
 export function CloudKeySection({ deviceId }: { deviceId: string }) {
   const token = useSnapshot(deviceSecrets).cloudTokens[deviceId];

@@ -3,18 +3,16 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Share from "lucide-react-native/icons/share";
 import Wifi from "lucide-react-native/icons/wifi";
 import { useState } from "react";
-
+import { removeDevice, showRequestError } from "@/devices/actions";
+import { CloudKeySection } from "@/devices/components/CloudKeySection";
+import type { DeviceProps } from "@/devices/components/withDevice";
+import { describeLastSync, UPDATE_MESSAGE } from "@/devices/messages";
 import { Button } from "@/ui/Button";
 import { RowGroup } from "@/ui/Card";
 import { Notice } from "@/ui/Notice";
 import { Row } from "@/ui/Row";
 import { goBack, Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
-
-import { removeDevice, showRequestError } from "../actions";
-import { describeLastSync, UPDATE_MESSAGE } from "../messages";
-import { CloudKeySection } from "./CloudKeySection";
-import type { DeviceProps } from "./withDevice";
 
 export function DeviceScreen({ device, pairing }: DeviceProps) {
   const [isRemoving, setIsRemoving] = useState(false);

@@ -3,19 +3,17 @@ import Monitor from "lucide-react-native/icons/monitor";
 import Plus from "lucide-react-native/icons/plus";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useSnapshot } from "valtio";
-
 import { useSession } from "@/account/session";
 import { useRequest } from "@/api/useRequest";
+import { refreshDevices } from "@/devices/actions";
+import { describeLastSync, UPDATE_MESSAGE } from "@/devices/messages";
+import { devicesState } from "@/devices/state";
 import { Button } from "@/ui/Button";
 import { RowGroup } from "@/ui/Card";
 import { EmptyState, LoadingState } from "@/ui/EmptyState";
 import { Notice } from "@/ui/Notice";
 import { Row } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
-
-import { refreshDevices } from "../actions";
-import { describeLastSync, UPDATE_MESSAGE } from "../messages";
-import { devicesState } from "../state";
 
 const SIGN_IN_ACTION = { label: "Sign in", onPress: () => router.push("/welcome") };
 const FOOTNOTE = "Syncing on board needs a Signal K server on the boat’s Wi-Fi. Any plotter can take a GPX export.";

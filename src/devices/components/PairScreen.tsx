@@ -2,7 +2,11 @@ import { router } from "expo-router";
 import Eye from "lucide-react-native/icons/eye";
 import Wifi from "lucide-react-native/icons/wifi";
 import { useEffect, useState } from "react";
-
+import { ServerPicker } from "@/devices/components/ServerPicker";
+import type { DeviceProps } from "@/devices/components/withDevice";
+import { ACCESS_MESSAGES } from "@/devices/messages";
+import { forgetPairing, pairDevice } from "@/devices/pairing";
+import type { AccessFailure } from "@/devices/signalK/access";
 import type { DiscoveredServer } from "@/platform/discovery";
 import { getServices } from "@/platform/services";
 import { Button } from "@/ui/Button";
@@ -13,12 +17,6 @@ import { Row } from "@/ui/Row";
 import { goBack, Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { showSaveError, showToast } from "@/ui/toast";
-
-import { ACCESS_MESSAGES } from "../messages";
-import { forgetPairing, pairDevice } from "../pairing";
-import type { AccessFailure } from "../signalK/access";
-import { ServerPicker } from "./ServerPicker";
-import type { DeviceProps } from "./withDevice";
 
 export function PairScreen({ device, pairing }: DeviceProps) {
   const [address, setAddress] = useState("");

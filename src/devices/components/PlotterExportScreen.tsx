@@ -1,7 +1,6 @@
+import type { DeviceProps } from "@/devices/components/withDevice";
 import { ExportScreen } from "@/gpx/components/ExportScreen";
 import { Notice } from "@/ui/Notice";
-
-import type { DeviceProps } from "./withDevice";
 
 export function PlotterExportScreen({ device: { model, gpxLimits } }: DeviceProps) {
   const { waypointNameLength, routePointCount, trackPointCount } = gpxLimits;

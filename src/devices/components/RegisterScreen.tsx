@@ -1,8 +1,9 @@
 import { router } from "expo-router";
 import { useState } from "react";
-
 import { apiClient, getApiFailure, type Schemas } from "@/api/client";
 import { useRequest } from "@/api/useRequest";
+import { describeRequestError, registerDevice } from "@/devices/actions";
+import type { Device } from "@/devices/state";
 import { getServices } from "@/platform/services";
 import { Button } from "@/ui/Button";
 import { Chips } from "@/ui/Choice";
@@ -10,9 +11,6 @@ import { Notice } from "@/ui/Notice";
 import { goBack, Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { TextField } from "@/ui/TextField";
-
-import { describeRequestError, registerDevice } from "../actions";
-import type { Device } from "../state";
 
 type Field = keyof Schemas["DeviceRegistration"];
 

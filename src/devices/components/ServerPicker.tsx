@@ -1,7 +1,7 @@
 import Wifi from "lucide-react-native/icons/wifi";
 import { useEffect, useState } from "react";
 import { ActivityIndicator, AppState } from "react-native";
-
+import { parseAddress } from "@/devices/signalK/client";
 import type { DiscoveredServer } from "@/platform/discovery";
 import { getServices } from "@/platform/services";
 import { Button } from "@/ui/Button";
@@ -10,8 +10,6 @@ import { Notice } from "@/ui/Notice";
 import { Row } from "@/ui/Row";
 import { TextField } from "@/ui/TextField";
 import { useTheme } from "@/ui/theme";
-
-import { parseAddress } from "../signalK/client";
 
 /** The permission is checked again when the user returns from Settings. */
 function useDiscovery() {

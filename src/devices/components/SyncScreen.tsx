@@ -4,7 +4,10 @@ import Cloud from "lucide-react-native/icons/cloud";
 import Wifi from "lucide-react-native/icons/wifi";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-
+import type { DeviceProps } from "@/devices/components/withDevice";
+import { OUTCOMES, type ItemResult } from "@/devices/exchange/results";
+import { describeOutcome, describeReport, describeSkippedKind, UPDATE_MESSAGE } from "@/devices/messages";
+import { restoreItem, syncDevice, type DeviceSyncReport } from "@/devices/syncDevice";
 import { ListCell } from "@/gpx/components/ListCell";
 import { ProgressCard } from "@/gpx/components/ProgressCard";
 import { KIND_GLYPHS } from "@/gpx/components/SelectionList";
@@ -15,11 +18,6 @@ import { goBack, Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { GUTTER } from "@/ui/theme";
 import { SAVE_ERROR_MESSAGE, showSaveError } from "@/ui/toast";
-
-import { OUTCOMES, type ItemResult } from "../exchange/results";
-import { describeOutcome, describeReport, describeSkippedKind, UPDATE_MESSAGE } from "../messages";
-import { restoreItem, syncDevice, type DeviceSyncReport } from "../syncDevice";
-import type { DeviceProps } from "./withDevice";
 
 export function SyncScreen({ device }: DeviceProps) {
   const [attemptCount, setAttemptCount] = useState(0);

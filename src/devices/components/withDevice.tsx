@@ -1,11 +1,9 @@
 import { router, useLocalSearchParams } from "expo-router";
 import Monitor from "lucide-react-native/icons/monitor";
 import type { ComponentType } from "react";
-
+import { useDevice, type Device, type Pairing } from "@/devices/state";
 import { EmptyState } from "@/ui/EmptyState";
 import { Screen } from "@/ui/Screen";
-
-import { useDevice, type Device, type Pairing } from "../state";
 
 export type DeviceProps = { device: Device; pairing?: Pairing };
 

@@ -13,11 +13,12 @@ import { Notice } from "@/ui/Notice";
 import { Row } from "@/ui/Row";
 import { Sheet } from "@/ui/Sheet";
 import { pushSheet } from "@/ui/sheets";
+import { formatCount } from "@/utils/text";
 
 type Water = Schemas["Water"];
 
 function describeCount(count: number, noun: string): string {
-  return `${count || "no"} ${noun}${count === 1 ? "" : "s"}`;
+  return count === 0 ? `no ${noun}s` : formatCount(count, noun);
 }
 
 export function describeWater({ structureCount, ramps }: Water): string {

@@ -2,7 +2,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-
+import type { Adjustment, AdjustmentKind } from "@/gpx/types";
 import { Button } from "@/ui/Button";
 import { RowGroup } from "@/ui/Card";
 import { Icon } from "@/ui/Icon";
@@ -10,8 +10,6 @@ import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { GUTTER } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
-
-import type { Adjustment, AdjustmentKind } from "../types";
 
 const PAGE_SIZE = 30;
 /** Up to this many changes in all are shown without a tap. */

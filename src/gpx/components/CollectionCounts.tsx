@@ -1,7 +1,6 @@
+import type { Collection } from "@/gpx/collection";
 import { Card } from "@/ui/Card";
 import { Stat, StatRow } from "@/ui/Stat";
-
-import type { Collection } from "../collection";
 
 export function CollectionCounts({ items: { waypoints, routes, tracks } }: { items: Collection }) {
   return (

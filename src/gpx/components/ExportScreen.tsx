@@ -1,17 +1,15 @@
 import Share from "lucide-react-native/icons/share";
 import { useState, type ReactNode } from "react";
-
+import { getSavedRecords } from "@/gpx/collection";
+import { ProgressCard } from "@/gpx/components/ProgressCard";
+import { SelectAllButton, SelectionList } from "@/gpx/components/SelectionList";
+import { useExport } from "@/gpx/components/useExport";
+import { useSelection } from "@/gpx/components/useSelection";
+import type { GpxLimits } from "@/gpx/fitToLimits";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { Screen } from "@/ui/Screen";
-
-import { getSavedRecords } from "../collection";
-import type { GpxLimits } from "../fitToLimits";
-import { formatCount } from "../text";
-import { ProgressCard } from "./ProgressCard";
-import { SelectAllButton, SelectionList } from "./SelectionList";
-import { useExport } from "./useExport";
-import { useSelection } from "./useSelection";
+import { formatCount } from "@/utils/text";
 
 type Props = { subtitle?: string; limits?: GpxLimits; children?: ReactNode };
 

@@ -1,15 +1,13 @@
 import { router } from "expo-router";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import Share from "lucide-react-native/icons/share";
-
+import { countItems, describeCollection } from "@/gpx/collection";
+import { ProgressCard } from "@/gpx/components/ProgressCard";
+import { useExport } from "@/gpx/components/useExport";
 import { useRecords } from "@/records/hooks";
 import { routeStore, trackStore, waypointStore } from "@/records/stores";
 import { RowGroup } from "@/ui/Card";
 import { Row } from "@/ui/Row";
-
-import { countItems, describeCollection } from "../collection";
-import { ProgressCard } from "./ProgressCard";
-import { useExport } from "./useExport";
 
 export function ExportSection() {
   const records = {

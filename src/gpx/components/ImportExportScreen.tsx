@@ -2,21 +2,19 @@ import { router, useFocusEffect } from "expo-router";
 import FileDown from "lucide-react-native/icons/file-down";
 import { useCallback, useEffect } from "react";
 import { useSnapshot } from "valtio";
-
 import { fitPositions } from "@/chart/camera";
+import { describeCollection } from "@/gpx/collection";
+import { ExportSection } from "@/gpx/components/ExportSection";
+import { ImportPreviewScreen } from "@/gpx/components/ImportPreviewScreen";
+import { ProgressCard } from "@/gpx/components/ProgressCard";
+import { cancelImport, previewIncomingFile, previewPickedFile } from "@/gpx/importActions";
+import { importState, type ImportStep } from "@/gpx/importState";
+import type { GpxItems } from "@/gpx/types";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { EmptyState } from "@/ui/EmptyState";
 import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
-
-import { describeCollection } from "../collection";
-import { cancelImport, previewIncomingFile, previewPickedFile } from "../importActions";
-import { importState, type ImportStep } from "../importState";
-import type { GpxItems } from "../types";
-import { ExportSection } from "./ExportSection";
-import { ImportPreviewScreen } from "./ImportPreviewScreen";
-import { ProgressCard } from "./ProgressCard";
 
 function showOnChart({ waypoints, routes, tracks }: GpxItems): void {
   router.dismissTo("/");

@@ -1,19 +1,17 @@
 import FileX from "lucide-react-native/icons/file-x";
 import { useSnapshot } from "valtio";
-
+import { AdjustmentList } from "@/gpx/components/AdjustmentList";
+import { ProgressCard } from "@/gpx/components/ProgressCard";
+import { SelectAllButton, SelectionList } from "@/gpx/components/SelectionList";
+import { useSelection } from "@/gpx/components/useSelection";
+import { cancelImport, confirmImport, previewPickedFile } from "@/gpx/importActions";
+import { importState } from "@/gpx/importState";
+import { COMMIT_PROGRESS } from "@/gpx/importTransaction";
+import type { ImportPreview } from "@/gpx/types";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { Screen } from "@/ui/Screen";
-
-import { cancelImport, confirmImport, previewPickedFile } from "../importActions";
-import { importState } from "../importState";
-import { COMMIT_PROGRESS } from "../importTransaction";
-import { formatCount } from "../text";
-import type { ImportPreview } from "../types";
-import { AdjustmentList } from "./AdjustmentList";
-import { ProgressCard } from "./ProgressCard";
-import { SelectAllButton, SelectionList } from "./SelectionList";
-import { useSelection } from "./useSelection";
+import { formatCount } from "@/utils/text";
 
 type Props = { fileName: string; preview: ImportPreview; isSaving: boolean };
 

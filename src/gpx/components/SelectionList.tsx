@@ -5,8 +5,11 @@ import RouteGlyph from "lucide-react-native/icons/route";
 import Spline from "lucide-react-native/icons/spline";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-
 import { toText } from "@/geo/units";
+import { CollectionCounts } from "@/gpx/components/CollectionCounts";
+import { ListCell } from "@/gpx/components/ListCell";
+import type { Selection } from "@/gpx/components/useSelection";
+import type { GpxRoute, GpxTrack, GpxWaypoint } from "@/gpx/types";
 import { useFormatters, type Formatters } from "@/settings/formatters";
 import { Button } from "@/ui/Button";
 import { Icon } from "@/ui/Icon";
@@ -15,12 +18,7 @@ import { Text } from "@/ui/Text";
 import { GUTTER, useTheme } from "@/ui/theme";
 import { formatDate } from "@/ui/time";
 import { Touchable } from "@/ui/Touchable";
-
-import { formatCount } from "../text";
-import type { GpxRoute, GpxTrack, GpxWaypoint } from "../types";
-import { CollectionCounts } from "./CollectionCounts";
-import { ListCell } from "./ListCell";
-import type { Selection } from "./useSelection";
+import { formatCount } from "@/utils/text";
 
 export const KIND_GLYPHS = { waypoint: MapPin, route: RouteGlyph, track: Spline };
 

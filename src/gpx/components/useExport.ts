@@ -1,8 +1,7 @@
 import { useEffect, useState } from "react";
-
-import type { RecordCollection } from "../collection";
-import type { GpxLimits } from "../fitToLimits";
-import { shareCollection } from "../shareRecords";
+import type { RecordCollection } from "@/gpx/collection";
+import type { GpxLimits } from "@/gpx/fitToLimits";
+import { shareCollection } from "@/gpx/shareRecords";
 
 /** Runs one export at a time. `progress` is null while none runs. Leaving the screen cancels it. */
 export function useExport(limits?: GpxLimits) {

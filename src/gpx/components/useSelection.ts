@@ -1,6 +1,5 @@
 import { useMemo, useState } from "react";
-
-import { countItems, filterCollection, type Collection } from "../collection";
+import { countItems, filterCollection, type Collection } from "@/gpx/collection";
 
 export type Selection<W, R, T> = ReturnType<typeof useSelection<W, R, T>>;
 

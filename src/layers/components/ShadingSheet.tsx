@@ -5,7 +5,7 @@ import { PictureChoice } from "@/layers/components/PictureChoice";
 import { getShadingColors, SHADING_PALETTES } from "@/layers/shading";
 import { setHighlightEnabled, setHighlightLimit, setSafetyDepth, setShallowLimit } from "@/layers/shadingActions";
 import { useFormatters } from "@/settings/formatters";
-import { updateSettings, useSettings } from "@/settings/state";
+import { MAX_SAFETY_DEPTH_M, updateSettings, useSettings } from "@/settings/state";
 import { RowGroup } from "@/ui/Card";
 import { SegmentedControl } from "@/ui/Choice";
 import { SwitchRow } from "@/ui/Row";
@@ -15,7 +15,6 @@ import { Text } from "@/ui/Text";
 import { useTheme } from "@/ui/theme";
 
 const STEPS_M = { m: 0.5, ft: METERS_PER_DEPTH_UNIT.ft };
-const MAX_SAFETY_DEPTH_M = 100;
 const MAX_HIGHLIGHT_DEPTH_M = 300;
 /** Beyond this many steps of depth, a step is five times as large. */
 const MAX_FINE_STEP_COUNT = 40;

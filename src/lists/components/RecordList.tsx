@@ -9,15 +9,16 @@ import { shareRecords } from "@/gpx/shareRecords";
 import { ListSummary, SortButton } from "@/lists/components/ListSummary";
 import { RecordRow } from "@/lists/components/RecordRow";
 import { type SortOrder, sortRecords } from "@/lists/sortRecords";
-import { listState, type RecordKind, setSelection, toggleSelection } from "@/lists/state";
+import { listState, setSelection, toggleSelection } from "@/lists/state";
 import { getPosition as getBoatPosition } from "@/location/position";
 import { type CopyAttachments, deleteWithUndo } from "@/records/deleteWithUndo";
 import { useRecords } from "@/records/hooks";
 import type { RecordStore } from "@/records/recordStore";
-import type { SyncedRecord, SyncState } from "@/records/types";
+import type { RecordKind, SyncedRecord, SyncState } from "@/records/types";
 import { useSyncStatusText } from "@/sync/statusText";
 import { Button, ButtonRow } from "@/ui/Button";
 import { formatDate } from "@/ui/time";
+import { formatCount } from "@/utils/text";
 
 type Props<T extends SyncedRecord> = {
   kind: RecordKind;
@@ -64,7 +65,7 @@ export function RecordList<T extends SyncedRecord>({
 
   const selection = selectedIds ? records.filter(({ id }) => selectedIds.has(id)) : [];
   const isAllSelected = selection.length === records.length;
-  const countText = `${records.length.toLocaleString("en-US")} ${kind}${records.length === 1 ? "" : "s"}`;
+  const countText = formatCount(records.length, kind);
   const deleteSelection = () => {
     setSelection(null);
     void deleteWithUndo(store, selection, copyAttachments);

@@ -1,11 +1,11 @@
 import { convertKnots, METERS_PER_DEPTH_UNIT, toText } from "@/geo/units";
+import { setSafetyDepth } from "@/layers/shadingActions";
 import { useFormatters } from "@/settings/formatters";
-import { updateSettings, useSettings } from "@/settings/state";
+import { MAX_SAFETY_DEPTH_M, updateSettings, useSettings } from "@/settings/state";
 import { RowGroup } from "@/ui/Card";
 import { StepperRow } from "@/ui/StepperRow";
 
 const MAX_SPEED_KN = 80;
-const MAX_SAFETY_M = 100;
 const MAX_AIR_DRAFT_M = 60;
 
 /** Steps grow with the value, so that both 5 ft and 50 m are a few presses away. */
@@ -45,8 +45,8 @@ export function BoatSettings() {
         valueText={toText(formatLength(safetyM))}
         step={lengthStepM * getStepFactor(safetyM)}
         min={lengthStepM}
-        max={MAX_SAFETY_M}
-        onChange={(value) => updateSettings({ safetyM: value })}
+        max={MAX_SAFETY_DEPTH_M}
+        onChange={setSafetyDepth}
       />
       <StepperRow
         title="Air draft"

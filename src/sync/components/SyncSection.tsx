@@ -8,10 +8,11 @@ import { useSnapshot } from "valtio";
 import { useNetwork } from "@/api/networkState";
 import { syncNow } from "@/sync/scheduler";
 import { type SyncFailure, syncHistory, syncStatus } from "@/sync/state";
-import { formatChangeCount, formatSyncTime } from "@/sync/statusText";
+import { formatSyncTime } from "@/sync/statusText";
 import { RowGroup } from "@/ui/Card";
 import { Notice } from "@/ui/Notice";
 import { Row } from "@/ui/Row";
+import { formatCount } from "@/utils/text";
 
 const MAX_LISTED_REJECTIONS = 10;
 const SAFE_ON_PHONE = "Your changes are safe on this phone";
@@ -43,7 +44,7 @@ export function SyncSection() {
       <RowGroup title="Sync">
         <Row
           icon={problem ? CloudOff : isUpToDate ? CloudCheck : CloudUpload}
-          title={queuedCount > 0 ? `${formatChangeCount(queuedCount)} waiting to sync` : idleTitle}
+          title={queuedCount > 0 ? `${formatCount(queuedCount, "change")} waiting to sync` : idleTitle}
           subtitle={lastSyncAtMs === null ? "Not synced yet" : `Last synced ${formatSyncTime(lastSyncAtMs)}`}
         />
         {rejectedItems.slice(0, MAX_LISTED_REJECTIONS).map(({ kind, id, name, code }) => (
