@@ -55,8 +55,19 @@ export function* parseDocument(source: string): Task<SourceItem[]> {
   return builder.items;
 }
 
+/** Stands for each list that an item's kind never appends to, which saves three arrays per waypoint. */
+const UNUSED_LIST: never[] = [];
+
 function createSourceItem(kind: SourceItem["kind"]): SourceItem {
-  return { kind, text: {}, points: [], pointTexts: [], segmentStarts: [], invalidPointCount: 0, invalidValueCount: 0 };
+  return {
+    kind,
+    text: {},
+    points: kind === "waypoint" ? UNUSED_LIST : [],
+    pointTexts: kind === "route" ? [] : UNUSED_LIST,
+    segmentStarts: kind === "track" ? [] : UNUSED_LIST,
+    invalidPointCount: 0,
+    invalidValueCount: 0,
+  };
 }
 
 class DocumentBuilder implements XmlHandler<Container, Field> {
@@ -89,7 +100,7 @@ class DocumentBuilder implements XmlHandler<Container, Field> {
       if (item?.kind !== (container === "trkpt" ? "track" : "route") || this.point) return;
       this.ownerText = container === "rtept" ? {} : undefined;
     } else if (container === "trkseg") {
-      this.isSegmentPending = true;
+      this.isSegmentPending = item?.kind === "track";
       return;
     } else {
       if (depth !== 1) return;
@@ -143,7 +154,7 @@ class DocumentBuilder implements XmlHandler<Container, Field> {
       case "cmt":
       case "desc":
       case "sym":
-        if (ownerText && isChild) ownerText[field] = limitText(text);
+        if (ownerText && isChild) ownerText[field] = text.length > MAX_TEXT_LENGTH ? limitText(text) : text;
         break;
       case "shapingPoint":
         item.hasShapingPoints = true;
@@ -156,7 +167,7 @@ class DocumentBuilder implements XmlHandler<Container, Field> {
 }
 
 function limitText(text: string): string {
-  return text.length > MAX_TEXT_LENGTH ? text.trimStart().slice(0, MAX_TEXT_LENGTH) : text;
+  return text.trimStart().slice(0, MAX_TEXT_LENGTH);
 }
 
 function setTime(point: TrackPoint, text: string): boolean {

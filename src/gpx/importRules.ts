@@ -63,8 +63,8 @@ export class ItemConverter {
       name: this.name,
       lat,
       lon,
-      icon: isWaypointIcon(icon) ? icon : getIconForSymbol(sym),
-      colour: isWaypointColour(colour) ? colour : DEFAULT_WAYPOINT_COLOUR,
+      icon: icon && isWaypointIcon(icon) ? icon : getIconForSymbol(sym),
+      colour: colour && isWaypointColour(colour) ? colour : DEFAULT_WAYPOINT_COLOUR,
     };
     if (notes) waypoint.notes = notes;
     if (depthM !== undefined) waypoint.depthM = depthM;
