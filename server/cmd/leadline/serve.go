@@ -11,7 +11,14 @@ import (
 	"leadline/server/internal/database"
 )
 
-var errDatabaseURLMissing = errors.New("DATABASE_URL is not set")
+// loadDatabaseConfig is loadConfig for the commands that need PostgreSQL.
+func loadDatabaseConfig() (config.Config, error) {
+	configuration, err := loadConfig()
+	if err == nil && configuration.DatabaseURL == "" {
+		err = errors.New("DATABASE_URL is not set")
+	}
+	return configuration, err
+}
 
 func newServeCommand() *cobra.Command {
 	return &cobra.Command{
@@ -19,12 +26,9 @@ func newServeCommand() *cobra.Command {
 		Short: "Apply pending migrations and serve the API",
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
-			configuration, err := loadConfig()
+			configuration, err := loadDatabaseConfig()
 			if err != nil {
 				return err
-			}
-			if configuration.DatabaseURL == "" {
-				return errDatabaseURLMissing
 			}
 			dependencies, err := newDependencies(configuration)
 			if err != nil {
@@ -54,12 +58,9 @@ func newMigrateCommand() *cobra.Command {
 		Short: "Apply pending migrations",
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
-			configuration, err := loadConfig()
+			configuration, err := loadDatabaseConfig()
 			if err != nil {
 				return err
-			}
-			if configuration.DatabaseURL == "" {
-				return errDatabaseURLMissing
 			}
 			db, err := database.Open(configuration.DatabaseURL, configuration.DatabaseMaxConnections)
 			if err != nil {
