@@ -26,6 +26,12 @@ export function writeStoredValue(storage: Storage, key: string, value: unknown):
   return storage.setMany([[key, encodeStoredValue(value)]]);
 }
 
+const listingsOfThisTick = new WeakMap<Storage, Promise<readonly string[]>>();
+
+/** Calls in one tick share one listing, which is slow with many records. Several stores load together at launch. */
 export async function listStoredKeys(storage: Storage, keyPrefix: string): Promise<string[]> {
-  return (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+  const listing = listingsOfThisTick.get(storage) ?? storage.getAllKeys();
+  listingsOfThisTick.set(storage, listing);
+  void Promise.resolve().then(() => listingsOfThisTick.delete(storage));
+  return (await listing).filter((key) => key.startsWith(keyPrefix));
 }

@@ -1,7 +1,7 @@
 import { createMemoryStorage } from "@dev/standIns/storage";
 import { setUpServices } from "@tests/support/services";
 import { deleteWithUndo } from "@/records/deleteWithUndo";
-import { waypointStore } from "@/records/stores";
+import { loadRecords, waypointStore } from "@/records/stores";
 import { toastState } from "@/ui/toast";
 
 const FIELDS = { name: "Weed edge", lat: 42.3, lon: -70.9, icon: "fish", colour: "#F08A00" };
@@ -79,4 +79,12 @@ it("restores a record under a new id when its delete has already synced", async 
   expect(waypointStore.getVisible()).toEqual([
     expect.objectContaining({ ...FIELDS, id: expect.not.stringMatching(waypoint.id) }),
   ]);
+});
+
+it("lists the storage keys once for all three stores", async () => {
+  const { storage } = await setUpServices();
+  const getAllKeys = jest.spyOn(storage, "getAllKeys");
+  await loadRecords();
+
+  expect(getAllKeys).toHaveBeenCalledTimes(1);
 });
