@@ -4,10 +4,12 @@ import (
 	"context"
 	"encoding/json"
 	"errors"
-	"io/fs"
 	"math"
 	"net/http"
 	"os"
+	"path/filepath"
+
+	"github.com/labstack/echo/v5"
 
 	"leadline/server/internal/apperror"
 	"leadline/server/internal/chart/pack"
@@ -48,20 +50,13 @@ func (h RegionHandlers) GetRegionBlock(ctx context.Context, request GetRegionBlo
 	if err != nil {
 		return nil, err
 	}
-	file, err := os.Open(current.GetObjectPath(pack.Object{SHA256: request.Sha256}))
-	if errors.Is(err, fs.ErrNotExist) {
+	directory, name := filepath.Split(current.GetObjectPath(pack.Object{SHA256: request.Sha256}))
+	forbidCaching(ctx)
+	err = getEchoContext(ctx).FileFS(name, os.DirFS(directory))
+	if errors.Is(err, echo.ErrNotFound) {
 		return nil, apperror.New(apperror.NotFound, "block_not_found", "block %s is not in the chart pack", request.Sha256)
 	}
-	if err != nil {
-		return nil, err
-	}
-	info, err := file.Stat()
-	if err != nil {
-		return nil, errors.Join(err, file.Close())
-	}
-	forbidCaching(ctx)
-	// The response closes its body.
-	return GetRegionBlock200ApplicationOctetStreamResponse{Body: file, ContentLength: info.Size()}, nil
+	return nil, err
 }
 
 func (h RegionHandlers) buildRegion(ctx context.Context, bbox RegionBounds) (manifest region.Manifest, catalog []byte, err error) {
