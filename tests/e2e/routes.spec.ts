@@ -67,6 +67,15 @@ test.describe("signed out", () => {
     await expect(page.getByRole("button", { name: "Go", exact: true })).toBeEnabled();
   });
 
+  test("the planner keeps its route when signal is lost in another sheet", async ({ phone, page }) => {
+    await routeTo(phone, "Cod Ledge");
+    await phone.press("Save");
+    await phone.setAirplaneMode(true);
+    await page.getByRole("dialog", { name: "Save route" }).getByRole("button", { name: "Close" }).tap();
+
+    await expect(page.getByRole("button", { name: "Go", exact: true })).toBeEnabled();
+  });
+
   test("a drawn leg across an island is marked unsafe", async ({ phone, page }) => {
     await drawAcrossGullIsland(phone);
 
