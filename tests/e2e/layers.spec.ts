@@ -15,7 +15,7 @@ test("acceptance 5: a free user's tap on bathymetry opens the Paywall, and the l
 
   await expect(page).toHaveURL(/\/paywall/);
   await page.goBack();
-  await expect(page.getByRole("button", { name: "Detailed bathymetry, Premium" })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Detailed bathymetry, Premium" })).toBeInViewport();
   // Any later change stores the whole settings.
   await page.getByRole("switch", { name: "Points of interest" }).tap();
   const readSettings = () => page.evaluate(async () => (await window.leadline.storage.getMany(["settings"]))[0]);

@@ -31,6 +31,8 @@ export class Phone {
 
   /** Ends the app's process and launches it again. */
   async restart(): Promise<void> {
+    // A read queues behind the writes in progress, which a navigation would abort.
+    await this.page.evaluate(() => window.leadline.storage.getMany(["settings"]));
     await this.page.goto("/");
     await this.waitForChart();
   }
