@@ -1,12 +1,8 @@
-/** The Leadline mark in a 100 × 100 box: a sounding lead on its line, below the surface. scripts/buildIcons.ts draws it too. */
+/** The Leadline mark in a 100 × 100 box: a sounding lead beside a depth scale. scripts/buildIcons.ts draws it too. */
 export const LOGO = {
   background: "#0A6E8A",
   strokeWidth: 4.5,
-  strokePaths: [
-    "M14 28c4.5-5 9.5-5 14.4 0s9.5 5 14.4 0 9.5-5 14.4 0 9.5 5 14.4 0 9.5-5 14.4 0",
-    "M50 25v23",
-    "M29 62a26 26 0 0 0 0 18",
-    "M71 62a26 26 0 0 1 0 18",
-  ],
-  fillPath: "M50 45c3 0 4 3 5 6l6.5 20c2.5 8-3.5 15-11.5 15s-14-7-11.5-15L45 51c1-3 2-6 5-6z",
+  strokePaths: ["M35 18v28", "M55 24c3.5-4 7-4 10.5 0s7 4 10.5 0", "M66 38h10", "M60 52h16", "M66 66h10", "M60 80h16"],
+  fillPath:
+    "M31 43h8a2 2 0 0 1 2 1.5l5.5 21a3 3 0 0 1-.5 2.5L36.6 82a2 2 0 0 1-3.2 0L24 68a3 3 0 0 1-.5-2.5l5.5-21a2 2 0 0 1 2-1.5z",
 };
