@@ -105,6 +105,7 @@ test.describe("routes", () => {
     await phone.updateSettings({ windLimitKn: 50, waveLimitM: 6 });
     await saveOffshoreRoute(phone);
     await openOffshoreRoute(phone);
+    await expect(page.getByRole("list", { name: "Weather along the route" })).toBeVisible();
     await phone.press(/^When to leave/);
     await expect(page.getByText(/ · Within your limits$/)).toBeVisible();
 

@@ -1,4 +1,4 @@
-import { test as base, expect, type Frame, type Page } from "@playwright/test";
+import { test as base, expect, type Frame, type Locator, type Page } from "@playwright/test";
 import type { Map as ChartMap } from "maplibre-gl";
 
 import type {} from "@dev/previewHandle";
@@ -7,6 +7,18 @@ import type { Position } from "@/geo/position";
 import type { Settings } from "@/settings/state";
 
 type ChartWindow = { chartMap: ChartMap };
+
+/** A sheet follows its content's height a few frames late, which is longer than Playwright's own stability check. */
+async function waitUntilStationary(locator: Locator): Promise<void> {
+  await locator.evaluate(async (element) => {
+    for (let frameCount = 0, previousTop = NaN; frameCount < 6;) {
+      await new Promise(requestAnimationFrame);
+      const { top } = element.getBoundingClientRect();
+      frameCount = top === previousTop ? frameCount + 1 : 0;
+      previousTop = top;
+    }
+  });
+}
 
 /** Drives the preview as a user drives the phone. `window.leadline` gives the page's stand-ins. */
 export class Phone {
@@ -39,7 +51,9 @@ export class Phone {
 
   /** Presses the visible button with exactly this name. */
   async press(name: string | RegExp): Promise<void> {
-    await this.page.getByRole("button", { name, exact: true }).tap();
+    const button = this.page.getByRole("button", { name, exact: true });
+    await waitUntilStationary(button);
+    await button.tap();
   }
 
   async choose(name: string): Promise<void> {
